@@ -1,0 +1,1 @@
+export { buildMapStyle, MAP_FONT, type MapColors, type MapStyleOptions } from './style';
