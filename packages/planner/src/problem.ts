@@ -25,6 +25,8 @@ export interface Problem {
   closedRoutes?: boolean;
   /** No stop is visited twice. */
   oneLinePerStop?: boolean;
+  /** By stop: a charge for each visit, to steer the choice of stops. Not part of a plan's cost. */
+  stopCost?: ArrayLike<number>;
 }
 
 export interface Visit {
@@ -35,6 +37,8 @@ export interface Visit {
 export interface PlanLine {
   vehicleType: string;
   visits: Visit[];
+  /** After re-planning: the index, in the starting plan, of the line that this one continues. */
+  startLine?: number;
 }
 
 export type UnplacedReason = 'noStopInReach' | 'rideTooLong' | 'noVehicleLeft';
@@ -55,6 +59,8 @@ export interface StartingPlan {
 export interface SolveOptions {
   seed: number;
   budget: { seconds: number } | { iterations: number };
+  /** Searches run side by side, one on the calling thread and the rest on workers. Default 1. */
+  threads?: number;
   start?: StartingPlan;
   /** Called with the first valid plan, and with better ones a few times a second. */
   onProgress?: (best: Plan, elapsedS: number) => void;

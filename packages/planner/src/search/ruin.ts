@@ -1,0 +1,150 @@
+import type { Draft } from './draft';
+import { IntSet } from './int-set';
+import { NONE } from './model';
+import type { Objective } from './objective';
+import type { Random } from './random';
+import { TailSwap } from './tail-swap';
+import { TUNING } from './tuning';
+
+/** Takes apart the lines around one stop: string removals (as in SISR), after a change of shape. */
+export class Ruin {
+  /** The lines nearest to the centre, nearest first. */
+  readonly near: IntSet;
+  kind = 0;
+  /** For each of those lines, its stop nearest to the centre. */
+  private readonly nearStop: Int32Array;
+  private readonly tails: TailSwap;
+
+  constructor(
+    private readonly draft: Draft,
+    private readonly objective: Objective,
+    private readonly random: Random,
+  ) {
+    this.near = new IntSet(draft.model.maxLines);
+    this.nearStop = new Int32Array(draft.model.maxLines);
+    this.tails = new TailSwap(draft);
+  }
+
+  run(centre: number, meanSize: number): void {
+    const { random, near } = this;
+    const maxString = Math.min(TUNING.maxString, meanSize);
+    const strings = 1 + random.below((4 * TUNING.removed) / (1 + Math.max(3, maxString)) - 1);
+    this.findNear(centre, Math.max(strings, TUNING.near));
+    if (near.size === 0) return;
+
+    let roll = random.next();
+    this.kind = 0;
+    if ((roll -= TUNING.tails) < 0) this.swapTails();
+    else if ((roll -= TUNING.retype) < 0) this.changeVehicle();
+    else if (roll - TUNING.dropLine < 0) this.dropLine();
+    for (let index = 0; index < strings && index < near.size; index++) {
+      this.removeString(near.items[index], maxString);
+    }
+  }
+
+  private findNear(centre: number, wanted: number): void {
+    const { near } = this;
+    const { callers, callerStart, callerCount, model } = this.draft;
+    const around = model.roads.around(centre);
+    near.clear();
+    for (let rank = 0; rank < around.length && near.size < wanted; rank++) {
+      const stop = around[rank];
+      for (let index = 0; index < callerCount[stop]; index++) {
+        const line = callers[callerStart[stop] + index];
+        if (near.add(line)) this.nearStop[line] = stop;
+      }
+    }
+  }
+
+  private nearPosition(line: number): number {
+    const { draft } = this;
+    const stop = this.nearStop[line];
+    return draft.callsAt(line, stop)
+      ? draft.positionOf(line, stop)
+      : this.random.below(draft.size[line]);
+  }
+
+  private removeString(line: number, maxString: number): void {
+    const { draft, random } = this;
+    const size = draft.size[line];
+    if (size === 0) return;
+    const count = 1 + random.below(Math.min(size, maxString));
+    const spares = count > 1 && count < size && random.chance(TUNING.split);
+    const kept = spares ? 1 + random.below(size - count) : 0;
+    const span = count + kept;
+    const position = this.nearPosition(line);
+    const lowest = Math.max(0, position - span + 1);
+    const from = lowest + random.below(Math.min(position, size - span) - lowest + 1);
+    const before = spares ? 1 + random.below(count - 1) : count;
+    if (spares) draft.removeStops(line, from + before + kept, count - before);
+    draft.removeStops(line, from, before);
+    draft.measure(line);
+    if (draft.size[line] === 0 && random.chance(0.5)) draft.setType(line, NONE);
+  }
+
+  private swapTails(): void {
+    const { draft, random, near } = this;
+    if (near.size < 2) return;
+    this.kind = 1;
+    const line = near.items[0];
+    const other = near.items[1 + random.below(Math.min(3, near.size - 1))];
+    const position = this.nearPosition(line) + random.below(2);
+    this.tails.swap(line, position, other, this.nearPosition(other) + random.below(2));
+    this.refit(line);
+    this.refit(other);
+  }
+
+  /** A smaller vehicle sheds stops, perhaps to a new line; a larger one may absorb a neighbour. */
+  private changeVehicle(): void {
+    const { draft, random, near } = this;
+    const { seats } = draft.model;
+    const line = near.items[0];
+    const type = this.idleType();
+    if (type === NONE || type === draft.type[line]) return;
+    const grows = seats[type] > seats[draft.type[line]];
+    this.kind = grows ? 2 : 3;
+    draft.setType(line, type);
+    this.trim(line);
+    const other = near.size > 1 ? near.items[1 + random.below(Math.min(3, near.size - 1))] : NONE;
+    const otherType = this.idleType();
+    if (other !== NONE && grows && random.chance(0.5)) draft.clearLine(other);
+    else if (otherType !== NONE) {
+      const target = other === NONE || (!grows && random.chance(0.5)) ? draft.spareLine() : other;
+      draft.setType(target, otherType);
+      this.trim(target);
+    }
+  }
+
+  private dropLine(): void {
+    const { draft } = this;
+    const line = this.near.items[0];
+    this.kind = 4;
+    draft.clearLine(line);
+    if (this.random.chance(0.5)) draft.setType(line, this.idleType());
+  }
+
+  private idleType(): number {
+    const type = this.random.below(this.draft.model.typeCount);
+    return this.draft.idle[type] >= 1 ? type : NONE;
+  }
+
+  private refit(line: number): void {
+    if (this.draft.size[line] === 0) return this.draft.setType(line, NONE);
+    this.objective.fitVehicle(line);
+    this.trim(line);
+  }
+
+  /** Removes neighbouring stops until the line keeps its limits. */
+  trim(line: number): void {
+    const { draft, random } = this;
+    if (!draft.breaksLimits(line)) return;
+    let position = random.chance(0.5)
+      ? this.nearPosition(line)
+      : random.below(2) * draft.size[line];
+    while (draft.breaksLimits(line)) {
+      position = Math.min(position, draft.size[line] - 1);
+      draft.removeStops(line, position, 1);
+      draft.measure(line);
+    }
+  }
+}

@@ -1,0 +1,23 @@
+export const TUNING = {
+  hot: 0.5,
+  cold: 0.01,
+  seat0: 1.5,
+  seat1: 8,
+  late0: 0.5,
+  late1: 8,
+  timeValue: 0.0,
+  removed: 8,
+  maxString: 8,
+  split: 0.3,
+  blink: 0.03,
+  tails: 0.1,
+  retype: 0.05,
+  dropLine: 0.02,
+  near: 6,
+  others: 24,
+  spread: 0.7,
+  chain: 4,
+  stay: 4,
+  power: 0.5,
+};
+Object.assign(TUNING, JSON.parse(process.env.TUNE ?? '{}'));
