@@ -1,0 +1,3 @@
+import { defineErrors } from '../common';
+
+export const calendarErrors = defineErrors({});

@@ -1,0 +1,3 @@
+import { defineNotices } from '../common';
+
+export const carshareNotices = defineNotices({});

@@ -1,0 +1,44 @@
+import type { Language, Names } from './vocabulary';
+
+export type TextValues = Record<string, string | number | Names>;
+
+export interface FieldFault {
+  /** Dotted, such as `stops.2.lat`. */
+  path: string;
+  code: string;
+  values?: TextValues;
+}
+
+/** The one shape of every refusal, over HTTP and the socket. */
+export interface ErrorBody {
+  status: number;
+  code: string;
+  message: string;
+  values?: TextValues;
+  fields?: FieldFault[];
+  requestId?: string;
+}
+
+export type ErrorText = Names & { status: number };
+
+export function defineErrors<Code extends string>(
+  errors: Record<Code, ErrorText>,
+): Record<Code, ErrorText> {
+  return errors;
+}
+
+export type NoticeText = Record<Language, { title: string; body: string }>;
+
+export function defineNotices<Kind extends string>(
+  notices: Record<Kind, NoticeText>,
+): Record<Kind, NoticeText> {
+  return notices;
+}
+
+/** Fills `%{name}` placeholders. A value in both languages is shown in the reader's. */
+export function fillText(text: string, language: Language, values: TextValues = {}): string {
+  return text.replace(/%\{(\w+)\}/g, (_, name: string) => {
+    const value = values[name] ?? '';
+    return typeof value === 'object' ? value[language] : String(value);
+  });
+}
