@@ -20,8 +20,8 @@ enum Language {
 /// A deleted account keeps its row, emptied, so that trips stay whole and anonymous.
 model User {
   id               String    @id @default(uuid()) @db.Uuid
-  /// The contact that the account was opened with.
-  authId           String?   @unique
+  /// The subject of their access tokens.
+  authId           String    @unique @default(uuid()) @db.Uuid
   name             String    @default("")
   displayName      String?
   phone            String?   @unique

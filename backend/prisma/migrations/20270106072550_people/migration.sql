@@ -13,7 +13,7 @@ CREATE TYPE "Language" AS ENUM ('ar', 'en');
 -- CreateTable
 CREATE TABLE "User" (
     "id" UUID NOT NULL,
-    "authId" TEXT,
+    "authId" UUID NOT NULL,
     "name" TEXT NOT NULL DEFAULT '',
     "displayName" TEXT,
     "phone" TEXT,

@@ -23,7 +23,7 @@ export interface EndpointSpec {
 
 export type Endpoint<Spec extends EndpointSpec = EndpointSpec, Result = unknown> = Spec & {
   /** Carries the type only. */
-  readonly result?: Result;
+  readonly result?: [Result];
 };
 
 export function endpoint<const Spec extends EndpointSpec>(
@@ -41,9 +41,7 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>;
 export type BodyOf<E> = E extends { body: DtoClass<infer Body> } ? Body : undefined;
 export type QueryOf<E> = E extends { query: DtoClass<infer Query> } ? Query : undefined;
-export type ResultOf<E extends Endpoint> = 'result' extends keyof E
-  ? Required<E>['result']
-  : unknown;
+export type ResultOf<E extends Endpoint> = NonNullable<E['result']>[0];
 
 /** What a caller has to supply. */
 export type InputOf<E extends Endpoint> = ([ParamNames<E['path']>] extends [never]
@@ -71,4 +69,24 @@ export interface FileReply {
 
 export function fillPath(path: string, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]));
+}
+
+export interface HttpRequest {
+  method: EndpointSpec['method'];
+  url: string;
+  params?: object;
+  data?: unknown;
+  headers: Record<string, string>;
+}
+
+/** A call as an axios request, relative to `/api`. */
+export function toHttpRequest(
+  { method, path }: Endpoint,
+  input: { params?: Record<string, string>; query?: object; body?: object; file?: Uint8Array } = {},
+): HttpRequest {
+  const request = { method, url: fillPath(path, input.params), params: input.query };
+  if (!input.file) return { ...request, data: input.body, headers: {} };
+  // axios sends a view's whole buffer, so the bytes get one of their own.
+  const data = new Uint8Array(input.file).buffer;
+  return { ...request, data, headers: { 'Content-Type': 'application/octet-stream' } };
 }

@@ -42,3 +42,24 @@ export function fillText(text: string, language: Language, values: TextValues = 
     return typeof value === 'object' ? value[language] : String(value);
   });
 }
+
+/** What a client throws when the server refuses a call, or cannot be reached. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly values?: TextValues;
+  readonly fields?: FieldFault[];
+
+  constructor(body: ErrorBody) {
+    super(body.message);
+    this.status = body.status;
+    this.code = body.code;
+    this.values = body.values;
+    this.fields = body.fields;
+  }
+
+  /** Whether the same call may work later. Otherwise the answer is final. */
+  get isTemporary(): boolean {
+    return this.status >= 500 || this.status === 429 || this.status === 401;
+  }
+}

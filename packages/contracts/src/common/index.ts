@@ -10,3 +10,4 @@ export * from './cairo-time';
 export * from './fields';
 export * from './check-dto';
 export * from './paging';
+export * from './health';

@@ -1,0 +1,5 @@
+export * from '../common/api-caller';
+export * from './fleet-process';
+export * from './local-servers';
+export * from './processes';
+export * from './test-app';
