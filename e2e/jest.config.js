@@ -1,0 +1,1 @@
+module.exports = { ...require('../jest.base'), testTimeout: 240_000, maxWorkers: 1 };

@@ -1,0 +1,2 @@
+export { waitFor } from '@fleet/backend/testing';
+export * from './stage';
