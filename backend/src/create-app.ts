@@ -13,6 +13,8 @@ import { EndpointDirectory } from './http/endpoint-directory';
 import { describeApi } from './http/openapi';
 import { requestLogOptions } from './http/request-log';
 import { webApps } from './http/web-apps';
+import { metrics } from './metrics/metrics';
+import { Realtime } from './realtime/realtime.service';
 
 /** Pages load nothing from another host. The maps need workers, and the phone's queue WebAssembly. */
 const contentSecurityPolicy = {
@@ -47,6 +49,8 @@ export async function createApp(
   app.flushLogs();
   app.set('trust proxy', settings.env.TRUSTED_PROXIES);
   app.use(helmet({ contentSecurityPolicy }), compression(), cookieParser(), webApps());
+  const { METRICS_TOKEN: metricsToken } = settings.env;
+  if (metricsToken) app.use(metrics(metricsToken, () => app.get(Realtime).socketCount));
   app.enableCors({
     origin: settings.env.CORS_ORIGINS,
     credentials: true,

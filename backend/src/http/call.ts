@@ -20,16 +20,9 @@ export interface Call<E extends Endpoint> {
 }
 
 export const maxBodyBytes = 2 * 1024 * 1024;
-const maxDepth = 10;
-
-function isTooDeep(value: unknown, depth = 0): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth >= maxDepth || Object.values(value).some((child) => isTooDeep(child, depth + 1));
-}
 
 export function readInput(dto: DtoClass | undefined, input: unknown): object | undefined {
   if (!dto) return undefined;
-  if (isTooDeep(input)) throw new ApiError('tooLarge');
   const checked = checkDto(dto, input ?? {});
   if (checked.faults) throw new ApiError('invalidInput', undefined, checked.faults.slice(0, 50));
   return checked.value;

@@ -19,6 +19,11 @@ export class Realtime {
 
   constructor(private readonly prisma: PrismaService) {}
 
+  /** On this server. */
+  get socketCount(): number {
+    return this.server?.sockets.sockets.size ?? 0;
+  }
+
   attach(server: Server): void {
     this.server = server;
   }

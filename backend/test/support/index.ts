@@ -6,3 +6,4 @@ export function collect(socket, event) {
   socket.on(event.name, (payload) => payloads.push(payload));
   return payloads;
 }
+export * from './fake-service';

@@ -17,9 +17,18 @@ function listFaults(errors: ValidationError[], prefix = ''): FieldFault[] {
   });
 }
 
+const maxDepth = 10;
+
+/** class-transformer recurses without limit, and takes a key named `constructor` for a class. */
+function isUnreadable(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  if (depth >= maxDepth || Object.keys(value).includes('constructor')) return true;
+  return Object.values(value).some((child) => isUnreadable(child, depth + 1));
+}
+
 /** Tidies and checks input. Forms and the server share it, so they never disagree. */
 export function checkDto<T extends object>(dto: DtoClass<T>, input: unknown): Checked<T> {
-  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+  if (typeof input !== 'object' || input === null || Array.isArray(input) || isUnreadable(input)) {
     return { faults: [{ path: '', code: 'invalid' }] };
   }
   const value = plainToInstance(dto, input);
