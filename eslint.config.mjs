@@ -9,7 +9,14 @@ const tests = ['**/*spec.{ts,tsx}', '**/test/**', 'e2e/**'];
 const sources = ['{backend,mobile,admin,bench,packages/*}/src/**/*.{ts,tsx}'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.fleet/', 'backend/src/generated/', 'mobile/public/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.fleet/',
+    'release/',
+    'backend/src/generated/',
+    'mobile/public/',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   prettier,

@@ -67,18 +67,18 @@ export class Session {
     if (this.saved?.user.id === user.id) await this.keep({ ...this.saved, user });
   }
 
-  /** Runs `use` with an access token, and once more with a fresh one if that is refused. */
-  async withToken<Result>(use: (accessToken: string) => Promise<Result>): Promise<Result> {
+  /** Runs `send` with an access token, and once more with a fresh one if that is refused. */
+  async withToken<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result> {
     await this.restore();
     const deviceId = this.saved?.deviceId;
     const token = await this.getToken();
     try {
-      return await use(token);
+      return await send(token);
     } catch (error) {
       // One person's call is never repeated under another's sign-in.
       if (!isSignedOut(error) || this.saved?.deviceId !== deviceId) throw error;
       this.discardToken(token);
-      return use(await this.getToken());
+      return send(await this.getToken());
     }
   }
 
