@@ -1,0 +1,79 @@
+import type { Atlas } from './atlas';
+import { isLatin, SHORT_FORM_COST } from './name-forms';
+import { bisect, LATIN_FORM, SHORT_FORM } from './section';
+import { skeleton, SOUNDS, spell, spellingCost } from './spelling';
+import { NEARBY } from './vocabulary';
+import type { Word } from './words';
+
+export interface Hit {
+  entry: number;
+  cost: number;
+}
+
+/** A run of words, `from` up to but not including `to`, and what it may name. */
+export interface Mention {
+  from: number;
+  to: number;
+  streets: Hit[];
+  places: Hit[];
+}
+
+const MAX_NAME_WORDS = 10;
+const MIN_LETTERS_FOR_TYPO = 7;
+
+function withOneSoundChanged(key: string): Set<string> {
+  const keys = new Set([key]);
+  for (let at = 0; at <= key.length; at++)
+    for (const sound of ['', ...SOUNDS])
+      keys
+        .add(key.slice(0, at) + sound + key.slice(at))
+        .add(key.slice(0, at) + sound + key.slice(at + 1));
+  return keys;
+}
+
+export function lookUp(atlas: Atlas, words: Word[], allowTypo: boolean): Hit[] {
+  const { skeletons, spellings } = atlas.text;
+  const { formEntry, formFlags } = atlas.arrays;
+  const spelling = spell(words);
+  const latin = isLatin(words);
+  const typo = allowTypo && spelling.length >= MIN_LETTERS_FOR_TYPO;
+  const limit = typo ? 1.3 : Math.min(0.9, 0.1 + 0.08 * spelling.length);
+  const costs = new Map<number, number>();
+  for (const key of typo ? withOneSoundChanged(skeleton(spelling)) : [skeleton(spelling)]) {
+    let cost = Infinity;
+    const first = bisect(skeletons.length, (form) => skeletons[form] < key);
+    for (let form = first; skeletons[form] === key; form++) {
+      if (form === first || spellings[form] !== spellings[form - 1])
+        cost = spellingCost(
+          spelling,
+          spellings[form],
+          latin || (formFlags[form] & LATIN_FORM) > 0,
+          limit,
+        );
+      const total = cost + (formFlags[form] & SHORT_FORM ? SHORT_FORM_COST : 0);
+      if (total < (costs.get(formEntry[form]) ?? Infinity)) costs.set(formEntry[form], total);
+    }
+  }
+  return [...costs].map(([entry, cost]) => ({ entry, cost }));
+}
+
+/** Whether a name can end just before this word without cutting another name in two. */
+export function isEdge(words: Word[], at: number): boolean {
+  if (at === 0 || at === words.length || words[at].startsPart) return true;
+  return [words[at - 1], words[at]].some(
+    ({ kind, text }) => kind === 'number' || kind === 'streetType' || NEARBY.has(text),
+  );
+}
+
+export function listMentions(atlas: Atlas, words: Word[], allowTypo: boolean): Mention[] {
+  const mentions: Mention[] = [];
+  for (let from = 0; from < words.length; from++)
+    for (let to = from + 1; to <= Math.min(words.length, from + MAX_NAME_WORDS); to++) {
+      const hits = lookUp(atlas, words.slice(from, to), allowTypo && isEdge(words, from));
+      const streets = hits.filter(({ entry }) => atlas.kind(entry) === 'street');
+      const isBareNumber = to === from + 1 && words[from].kind !== 'name';
+      const places = isBareNumber ? [] : hits.filter(({ entry }) => atlas.kind(entry) !== 'street');
+      if (streets.length + places.length > 0) mentions.push({ from, to, streets, places });
+    }
+  return mentions;
+}

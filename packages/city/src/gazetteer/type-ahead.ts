@@ -1,0 +1,82 @@
+import type { LatLng, Place } from '../city';
+import type { Atlas } from './atlas';
+import { geocode, MAX_ADDRESS_LENGTH } from './geocode';
+import type { Labels } from './labels';
+import { isLatin, searchKey, splitType } from './name-forms';
+import { gapM, toSpot } from './plane';
+import { bisect, ownerOf } from './section';
+import { skeleton, spell, spellingCost } from './spelling';
+
+const MAX_SOUND_ALIKES = 600;
+
+export class TypeAhead {
+  private readonly lineStart = [0];
+
+  constructor(
+    private readonly atlas: Atlas,
+    private readonly labels: Labels,
+  ) {
+    for (const { index } of atlas.text.searchText.matchAll(/\n/g)) this.lineStart.push(index + 1);
+  }
+
+  search(text: string, { near, limit = 8 }: { near?: LatLng; limit?: number } = {}): Place[] {
+    const { atlas } = this;
+    const costs =
+      text.length > MAX_ADDRESS_LENGTH ? new Map<number, number>() : this.complete(text, limit);
+    const origin = near && toSpot(near.lng, near.lat);
+    const ranked = [...costs]
+      .map(([entry, cost]) => {
+        const awayKm = origin ? gapM(origin, atlas.centre(entry)) / 1000 : 0;
+        // Kinds are listed from large to small, and only well-known places have two names.
+        const obscurity = 0.15 * atlas.arrays.kind[entry] + (atlas.text.en[entry] ? 0 : 0.5);
+        return { entry, cost: cost + obscurity + 0.25 * Math.log1p(awayKm) };
+      })
+      .sort((a, b) => a.cost - b.cost)
+      .slice(0, 2 * limit)
+      .map(({ entry }) => {
+        const match = ['street', 'landmark'].includes(atlas.kind(entry)) ? 'street' : 'area';
+        return this.labels.toPlace({ entry, spot: atlas.centre(entry), match });
+      });
+    // What no single name begins with may be a whole address, or a pasted position.
+    const whole = ranked.length === 0 ? geocode(atlas, this.labels, text) : null;
+    const places = whole ? [...(whole.best ? [whole.best] : []), ...whole.alternatives] : ranked;
+    return places
+      .filter((place, i) => places.findIndex(({ label }) => label.ar === place.label.ar) === i)
+      .slice(0, limit);
+  }
+
+  private complete(text: string, limit: number): Map<number, number> {
+    const { searchText, skeletons, spellings } = this.atlas.text;
+    const costs = new Map<number, number>();
+    const offer = (entry: number, cost: number): void => {
+      costs.set(entry, Math.min(cost, costs.get(entry) ?? Infinity));
+    };
+    const key = searchKey(text).replace(/^ شارع(?= )/, '');
+    if (key.length < 3) return costs;
+    for (let at = searchText.indexOf(key); at >= 0; at = searchText.indexOf(key, at + 1)) {
+      const opensName = /(^|[|\n]| شارع)$/.test(searchText.slice(Math.max(0, at - 5), at));
+      const endsWord = /^[ |\n]?$/.test(searchText.charAt(at + key.length));
+      offer(ownerOf(this.lineStart, at), (opensName ? 0 : 0.6) + (endsWord ? 0 : 0.2));
+    }
+
+    const { words } = splitType(text);
+    const spelling = spell(words);
+    const sounds = skeleton(spelling);
+    if (costs.size >= limit || sounds.length < 2 || !isLatin(words)) return costs;
+    const first = bisect(skeletons.length, (form) => skeletons[form] < sounds);
+    for (
+      let form = first;
+      form < first + MAX_SOUND_ALIKES && skeletons[form]?.startsWith(sounds);
+      form++
+    )
+      for (
+        let end = spelling.length >> 1;
+        end <= Math.min(spellings[form].length, spelling.length + 4);
+        end++
+      ) {
+        const cost = spellingCost(spelling, spellings[form].slice(0, end), true, 0.5);
+        if (cost < Infinity) offer(this.atlas.arrays.formEntry[form], 0.4 + 2 * cost);
+      }
+    return costs;
+  }
+}
