@@ -1,0 +1,23 @@
+import { FleetProvider } from '@fleet/client';
+import { useFonts } from 'expo-font';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { client } from './src/api/client';
+import { AppFrame } from './src/AppFrame';
+import { Prompts } from './src/components';
+import { fontFiles } from './src/fonts';
+import { EntryGate } from './src/navigation/EntryGate';
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  return (
+    <FleetProvider client={client}>
+      <SafeAreaProvider>
+        <AppFrame>
+          {(fontsLoaded || fontError) && <EntryGate />}
+          <Prompts />
+        </AppFrame>
+      </SafeAreaProvider>
+    </FleetProvider>
+  );
+}

@@ -1,0 +1,135 @@
+import { useText } from '@fleet/client';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ColorName, colors, fonts, radii, sizes, surface } from '../theme';
+import { useDirection } from './direction';
+import { Icon, type IconName } from './Icon';
+import { Column, Tappable } from './layout';
+import { messages } from './messages';
+import { Text } from './Text';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const { label, hint, error } = props;
+  return (
+    <Column gap={6}>
+      <Text variant="strong" color="secondary">
+        {label}
+      </Text>
+      {props.children}
+      {error ? (
+        <Text role="alert" variant="detail" color="dangerText">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="detail">{hint}</Text> : null}
+    </Column>
+  );
+}
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  /** For phones, emails and numbers, which read left to right in both languages. */
+  ltr?: boolean;
+  /** Large, spaced capitals for a short code. */
+  code?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare text box. Forms use `TextField`. */
+export function Input({ label, invalid, ltr, code, style, ...props }: InputProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const readers = useDirection();
+  const dir = ltr || code ? 'ltr' : readers;
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.hint}
+      selectionColor={colors.lines}
+      keyboardAppearance="dark"
+      {...(code && { autoCapitalize: 'characters', autoCorrect: false })}
+      {...props}
+      {...{ dir, 'aria-invalid': invalid }}
+      onFocus={() => setFocused(true)}
+      onBlur={(event) => {
+        setFocused(false);
+        props.onBlur?.(event);
+      }}
+      style={[
+        styles.box,
+        styles.text,
+        { textAlign: readers === 'rtl' ? 'right' : 'left', writingDirection: dir },
+        props.multiline && styles.multiline,
+        code && styles.code,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+    />
+  );
+}
+
+interface PickerBoxProps extends FieldFrameProps {
+  icon: IconName;
+  accent?: ColorName;
+  /** What was chosen, in words. */
+  text?: string;
+  placeholder?: string;
+  onPress: () => void;
+}
+
+/** Looks like a text box, and opens a chooser. */
+export function PickerBox(props: PickerBoxProps): ReactElement {
+  const t = useText(messages);
+  const { label, text, error } = props;
+  return (
+    <FieldFrame {...props}>
+      <Tappable
+        aria-label={text ? `${label}: ${text}` : label}
+        onPress={props.onPress}
+        style={[styles.box, styles.picker, !!error && styles.invalid]}
+      >
+        <Icon name={props.icon} color={props.accent ?? 'secondary'} />
+        <Text grow variant={text ? 'strong' : 'body'} color={text ? 'text' : 'hint'}>
+          {text ?? props.placeholder ?? t('choose')}
+        </Text>
+      </Tappable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...surface,
+    borderColor: colors.borderStrong,
+    minHeight: sizes.secondaryButton,
+    borderRadius: radii.input,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  text: {
+    color: colors.text,
+    fontFamily: fonts.body,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  code: {
+    fontFamily: fonts.black,
+    fontSize: 28,
+    letterSpacing: 8,
+    textAlign: 'center',
+    textTransform: 'uppercase',
+  },
+  focused: { borderColor: colors.lines },
+  invalid: { borderColor: colors.danger },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, Platform, type TextProps as NativeProps } from 'react-native';
+import { type ColorName, colors, typeScale } from '../theme';
+import { useDirection } from './direction';
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  center?: boolean;
+  /** Takes the free width of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+/** Phones read `left` as the start of the line; a browser starts there unless told otherwise. */
+const lineStart = Platform.OS === 'web' ? undefined : 'left';
+
+export function Text({
+  variant = 'body',
+  color = variant === 'detail' ? 'secondary' : 'text',
+  center,
+  grow,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const dir = useDirection();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      {...{ dir }}
+      style={[
+        typeScale[variant],
+        { color: colors[color], textAlign: center ? 'center' : lineStart, writingDirection: dir },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

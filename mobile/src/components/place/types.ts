@@ -1,0 +1,5 @@
+import type { LatLng } from '@fleet/contracts';
+
+export interface Place extends LatLng {
+  label: string;
+}

@@ -1,0 +1,13 @@
+import type { LatLng } from '@fleet/contracts';
+import * as Location from 'expo-location';
+
+/** Asks for the permission if need be. Null when it is refused or the phone has no fix. */
+export async function findMyPosition(): Promise<LatLng | null> {
+  try {
+    if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
+    const { coords } = await Location.getCurrentPositionAsync();
+    return { lat: coords.latitude, lng: coords.longitude };
+  } catch {
+    return null;
+  }
+}

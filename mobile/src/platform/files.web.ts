@@ -1,0 +1,16 @@
+import type { FileReply } from '@fleet/contracts';
+import { getDocumentAsync } from 'expo-document-picker';
+
+export async function pickFile(): Promise<{ name: string; bytes: Uint8Array } | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
+  return file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null;
+}
+
+/** A browser downloads it. */
+export async function shareFile({ bytes, contentType, fileName }: FileReply): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: contentType }));
+  link.download = fileName ?? 'export';
+  link.click();
+  URL.revokeObjectURL(link.href);
+}

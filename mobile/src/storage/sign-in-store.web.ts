@@ -1,0 +1,3 @@
+import { browserSignInStore } from '@fleet/client';
+
+export const signInStore = browserSignInStore('fleet-app');
