@@ -16,7 +16,8 @@ export function readAddress(address: string): Word[] {
       // "3rd floor" is the one form whose count comes first.
       if (text === 'floor' && countBefore) dropped.add(at).add(at - 1);
       else if (isCount(after)) dropped.add(at).add(at + 1);
-    } else if (BUILDINGS.has(text) && after?.kind === 'number') dropped.add(at);
+    } else if (BUILDINGS.has(text) && after?.kind === 'number' && before?.kind !== 'streetType')
+      dropped.add(at);
     else if (/^[abcابج]$/.test(text) && before?.kind === 'number' && at === 1) dropped.add(at);
   });
   return words

@@ -14,10 +14,14 @@ export const REACH_M: Record<Kind, number> = {
 
 /** Reads a section's columns as entries. */
 export class Atlas {
+  private readonly extents: Float32Array;
+
   constructor(
     readonly arrays: GazetteerArrays,
     readonly text: GazetteerText,
-  ) {}
+  ) {
+    this.extents = new Float32Array(arrays.kind.length);
+  }
 
   kind(entry: number): Kind {
     return KINDS[this.arrays.kind[entry]];
@@ -51,7 +55,19 @@ export class Atlas {
     return houses;
   }
 
-  contains(boundary: number, spot: Spot): boolean {
+  /** How far an entry's line reaches from its centre. */
+  extentM(entry: number): number {
+    if (this.extents[entry] > 0) return this.extents[entry];
+    const { segmentStart, segments } = this.arrays;
+    const centre = this.centre(entry);
+    let extentM = 0;
+    for (let at = 4 * segmentStart[entry]; at < 4 * segmentStart[entry + 1]; at += 2)
+      extentM = Math.max(extentM, gapM(centre, { x: segments[at], y: segments[at + 1] }));
+    this.extents[entry] = extentM;
+    return this.extents[entry];
+  }
+
+  private contains(boundary: number, spot: Spot): boolean {
     const { segmentStart, segments } = this.arrays;
     let inside = false;
     for (let i = segmentStart[boundary]; i < segmentStart[boundary + 1]; i++)
@@ -59,7 +75,10 @@ export class Atlas {
     return inside;
   }
 
+  /** Exact within four reaches of the entry, and a lower bound beyond. */
   distanceM(entry: number, spot: Spot): number {
+    const atLeastM = gapM(this.centre(entry), spot) - this.extentM(entry);
+    if (atLeastM > 4 * REACH_M[this.kind(entry)]) return atLeastM;
     if (this.kind(entry) === 'boundary' && this.contains(entry, spot)) return 0;
     const { segmentStart, segments } = this.arrays;
     let least = gapM(this.centre(entry), spot);

@@ -1,9 +1,10 @@
 import type { NameData, PackSection } from '../map-data';
 import { listEntries } from './entries';
 import { assignHouses } from './houses';
-import { allNames, nameForms, searchKey } from './name-forms';
+import { allNames, nameForms, searchKey, splitType } from './name-forms';
 import { KINDS, LATIN_FORM, SHORT_FORM, type GazetteerArrays, type GazetteerText } from './section';
 import { skeleton } from './spelling';
+import { STREET_TYPE_NAMES } from './vocabulary';
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
@@ -24,6 +25,9 @@ export function buildGazetteer(data: NameData): PackSection {
   });
   const arrays: GazetteerArrays = {
     kind: Uint8Array.from(entries, ({ kind }) => KINDS.indexOf(kind)),
+    streetType: Uint8Array.from(entries, ({ name }) =>
+      Math.max(0, STREET_TYPE_NAMES.indexOf(splitType(allNames(name)[0]).type)),
+    ),
     centre: Float32Array.from(entries.flatMap(({ centre }) => [centre.x, centre.y])),
     segmentStart,
     segments: Float32Array.from(entries.flatMap(({ segments }) => segments)),

@@ -58,5 +58,5 @@ export function nameForms(name: MapName, isStreet: boolean): Form[] {
 /** Words as type-ahead compares them, each after a space. */
 export const searchKey = (text: string): string =>
   toWords(text)
-    .map((word) => ` ${word.text.replace(/^ال(?=..)/, '')}`)
+    .map((word) => ` ${word.text.replace(/^ال/, '')}`)
     .join('');

@@ -2,9 +2,8 @@ import type { MatchLevel } from '../city';
 import { REACH_M, type Atlas } from './atlas';
 import { ELSEWHERE, isRegion, misfits, readContext, type Context } from './context';
 import { isEdge, type Hit, type Mention } from './mentions';
-import { splitType } from './name-forms';
 import type { Spot } from './plane';
-import { NEARBY } from './vocabulary';
+import { NEARBY, STREET_TYPE_NAMES } from './vocabulary';
 import type { Word } from './words';
 
 /** One way to understand an address. The cheapest wins; a wrong letter costs 1. */
@@ -41,6 +40,12 @@ function place(
 
 function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: number): Reading[] {
   const { entry } = hit;
+  // Most streets of a common name are in other districts, and their houses need no look.
+  const middle = place(atlas, context, atlas.centre(entry));
+  if (middle.contradicted && atlas.extentM(entry) < REACH_M.street)
+    return [
+      { ...middle, entry, cost: middle.cost + hit.cost + MISSING_HOUSE_COST, match: 'street' },
+    ];
   const houses = houseNumber === undefined ? [] : atlas.houses(entry);
   const exact = houses
     .filter(({ number }) => number === houseNumber)
@@ -74,6 +79,27 @@ function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: numb
   return [...exact, { ...best, entry, cost, match: 'street' }];
 }
 
+/** Where the word for "street" stands that belongs to this name. */
+function findType(words: Word[], { from, to }: Mention): number | undefined {
+  const [before, after] = [words[from - 1], words[to]];
+  // In "Haram St Giza" the type is spent on the name before it.
+  const isSpent = before?.trails && !before.startsPart && words[from - 2].kind === 'name';
+  if (before?.kind === 'streetType' && !words[from].startsPart && !isSpent) return from - 1;
+  // In "12 Street 9" the 12 is a house.
+  const isHouse = words[to - 1].kind === 'number' && words[to + 1]?.startsPart === false;
+  return after?.trails && !after.startsPart && !isHouse ? to : undefined;
+}
+
+/** Where the numbers stand that are part of no name, and so may be the house's. */
+function spareNumbers(words: Word[], subject: Mention, { clues }: Context): number[] {
+  return [...words.keys()].filter(
+    (at) =>
+      words[at].kind === 'number' &&
+      (words[at - 1]?.kind !== 'streetType' || words[at].startsPart) &&
+      ![subject, ...clues].some(({ from, to }) => at >= from && at < to),
+  );
+}
+
 function streetReadings(
   atlas: Atlas,
   words: Word[],
@@ -85,16 +111,10 @@ function streetReadings(
   const endsClean = isEdge(words, to) || !context.unknown.includes(to);
   // Half of a longer name is another street.
   if (!startsClean || !endsClean) return [];
-  const typeAt = [from - 1, to].find(
-    (at) => words[at]?.kind === 'streetType' && !words[Math.max(at, from)].startsPart,
-  );
+  const typeAt = findType(words, mention);
   const start = typeAt === from - 1 ? typeAt : from;
-  const isFree = (at: number): boolean =>
-    words[at]?.kind === 'number' &&
-    (at < from || at >= to) &&
-    words[at - 1]?.kind !== 'streetType' &&
-    !context.clues.some((clue) => at >= clue.from && at < clue.to);
-  const numberAt = [start - 1, ...words.keys()].find(isFree);
+  const numbers = spareNumbers(words, mention, context);
+  const numberAt = numbers.includes(start - 1) ? start - 1 : numbers.at(0);
   const isMarked = typeAt !== undefined || numberAt === start - 1;
   const namesArea = mention.places.some(
     ({ entry, cost }) => cost < 0.6 && atlas.kind(entry) !== 'landmark',
@@ -103,10 +123,10 @@ function streetReadings(
   const isNearby = NEARBY.has(words[start - 1]?.text);
   const houseNumber = numberAt === undefined || isNearby ? undefined : Number(words[numberAt].text);
   const type = typeAt === undefined ? '' : words[typeAt].text;
-  const strayNumbers = words.filter((_, at) => at !== numberAt && isFree(at)).length;
+  const strayNumbers = Math.max(0, numbers.length - 1);
   return mention.streets.flatMap((hit) => {
-    const ownType = splitType(atlas.text.ar[hit.entry]).type || 'شارع';
-    const typeCost = ownType === (type || 'شارع') ? 0 : type ? 0.4 : 0.15;
+    const ownType = STREET_TYPE_NAMES[atlas.arrays.streetType[hit.entry]];
+    const typeCost = ownType === (type || 'شارع') ? 0 : type ? 0.55 : 0.15;
     const extra = typeCost + (isMarked ? 0 : 0.4) + (isNearby ? 1 : 0) + strayNumbers;
     return readStreet(atlas, context, hit, houseNumber).map((reading) => ({
       ...reading,
@@ -118,18 +138,16 @@ function streetReadings(
 function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: Context): Reading[] {
   const { from, to } = mention;
   const isWhole = isEdge(words, from) && isEdge(words, to);
-  const isStreetName =
-    words[from - 1]?.kind === 'streetType' ||
-    (words[to]?.kind === 'streetType' && !words[to].startsPart);
+  const isStreetName = findType(words, mention) !== undefined;
   if (isStreetName || (isRegion(words, mention) && words.length > 1)) return [];
-  const hasNumber = words.some(({ kind }, at) => kind === 'number' && (at < from || at >= to));
+  const hasNumber = spareNumbers(words, mention, context).length > 0;
   return mention.places.flatMap(({ entry, cost }): Reading[] => {
     const kind = atlas.kind(entry);
     if (!isWhole && (kind === 'landmark' || cost > 0.5 || !isEdge(words, to))) return [];
     const placed = place(atlas, context, atlas.centre(entry));
     // The smallest place says most. A boundary's middle may be desert, so a named point is better.
     const vagueness =
-      kind === 'boundary' ? 0.9 : kind === 'landmark' ? 0.7 : REACH_M[kind] / 20_000;
+      kind === 'boundary' ? 0.9 : kind === 'landmark' ? 0.25 : REACH_M[kind] / 20_000;
     const total =
       placed.cost + cost + vagueness + (isWhole ? 0 : 0.5) + (hasNumber ? AREA_ONLY_COST : 0);
     return [
@@ -143,14 +161,18 @@ function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: C
   });
 }
 
+/** Cheapest first. Subjects that leave too much unexplained to be offered are not worked out. */
 export function listReadings(atlas: Atlas, words: Word[], mentions: Mention[]): Reading[] {
-  return mentions
-    .flatMap((mention) => {
-      const context = readContext(atlas, words, mentions, mention);
-      return [
-        ...streetReadings(atlas, words, mention, context),
-        ...placeReadings(atlas, words, mention, context),
-      ];
-    })
-    .sort((a, b) => a.cost - b.cost);
+  const subjects = mentions
+    .map((mention) => ({ mention, context: readContext(atlas, words, mentions, mention) }))
+    .sort((a, b) => a.context.cost - b.context.cost);
+  const readings: Reading[] = [];
+  for (const { mention, context } of subjects) {
+    if (readings.some(({ cost, contradicted }) => !contradicted && cost + 1 < context.cost)) break;
+    readings.push(
+      ...streetReadings(atlas, words, mention, context),
+      ...placeReadings(atlas, words, mention, context),
+    );
+  }
+  return readings.sort((a, b) => a.cost - b.cost);
 }

@@ -14,6 +14,8 @@ export const SHORT_FORM = 2;
 /** An entry is a street, a boundary or a place. Columns named `…Start` index the columns after them. */
 export type GazetteerArrays = {
   kind: Uint8Array;
+  /** Indexes `STREET_TYPE_NAMES`. */
+  streetType: Uint8Array;
   /** `x, y` for each entry. */
   centre: Float32Array;
   segmentStart: Uint32Array;

@@ -89,11 +89,9 @@ const grid = new Float32Array((MAX_LETTERS + 1) ** 2);
 const endsArticle = (text: string, end: number): boolean =>
   end > 1 && text[end - 1] === 'ل' && 'اaeu'.includes(text[end - 2]);
 
-/** An edit distance in which a wrong letter costs 1 and a common variant far less. */
-export function spellingCost(a: string, b: string, latin: boolean, limit: number): number {
-  if (a === b) return 0;
-  if (Math.max(a.length, b.length) > MAX_LETTERS) return Infinity;
-  const { swap, skip } = latin ? LATIN : ARABIC;
+/** Fills `grid` with the cost of each pair of beginnings. Gives up, with false, past the limit. */
+function fillGrid(a: string, b: string, { swap, skip }: Costs, limit: number): boolean {
+  if (Math.max(a.length, b.length) > MAX_LETTERS) return false;
   const width = b.length + 1;
   let lastLeast = 0;
   for (let i = 0; i <= a.length; i++) {
@@ -113,9 +111,25 @@ export function spellingCost(a: string, b: string, latin: boolean, limit: number
       least = Math.min(least, cost);
     }
     // An article jumps a row, so one row over the limit is not yet the end.
-    if (least > limit && lastLeast > limit) return Infinity;
+    if (least > limit && lastLeast > limit) return false;
     lastLeast = least;
   }
-  const cost = grid[a.length * width + b.length];
+  return true;
+}
+
+/** An edit distance in which a wrong letter costs 1 and a common variant far less. */
+export function spellingCost(a: string, b: string, latin: boolean, limit: number): number {
+  if (a === b) return 0;
+  if (!fillGrid(a, b, latin ? LATIN : ARABIC, limit)) return Infinity;
+  const cost = grid[a.length * (b.length + 1) + b.length];
+  return cost <= limit ? cost : Infinity;
+}
+
+/** The cost of a Latin spelling against whichever beginning of the name suits it best. */
+export function prefixCost(typed: string, name: string, limit: number): number {
+  const start = name.slice(0, typed.length + 6);
+  if (!fillGrid(typed, start, LATIN, limit)) return Infinity;
+  const width = start.length + 1;
+  const cost = Math.min(...grid.subarray(typed.length * width, (typed.length + 1) * width));
   return cost <= limit ? cost : Infinity;
 }

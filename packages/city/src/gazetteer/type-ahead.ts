@@ -5,9 +5,9 @@ import type { Labels } from './labels';
 import { isLatin, searchKey, splitType } from './name-forms';
 import { gapM, toSpot } from './plane';
 import { bisect, ownerOf } from './section';
-import { skeleton, spell, spellingCost } from './spelling';
+import { prefixCost, skeleton, spell } from './spelling';
 
-const MAX_SOUND_ALIKES = 600;
+const MAX_SOUND_ALIKES = 3000;
 
 export class TypeAhead {
   private readonly lineStart = [0];
@@ -27,8 +27,11 @@ export class TypeAhead {
     const ranked = [...costs]
       .map(([entry, cost]) => {
         const awayKm = origin ? gapM(origin, atlas.centre(entry)) / 1000 : 0;
-        // Kinds are listed from large to small, and only well-known places have two names.
-        const obscurity = 0.15 * atlas.arrays.kind[entry] + (atlas.text.en[entry] ? 0 : 0.5);
+        // Kinds are listed from large to small. Long streets and twice-named places are better known.
+        const obscurity =
+          0.15 * atlas.arrays.kind[entry] +
+          (atlas.text.en[entry] ? 0 : 0.2) -
+          0.3 * Math.log1p(atlas.extentM(entry) / 1000);
         return { entry, cost: cost + obscurity + 0.25 * Math.log1p(awayKm) };
       })
       .sort((a, b) => a.cost - b.cost)
@@ -52,10 +55,11 @@ export class TypeAhead {
       costs.set(entry, Math.min(cost, costs.get(entry) ?? Infinity));
     };
     const key = searchKey(text).replace(/^ شارع(?= )/, '');
-    if (key.length < 3) return costs;
+    if (key.trim().length < 2 || key === ' شارع') return costs;
     for (let at = searchText.indexOf(key); at >= 0; at = searchText.indexOf(key, at + 1)) {
-      const opensName = /(^|[|\n]| شارع)$/.test(searchText.slice(Math.max(0, at - 5), at));
-      const endsWord = /^[ |\n]?$/.test(searchText.charAt(at + key.length));
+      const opensName =
+        at === 0 || '|\n'.includes(searchText[at - 1]) || searchText.endsWith(' شارع', at);
+      const endsWord = ' |\n'.includes(searchText.charAt(at + key.length));
       offer(ownerOf(this.lineStart, at), (opensName ? 0 : 0.6) + (endsWord ? 0 : 0.2));
     }
 
@@ -68,15 +72,10 @@ export class TypeAhead {
       let form = first;
       form < first + MAX_SOUND_ALIKES && skeletons[form]?.startsWith(sounds);
       form++
-    )
-      for (
-        let end = spelling.length >> 1;
-        end <= Math.min(spellings[form].length, spelling.length + 4);
-        end++
-      ) {
-        const cost = spellingCost(spelling, spellings[form].slice(0, end), true, 0.5);
-        if (cost < Infinity) offer(this.atlas.arrays.formEntry[form], 0.4 + 2 * cost);
-      }
+    ) {
+      const cost = prefixCost(spelling, spellings[form], 0.5);
+      if (cost < Infinity) offer(this.atlas.arrays.formEntry[form], 0.2 + 4 * cost);
+    }
     return costs;
   }
 }

@@ -19,6 +19,8 @@ export const STREET_TYPES = synonyms(
   'كوبري bridge kobri kobry',
 );
 
+export const STREET_TYPE_NAMES = [...new Set(STREET_TYPES.values())];
+
 export const SYNONYMS = synonyms(
   'دكتور الدكتور د dr doctor',
   'مسجد جامع masjid masged',
@@ -40,6 +42,9 @@ export const ORDINALS = synonyms(
   '10 عاشر عاشره tenth asher 3asher',
 );
 
+export const TRAILING_TYPES = set(
+  'st str street alley lane road rd axis corridor square sq bridge',
+);
 export const FILLERS = set('el al the of رقم no مكرر bis');
 export const INDOORS = set('دور الدور طابق الطابق شقه الشقه floor fl flat apt apartment');
 export const INDOOR_LEVELS = set('الارضي ارضي الاخير ground');

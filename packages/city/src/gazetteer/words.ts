@@ -1,10 +1,12 @@
-import { FILLERS, ORDINALS, STREET_TYPES, SYNONYMS } from './vocabulary';
+import { FILLERS, ORDINALS, STREET_TYPES, SYNONYMS, TRAILING_TYPES } from './vocabulary';
 
 export interface Word {
   text: string;
   kind: 'name' | 'number' | 'ordinal' | 'streetType';
   /** A comma or dash comes before it. */
   startsPart: boolean;
+  /** A street type in English, which can follow its name. */
+  trails?: boolean;
 }
 
 const FOLDED: Record<string, string> = { ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ڤ: 'ف', چ: 'ج', پ: 'ب' };
@@ -29,7 +31,7 @@ function classify(token: string): Omit<Word, 'startsPart'> {
     /^(\d+)(?:st|nd|rd|th)$/.exec(token)?.[1] ?? ORDINALS.get(token.replace(/^ال/, ''));
   if (ordinal) return { text: ordinal, kind: 'ordinal' };
   const type = STREET_TYPES.get(token);
-  if (type) return { text: type, kind: 'streetType' };
+  if (type) return { text: type, kind: 'streetType', trails: TRAILING_TYPES.has(token) };
   return { text: SYNONYMS.get(token) ?? token, kind: 'name' };
 }
 
