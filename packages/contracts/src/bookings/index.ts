@@ -1,1 +1,4 @@
-export {};
+export * from './api';
+export * from './boarding-pass';
+export * from './dtos';
+export * from './views';
