@@ -1,0 +1,78 @@
+import { alpha, Badge, Box, Group, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { colors, toneColors, type Tone } from '../theme';
+
+export function StatusPill({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
+  return (
+    <Badge
+      component="span"
+      c={toneColors[tone]}
+      bg={alpha(toneColors[tone], 0.15)}
+      h={24}
+      fz={12}
+      miw="max-content"
+    >
+      {children}
+    </Badge>
+  );
+}
+
+/** Keeps a phone number, code or time range in its order inside Arabic text. */
+export function Ltr({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <bdi dir="ltr" style={{ whiteSpace: 'nowrap' }}>
+      {children}
+    </bdi>
+  );
+}
+
+export function Plate({ children }: { children: string }): ReactNode {
+  return (
+    <Badge
+      component="span"
+      radius="xs"
+      c={colors.page}
+      bg={colors.text}
+      px={7}
+      h={22}
+      fz={12}
+      miw="max-content"
+    >
+      <bdi>{children}</bdi>
+    </Badge>
+  );
+}
+
+/** A table cell's main text, with a quieter line under it. */
+export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode }): ReactNode {
+  return (
+    <Box miw={0} style={{ overflowWrap: 'break-word' }}>
+      <Text component="div" size="sm" fw={600}>
+        <bdi>{main}</bdi>
+      </Text>
+      {detail && (
+        <Text component="div" size="xs" c="dimmed">
+          {detail}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+/** Rows of label and value. */
+export function Facts({ facts }: { facts: { label: string; value: ReactNode }[] }): ReactNode {
+  return (
+    <Stack component="dl" gap="xs" m={0}>
+      {facts.map(({ label, value }) => (
+        <Group key={label} justify="space-between" wrap="nowrap" align="baseline">
+          <Text component="dt" size="sm" c="dimmed" flex="none">
+            {label}
+          </Text>
+          <Text component="dd" size="sm" fw={600} ta="end">
+            {value ?? '—'}
+          </Text>
+        </Group>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,30 @@
+import { useText } from '@fleet/client';
+import { Box } from '@mantine/core';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { colors, mapColors } from '../../theme';
+import { Boundary } from '../Boundary';
+import { kitMessages } from '../messages';
+import { EmptyState } from '../states';
+import type { MapViewProps } from './types';
+
+const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
+
+/** MapLibre loads when the first map is shown. A browser without WebGL keeps the rest of the page. */
+export function MapView({ height = 420, ...props }: MapViewProps): ReactNode {
+  const t = useText(kitMessages);
+  return (
+    <Box
+      h={height}
+      bg={mapColors.land}
+      bd={`1px solid ${colors.border}`}
+      bdrs="lg"
+      style={{ overflow: 'hidden', isolation: 'isolate' }}
+    >
+      <Boundary fallback={<EmptyState title={t('mapFailed')} hint={t('mapFailedHint')} />}>
+        <Suspense>
+          <MapCanvas {...props} />
+        </Suspense>
+      </Boundary>
+    </Box>
+  );
+}

@@ -1,0 +1,94 @@
+import { useErrorText, useText } from '@fleet/client';
+import { Button, Skeleton, Stack, Text, ThemeIcon } from '@mantine/core';
+import { IconAlertTriangle, IconInbox, type Icon } from '@tabler/icons-react';
+import type { ReactNode } from 'react';
+import { kitMessages } from './messages';
+
+export interface EmptyStateProps {
+  title: string;
+  /** What to do next. */
+  hint?: string;
+  icon?: Icon;
+  action?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  hint,
+  icon: Glyph = IconInbox,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <Stack align="center" gap={4} px="lg" py={36} ta="center">
+      <ThemeIcon size={48} radius="xl" color="dark.5" c="dimmed" mb={6}>
+        <Glyph size={24} stroke={1.6} />
+      </ThemeIcon>
+      <Text fw={700}>{title}</Text>
+      {hint && (
+        <Text size="sm" c="dimmed" maw={440}>
+          {hint}
+        </Text>
+      )}
+      {action && <div style={{ marginTop: 12 }}>{action}</div>}
+    </Stack>
+  );
+}
+
+export function LoadingState(): ReactNode {
+  const t = useText(kitMessages);
+  return (
+    <Stack role="status" aria-label={t('loading')} p="lg" gap="md">
+      {['90%', '75%', '55%'].map((width) => (
+        <Skeleton key={width} h={18} w={width} />
+      ))}
+    </Stack>
+  );
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}): ReactNode {
+  const t = useText(kitMessages);
+  const errorText = useErrorText();
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={IconAlertTriangle}
+        title={t('loadFailed')}
+        hint={errorText(error)}
+        action={
+          <Button variant="default" onClick={() => onRetry()}>
+            {t('retry')}
+          </Button>
+        }
+      />
+    </div>
+  );
+}
+
+/** The part of a `useEndpoint` result that the kit reads. */
+export interface Loadable<T> {
+  data: T | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** Renders its children once the data is there, and the loading or error state until then. */
+export function Loaded<T>({
+  query,
+  children,
+}: {
+  query: Loadable<T>;
+  children: (data: T) => ReactNode;
+}): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  );
+}

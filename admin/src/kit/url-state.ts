@@ -1,0 +1,38 @@
+import { useSearchParams } from 'react-router';
+
+/** A filter kept in the address, so that it survives a reload. Changing one goes back to page 1. */
+export function useUrlState<Value extends string = string>(
+  name: string,
+  fallback: NoInfer<Value>,
+  choices?: readonly Value[],
+): [Value, (value: Value | null) => void] {
+  const [params, setParams] = useSearchParams();
+  const given = params.get(name) as Value | null;
+  const set = (value: Value | null): void => {
+    // The router's own copy lags a render behind, which would lose the first of two quick changes.
+    const next = new URLSearchParams(location.search);
+    next.delete('page');
+    if (value && value !== fallback) next.set(name, value);
+    else next.delete(name);
+    setParams(next, { replace: true });
+  };
+  return [given && (choices?.includes(given) ?? true) ? given : fallback, set];
+}
+
+export interface Paging {
+  /** Spread this into a paged route's query. */
+  query: { offset: number; limit: number };
+  page: number;
+  setPage: (page: number) => void;
+}
+
+/** Give a `name` to the second table of a page. */
+export function usePaging(limit = 25, name = 'page'): Paging {
+  const [text, setText] = useUrlState(name, '1');
+  const page = Math.max(1, Number.parseInt(text, 10) || 1);
+  return {
+    query: { offset: (page - 1) * limit, limit },
+    page,
+    setPage: (to) => setText(String(to)),
+  };
+}

@@ -1,0 +1,3 @@
+import type { ConsoleRoute } from '../../kit/console-route';
+
+export const studioRoutes: ConsoleRoute[] = [];

@@ -1,0 +1,83 @@
+import { useClient, useEndpoint, useFormat, useMe, useText, words } from '@fleet/client';
+import { companyApi, partnerApi } from '@fleet/contracts';
+import { AppShell, Box, Button, Group, Text } from '@mantine/core';
+import { IconLogout } from '@tabler/icons-react';
+import type { ReactNode } from 'react';
+import { NavLink } from 'react-router';
+import { navGroups, type ConsoleRoute } from '../kit/console-route';
+import { TwoLines } from '../kit/labels';
+import { Brand, LanguageSwitch } from './Brand';
+import { Inbox } from './Inbox';
+import { messages } from './messages';
+
+export function Sidebar({
+  routes,
+  onNavigate,
+}: {
+  routes: ConsoleRoute[];
+  onNavigate: () => void;
+}): ReactNode {
+  const t = useText(messages);
+  const word = useText(words);
+  const format = useFormat();
+  const me = useMe();
+  const { session } = useClient();
+  const company = useEndpoint(companyApi.get, me.roles.includes('companyAdmin') ? {} : null).data;
+  const partner = useEndpoint(partnerApi.get, me.roles.includes('partner') ? {} : null).data;
+  const detail = [me.name, me.isSample && t('sample')].filter(Boolean).join(' · ');
+  const places = [company?.name, partner?.name, me.roles.includes('operator') && word('operator')];
+
+  return (
+    <>
+      <Group justify="space-between" wrap="nowrap" gap={0} ps="lg" pe="sm" py="md">
+        <Brand />
+        <Inbox />
+      </Group>
+      <AppShell.Section grow px="sm" style={{ overflowY: 'auto' }}>
+        {navGroups.map((group) => {
+          const links = routes.flatMap(({ path, nav }) =>
+            nav?.group === group ? { path, ...nav } : [],
+          );
+          return (
+            links.length > 0 && (
+              <Box key={group} mb="xs">
+                <Text size="xs" c="dimmed" px="sm" py={4}>
+                  {t(group)}
+                </Text>
+                {links.map(({ path, label, icon: Glyph }) => (
+                  <NavLink
+                    key={path}
+                    to={path}
+                    className="sidebar-link mantine-focus-auto"
+                    onClick={onNavigate}
+                  >
+                    <Glyph size={18} stroke={1.7} />
+                    {format.name(label)}
+                  </NavLink>
+                ))}
+              </Box>
+            )
+          );
+        })}
+      </AppShell.Section>
+      <Box p="sm" className="sidebar-foot">
+        <Box px="sm" mb={6}>
+          <TwoLines main={places.filter(Boolean).join(' · ')} detail={detail} />
+        </Box>
+        <Group justify="space-between" gap={0}>
+          <LanguageSwitch />
+          <Button
+            variant="subtle"
+            color="gray"
+            size="xs"
+            px="xs"
+            leftSection={<IconLogout size={16} className="mantine-rotate-rtl" />}
+            onClick={() => session.signOut()}
+          >
+            {t('signOut')}
+          </Button>
+        </Group>
+      </Box>
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+body {
+  font-variant-numeric: tabular-nums;
+}
+
+.mantine-Input-input:not(:disabled) {
+  background-color: var(--console-page);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-weight: 600;
+}
+
+.mantine-Modal-content,
+.mantine-Modal-header,
+.mantine-Drawer-content,
+.mantine-Drawer-header {
+  background-color: var(--console-card);
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--console-border);
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font-size: 18px;
+  font-weight: 700;
+}
+
+.mantine-Badge-root {
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+/* Cairo's Arabic letters rise and fall past Mantine's one-line boxes. */
+.mantine-Button-label,
+.mantine-Badge-label {
+  line-height: 1.8;
+  text-box-trim: none;
+}
+
+.mantine-Table-th {
+  color: var(--console-muted);
+  font-size: 12px;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.mantine-Table-thead {
+  background-color: color-mix(in srgb, var(--console-page) 55%, var(--console-card));
+}
+
+/* Digits keep their order in Arabic, but line up with the rest of the form. */
+[dir='rtl'] input[dir='ltr'] {
+  text-align: right;
+}
+
+.maplibregl-ctrl.maplibregl-ctrl-group,
+.maplibregl-ctrl.maplibregl-ctrl-attrib {
+  background-color: var(--console-card);
+  color: var(--console-muted);
+}
+
+.maplibregl-ctrl-group .maplibregl-ctrl-icon {
+  filter: invert(1);
+}
+
+.maplibregl-ctrl-group button + button {
+  border-top-color: var(--console-border);
+}
+
+.map-pin {
+  display: grid;
+  width: 28px;
+  height: 28px;
+  place-items: center;
+  border: 3px solid var(--console-text);
+  border-radius: 50%;
+  color: var(--console-sidebar);
+  font:
+    800 12px / 1 Cairo,
+    sans-serif;
+}
+
+.sidebar-link {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 6px 12px;
+  border: 1px solid transparent;
+  border-radius: 12px;
+  color: var(--mantine-color-dark-1);
+  font-size: 14px;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.sidebar-link:hover {
+  background-color: var(--console-page);
+}
+
+.sidebar-link.active {
+  border-color: var(--console-border);
+  background-color: var(--console-card);
+  color: var(--mantine-color-blue-4);
+}
+
+.sidebar-foot {
+  border-top: 1px solid var(--console-border);
+}
+
+.skip-link {
+  position: fixed;
+  z-index: 1000;
+  top: 8px;
+  inset-inline-start: 8px;
+}
+
+.skip-link:not(:focus) {
+  top: -100px;
+}
