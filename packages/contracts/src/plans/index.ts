@@ -1,1 +1,10 @@
-export {};
+export * from './plan.types';
+export * from './views';
+export * from './settings';
+export * from './figures';
+export * from './limits';
+export * from './chains';
+export * from './differences';
+export * from './paths';
+export * from './dtos';
+export * from './api';

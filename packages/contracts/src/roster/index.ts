@@ -1,1 +1,5 @@
-export {};
+export * from './import.types';
+export * from './roster.types';
+export * from './dtos';
+export * from './api';
+export * from './errors';
