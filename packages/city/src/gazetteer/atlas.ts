@@ -79,7 +79,7 @@ export class Atlas {
   distanceM(entry: number, spot: Spot): number {
     const atLeastM = gapM(this.centre(entry), spot) - this.extentM(entry);
     if (atLeastM > 4 * REACH_M[this.kind(entry)]) return atLeastM;
-    if (this.kind(entry) === 'boundary' && this.contains(entry, spot)) return 0;
+    if (atLeastM <= 0 && this.kind(entry) === 'boundary' && this.contains(entry, spot)) return 0;
     const { segmentStart, segments } = this.arrays;
     let least = gapM(this.centre(entry), spot);
     for (let i = segmentStart[entry]; i < segmentStart[entry + 1]; i++)

@@ -1,5 +1,5 @@
 import type { NameData, PackSection } from '../map-data';
-import { listEntries } from './entries';
+import { listEntries, type Entry } from './entries';
 import { assignHouses } from './houses';
 import { allNames, nameForms, searchKey, splitType } from './name-forms';
 import { KINDS, LATIN_FORM, SHORT_FORM, type GazetteerArrays, type GazetteerText } from './section';
@@ -7,6 +7,12 @@ import { skeleton } from './spelling';
 import { STREET_TYPE_NAMES } from './vocabulary';
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Kinds are listed from large to small. Long streets and twice-named places are better known. */
+function obscurityOf({ kind, name, segments }: Entry): number {
+  const fame = kind === 'street' ? 0.2 * Math.log1p(segments.length / 80) : 0;
+  return 0.15 * KINDS.indexOf(kind) + (name.en && name.ar ? 0 : 0.3) - Math.min(fame, 0.5);
+}
 
 export function buildGazetteer(data: NameData): PackSection {
   const entries = listEntries(data);
@@ -28,6 +34,7 @@ export function buildGazetteer(data: NameData): PackSection {
     streetType: Uint8Array.from(entries, ({ name }) =>
       Math.max(0, STREET_TYPE_NAMES.indexOf(splitType(allNames(name)[0]).type)),
     ),
+    obscurity: Float32Array.from(entries, obscurityOf),
     centre: Float32Array.from(entries.flatMap(({ centre }) => [centre.x, centre.y])),
     segmentStart,
     segments: Float32Array.from(entries.flatMap(({ segments }) => segments)),

@@ -61,11 +61,11 @@ export function readContext(
       hits.every(({ entry }) => atlas.kind(entry) === 'landmark');
     clues.push({ from, to, hits, cap: isLoose ? 1 : ELSEWHERE });
   }
-  const unknown = words.flatMap(({ kind, text }, at) =>
-    taken[at] || kind !== 'name' || [NEARBY, AREA_TYPES, REGIONS].some((set) => set.has(text))
-      ? []
-      : [at],
-  );
+  const isName = ({ kind, text }: Word, at: number): boolean =>
+    kind === 'name'
+      ? ![NEARBY, AREA_TYPES, REGIONS].some((set) => set.has(text))
+      : kind === 'number' && words[at - 1]?.kind === 'streetType' && !words[at].startsPart;
+  const unknown = words.flatMap((word, at) => (!taken[at] && isName(word, at) ? [at] : []));
   return { clues, unknown, cost: cost + 1.5 * unknown.length };
 }
 

@@ -99,7 +99,7 @@ describe('geocoding', () => {
 
   it('gives the same house however the address is typed', () => {
     const typed = fc.tuple(
-      fc.constantFrom('12', '١٢', '۱۲', 'رقم 12', '12 مكرر', '12/3'),
+      fc.constantFrom('12', '١٢', '۱۲', 'رقم 12', '12 مكرر ', '12/3'),
       fc.constantFrom(' ', ' ش ', ' شارع ', 'ش. '),
       fc.constantFrom('عباس العقاد', 'عبّاس العقـاد', 'عباس عقاد', 'ABBAS AL-AQQAD', 'Abas Elakad'),
       fc.constantFrom(' ', '، ', ' - ', ','),
@@ -171,6 +171,7 @@ describe('on the bundled outline', () => {
 
   it.each([
     ['Tagamoa', 'Fifth Settlement'],
+    ['road 9 maadi', 'Street 9, Maadi'],
     ['الحى السابع مدينه نصر', '7th District, Nasr City'],
     ['الحي السابع، اكتوبر', '7th District, October'],
   ])('knows %s', (text, name) => expect(cairo.geocode(text).best?.label.en).toBe(name));

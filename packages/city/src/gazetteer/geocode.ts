@@ -48,7 +48,8 @@ export function geocode(atlas: Atlas, labels: Labels, address: string): Geocoded
     listReadings(atlas, words, listMentions(atlas, words, allowTypo));
   let readings = read(false);
   const first = readings.find(({ contradicted }) => !contradicted);
-  if (!first || (first.match === 'area' && first.cost > 1.5)) readings = read(true);
+  const isUnsolved = !first || (first.match === 'area' && first.cost > 1.5);
+  if (isUnsolved && words.length <= MAX_WORDS / 2) readings = read(true);
 
   const winner = readings.find(({ contradicted }) => !contradicted);
   const distinct = winner ? [winner] : [];

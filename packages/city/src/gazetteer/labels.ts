@@ -49,7 +49,7 @@ export class Labels {
     const position = `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
     return {
       ar: [...new Set(names.map(({ ar }) => ar))].join('، ') || position,
-      en: [...new Set(names.map(({ en }) => en))].join(', ') || position,
+      en: [...new Set(names.flatMap(({ en }) => en.split(', ')))].join(', ') || position,
     };
   }
 

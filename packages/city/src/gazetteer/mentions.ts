@@ -19,6 +19,8 @@ export interface Mention {
 }
 
 const MAX_NAME_WORDS = 10;
+/** Every namesake is kept, but only so many names that merely sound alike. */
+const MAX_LOOSE_HITS = 80;
 const MIN_LETTERS_FOR_TYPO = 7;
 
 function withOneSoundChanged(key: string): Set<string> {
@@ -35,6 +37,7 @@ export function lookUp(atlas: Atlas, words: Word[], allowTypo: boolean): Hit[] {
   const { skeletons, spellings } = atlas.text;
   const { formEntry, formFlags } = atlas.arrays;
   const spelling = spell(words);
+  if (/^[aeiou]*$/.test(spelling)) return [];
   const latin = isLatin(words);
   const typo = allowTypo && spelling.length >= MIN_LETTERS_FOR_TYPO;
   const limit = typo ? 1.3 : Math.min(0.9, 0.1 + 0.08 * spelling.length);
@@ -54,7 +57,8 @@ export function lookUp(atlas: Atlas, words: Word[], allowTypo: boolean): Hit[] {
       if (total < (costs.get(formEntry[form]) ?? Infinity)) costs.set(formEntry[form], total);
     }
   }
-  return [...costs].map(([entry, cost]) => ({ entry, cost }));
+  const hits = [...costs].map(([entry, cost]) => ({ entry, cost })).sort((a, b) => a.cost - b.cost);
+  return hits.filter(({ cost }, rank) => rank < MAX_LOOSE_HITS || cost <= hits[0].cost + 0.1);
 }
 
 /** Whether a name can end just before this word without cutting another name in two. */

@@ -55,8 +55,9 @@ export function nameForms(name: MapName, isStreet: boolean): Form[] {
   return [...forms.values()];
 }
 
-/** Words as type-ahead compares them, each after a space. */
+/** Words as type-ahead compares them, each after a space. Nearly every name has "street" in it. */
 export const searchKey = (text: string): string =>
   toWords(text)
+    .filter((word) => word.text !== 'شارع')
     .map((word) => ` ${word.text.replace(/^ال/, '')}`)
     .join('');

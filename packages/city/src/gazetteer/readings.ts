@@ -1,7 +1,8 @@
 import type { MatchLevel } from '../city';
 import { REACH_M, type Atlas } from './atlas';
 import { ELSEWHERE, isRegion, misfits, readContext, type Context } from './context';
-import { isEdge, type Hit, type Mention } from './mentions';
+import type { Hit, Mention } from './mentions';
+import { endsClean, findType, spareNumbers, startsClean } from './name-bounds';
 import type { Spot } from './plane';
 import { NEARBY, STREET_TYPE_NAMES } from './vocabulary';
 import type { Word } from './words';
@@ -19,6 +20,9 @@ export interface Reading {
   located: boolean;
 }
 
+/** No address names more places than this; a heap of common words does. */
+const MAX_CLUES = 4;
+const MAX_SUBJECTS = 16;
 const TYPO_COST = 0.95;
 const MISSING_HOUSE_COST = 0.6;
 const AREA_ONLY_COST = 1.2;
@@ -60,6 +64,7 @@ function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: numb
         match: hit.cost < TYPO_COST ? 'exact' : 'street',
       };
     });
+  if (exact.some(({ cost }) => cost < context.cost + hit.cost + MISSING_HOUSE_COST)) return exact;
   // Failing the house itself, the nearest number on its side of the street.
   const apart = (number: number): number => {
     const difference = Math.abs(number - (houseNumber ?? 0));
@@ -68,7 +73,10 @@ function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: numb
   const neighbours = houses.sort((a, b) => apart(a.number) - apart(b.number)).slice(0, 1);
   const spots = [
     ...neighbours.map(({ spot }) => spot),
-    ...atlas.spotsAlong(entry, context.clues.length > 0 ? 12 : 1),
+    ...atlas.spotsAlong(
+      entry,
+      context.clues.length > 0 ? Math.min(12, Math.ceil(atlas.extentM(entry) / 250)) : 1,
+    ),
   ];
   let best = place(atlas, context, spots[0]);
   for (const spot of best.cost === context.cost ? [] : spots.slice(1)) {
@@ -79,27 +87,6 @@ function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: numb
   return [...exact, { ...best, entry, cost, match: 'street' }];
 }
 
-/** Where the word for "street" stands that belongs to this name. */
-function findType(words: Word[], { from, to }: Mention): number | undefined {
-  const [before, after] = [words[from - 1], words[to]];
-  // In "Haram St Giza" the type is spent on the name before it.
-  const isSpent = before?.trails && !before.startsPart && words[from - 2].kind === 'name';
-  if (before?.kind === 'streetType' && !words[from].startsPart && !isSpent) return from - 1;
-  // In "12 Street 9" the 12 is a house.
-  const isHouse = words[to - 1].kind === 'number' && words[to + 1]?.startsPart === false;
-  return after?.trails && !after.startsPart && !isHouse ? to : undefined;
-}
-
-/** Where the numbers stand that are part of no name, and so may be the house's. */
-function spareNumbers(words: Word[], subject: Mention, { clues }: Context): number[] {
-  return [...words.keys()].filter(
-    (at) =>
-      words[at].kind === 'number' &&
-      (words[at - 1]?.kind !== 'streetType' || words[at].startsPart) &&
-      ![subject, ...clues].some(({ from, to }) => at >= from && at < to),
-  );
-}
-
 function streetReadings(
   atlas: Atlas,
   words: Word[],
@@ -107,10 +94,8 @@ function streetReadings(
   context: Context,
 ): Reading[] {
   const { from, to } = mention;
-  const startsClean = isEdge(words, from) || context.clues.some((clue) => clue.to === from);
-  const endsClean = isEdge(words, to) || !context.unknown.includes(to);
   // Half of a longer name is another street.
-  if (!startsClean || !endsClean) return [];
+  if (!startsClean(words, mention, context) || !endsClean(words, mention, context)) return [];
   const typeAt = findType(words, mention);
   const start = typeAt === from - 1 ? typeAt : from;
   const numbers = spareNumbers(words, mention, context);
@@ -136,14 +121,14 @@ function streetReadings(
 }
 
 function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: Context): Reading[] {
-  const { from, to } = mention;
-  const isWhole = isEdge(words, from) && isEdge(words, to);
+  const isWhole = startsClean(words, mention, context) && endsClean(words, mention, context);
   const isStreetName = findType(words, mention) !== undefined;
   if (isStreetName || (isRegion(words, mention) && words.length > 1)) return [];
   const hasNumber = spareNumbers(words, mention, context).length > 0;
   return mention.places.flatMap(({ entry, cost }): Reading[] => {
     const kind = atlas.kind(entry);
-    if (!isWhole && (kind === 'landmark' || cost > 0.5 || !isEdge(words, to))) return [];
+    if (!isWhole && (kind === 'landmark' || cost > 0.5 || !endsClean(words, mention, context)))
+      return [];
     const placed = place(atlas, context, atlas.centre(entry));
     // The smallest place says most. A boundary's middle may be desert, so a named point is better.
     const vagueness =
@@ -165,7 +150,9 @@ function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: C
 export function listReadings(atlas: Atlas, words: Word[], mentions: Mention[]): Reading[] {
   const subjects = mentions
     .map((mention) => ({ mention, context: readContext(atlas, words, mentions, mention) }))
-    .sort((a, b) => a.context.cost - b.context.cost);
+    .filter(({ context }) => context.clues.length <= MAX_CLUES)
+    .sort((a, b) => a.context.cost - b.context.cost)
+    .slice(0, MAX_SUBJECTS);
   const readings: Reading[] = [];
   for (const { mention, context } of subjects) {
     if (readings.some(({ cost, contradicted }) => !contradicted && cost + 1 < context.cost)) break;

@@ -18,6 +18,8 @@ export type GazetteerArrays = {
   streetType: Uint8Array;
   /** `x, y` for each entry. */
   centre: Float32Array;
+  /** Lower for what people are more likely to be looking for. */
+  obscurity: Float32Array;
   segmentStart: Uint32Array;
   /** A street's line or a boundary's rings. */
   segments: Float32Array;

@@ -4,7 +4,7 @@ const pairs = (text: string): Map<string, string> =>
   new Map(text.split(' ').map((pair) => pair.split(':') as [string, string]));
 
 const LATIN_SOUNDS = pairs(
-  'sh:ش ch:ش kh:خ gh:غ th:ث ph:ف ck:ك ee:i oo:u ou:u 2: 3:ع 5:خ 7:ح 8:غ b:ب p:ب t:ت g:ج j:ج h:ه d:د r:ر z:ز s:س f:ف v:ف q:ق k:ك c:ك x:كس l:ل m:م n:ن w:و y:ي',
+  'sh:ش ch:ش kh:خ gh:غ th:ث ph:ف ck:ك ee:i oo:u ou:u 2:ق 3:ع 5:خ 7:ح 8:غ b:ب p:ب t:ت g:ج j:ج h:ه d:د r:ر z:ز s:س f:ف v:ف q:ق k:ك c:ك x:كس l:ل m:م n:ن w:و y:ي',
 );
 
 /**
@@ -82,7 +82,7 @@ const LATIN = costs(
     ['ه', 0.45],
   ],
 );
-const ARTICLE_COST = 0.12;
+const ARTICLE_COST = 0.06;
 const MAX_LETTERS = 80;
 const grid = new Float32Array((MAX_LETTERS + 1) ** 2);
 
@@ -117,9 +117,15 @@ function fillGrid(a: string, b: string, { swap, skip }: Costs, limit: number): b
   return true;
 }
 
+/** Two Arabic spellings that differ at both ends, articles aside, are two names. */
+const shareAnEnd = (a: string, b: string): boolean =>
+  a[a.length - 1] === b[b.length - 1] ||
+  a[a.startsWith('ال') ? 2 : 0] === b[b.startsWith('ال') ? 2 : 0];
+
 /** An edit distance in which a wrong letter costs 1 and a common variant far less. */
 export function spellingCost(a: string, b: string, latin: boolean, limit: number): number {
   if (a === b) return 0;
+  if (!latin && limit < 1 && !shareAnEnd(a, b)) return Infinity;
   if (!fillGrid(a, b, latin ? LATIN : ARABIC, limit)) return Infinity;
   const cost = grid[a.length * (b.length + 1) + b.length];
   return cost <= limit ? cost : Infinity;

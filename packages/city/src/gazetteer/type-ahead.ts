@@ -1,3 +1,4 @@
+import FlatQueue from 'flatqueue';
 import type { LatLng, Place } from '../city';
 import type { Atlas } from './atlas';
 import { geocode, MAX_ADDRESS_LENGTH } from './geocode';
@@ -24,22 +25,18 @@ export class TypeAhead {
     const costs =
       text.length > MAX_ADDRESS_LENGTH ? new Map<number, number>() : this.complete(text, limit);
     const origin = near && toSpot(near.lng, near.lat);
-    const ranked = [...costs]
-      .map(([entry, cost]) => {
-        const awayKm = origin ? gapM(origin, atlas.centre(entry)) / 1000 : 0;
-        // Kinds are listed from large to small. Long streets and twice-named places are better known.
-        const obscurity =
-          0.15 * atlas.arrays.kind[entry] +
-          (atlas.text.en[entry] ? 0 : 0.2) -
-          0.3 * Math.log1p(atlas.extentM(entry) / 1000);
-        return { entry, cost: cost + obscurity + 0.25 * Math.log1p(awayKm) };
-      })
-      .sort((a, b) => a.cost - b.cost)
-      .slice(0, 2 * limit)
-      .map(({ entry }) => {
-        const match = ['street', 'landmark'].includes(atlas.kind(entry)) ? 'street' : 'area';
-        return this.labels.toPlace({ entry, spot: atlas.centre(entry), match });
-      });
+    const queue = new FlatQueue<number>();
+    costs.forEach((cost, entry) => {
+      const awayKm = origin ? gapM(origin, atlas.centre(entry)) / 1000 : 0;
+      queue.push(entry, cost + atlas.arrays.obscurity[entry] + 0.25 * Math.log1p(awayKm));
+    });
+    const ranked = Array.from(
+      { length: Math.min(queue.length, 2 * limit) },
+      () => queue.pop() ?? 0,
+    ).map((entry) => {
+      const match = ['street', 'landmark'].includes(atlas.kind(entry)) ? 'street' : 'area';
+      return this.labels.toPlace({ entry, spot: atlas.centre(entry), match });
+    });
     // What no single name begins with may be a whole address, or a pasted position.
     const whole = ranked.length === 0 ? geocode(atlas, this.labels, text) : null;
     const places = whole ? [...(whole.best ? [whole.best] : []), ...whole.alternatives] : ranked;
@@ -54,11 +51,10 @@ export class TypeAhead {
     const offer = (entry: number, cost: number): void => {
       costs.set(entry, Math.min(cost, costs.get(entry) ?? Infinity));
     };
-    const key = searchKey(text).replace(/^ شارع(?= )/, '');
-    if (key.trim().length < 2 || key === ' شارع') return costs;
+    const key = searchKey(text);
+    if (key.trim().length < 2) return costs;
     for (let at = searchText.indexOf(key); at >= 0; at = searchText.indexOf(key, at + 1)) {
-      const opensName =
-        at === 0 || '|\n'.includes(searchText[at - 1]) || searchText.endsWith(' شارع', at);
+      const opensName = at === 0 || '|\n'.includes(searchText[at - 1]);
       const endsWord = ' |\n'.includes(searchText.charAt(at + key.length));
       offer(ownerOf(this.lineStart, at), (opensName ? 0 : 0.6) + (endsWord ? 0 : 0.2));
     }

@@ -23,7 +23,7 @@ export function normalise(text: string): string {
 
 // In order: a break, "6th", a Latin word with digits for letters ("ma3adi"), a number, Arabic.
 const TOKEN =
-  /[,،;؛\n()]|\s-|-\s|\d+(?:st|nd|rd|th)\b|(?:[2357](?=[a-z]{3}))?[a-z](?:[a-z]|[23578](?!\d))*|\d+|[ا-ي]+/g;
+  /[,،;؛\n()]|\s-|-\s|\d+(?:st|nd|rd|th)\b|(?:[2357](?=[a-z][a-z\d][a-z]))?[a-z](?:[a-z]|[23578](?!\d))*|\d+|[ا-ي]+/g;
 
 function classify(token: string): Omit<Word, 'startsPart'> {
   if (/^\d+$/.test(token)) return { text: token.replace(/^0+(?=\d)/, ''), kind: 'number' };
