@@ -18,7 +18,6 @@ export interface CityInfo {
   /** Distances from the bundled outline are estimates. */
   source: 'outline' | 'streets';
   centre: LatLng;
-  serviceArea: LatLng[];
   /** The credit that a map drawn from this data has to show. */
   attribution: string | null;
   pack: { formatVersion: number; sourceFile: string; builtAt: string; roadKm: number } | null;
@@ -76,10 +75,18 @@ export interface City extends Gazetteer {
   table(points: LatLng[], band: TimeBand): TravelTable;
   /** Metres on foot to each target, or null past the limit. */
   walk(from: LatLng, targets: LatLng[], limitM: number): (number | null)[];
-  /** Candidate stops for these homes: about `maxStops` at most, favouring those that many share. */
+  /**
+   * Candidate stops for these homes, favouring those that many share. There are more than
+   * `maxStops` (default 1,000) only if that many are needed to give every home one.
+   */
   stopOptions(homes: LatLng[], options: { maxWalkM: number; maxStops?: number }): StopOptions;
   /** Kerbs near a point, nearest first, both sides of a divided road included. */
   kerbsNear(point: LatLng, limitM: number): (Kerb & { walkM: number })[];
+  /**
+   * Where a bus going the other way stops: the other side of a main road, or the other carriageway
+   * of a divided one. A small street, a lone one-way street and the outline give the same point.
+   */
+  across(kerb: LatLng): Kerb;
   /** A Mapbox vector tile, or null where there is nothing to draw. */
   tile(z: number, x: number, y: number): Uint8Array | null;
 }

@@ -21,6 +21,8 @@ export const STOPPABLE = 8;
 export const RAMP = 16;
 /** Open only to traffic that has business on it, so routes avoid passing through. */
 export const LOCAL_ONLY = 32;
+/** The small street that stands for its block when stops are chosen. */
+export const FAVOURED = 64;
 export const DRIVABLE = FORWARD | BACKWARD;
 
 export interface RoadRules {
