@@ -97,6 +97,16 @@ describe('geocoding', () => {
     expect(alternatives.map(({ lat }) => lat.toFixed(2))).toEqual(['29.96', '30.07']);
   });
 
+  it('still hears a district whose name a hundred shops have taken', () => {
+    const shop = { name: { ar: 'السلام' }, kind: 'landmark' as const, lat: 30.3, lng: 31.5 };
+    const crowded = open({
+      streets: [street('شارع النصر', 30.07, 31.34), street('شارع النصر', 30.3, 31.5)],
+      boundaries: [district('قسم السلام', 30.04, 31.32)],
+      places: Array(100).fill(shop),
+    });
+    expect(crowded.geocode('شارع النصر، السلام').best?.lat).toBe(30.07);
+  });
+
   it('gives the same house however the address is typed', () => {
     const typed = fc.tuple(
       fc.constantFrom('12', '١٢', '۱۲', 'رقم 12', '12 مكرر ', '12/3'),

@@ -19,7 +19,7 @@ export interface Mention {
 }
 
 const MAX_NAME_WORDS = 10;
-/** Every namesake is kept, but only so many names that merely sound alike. */
+/** Every namesake and area is kept, but only so many names that merely sound alike. */
 const MAX_LOOSE_HITS = 80;
 const MIN_LETTERS_FOR_TYPO = 7;
 
@@ -58,7 +58,12 @@ export function lookUp(atlas: Atlas, words: Word[], allowTypo: boolean): Hit[] {
     }
   }
   const hits = [...costs].map(([entry, cost]) => ({ entry, cost })).sort((a, b) => a.cost - b.cost);
-  return hits.filter(({ cost }, rank) => rank < MAX_LOOSE_HITS || cost <= hits[0].cost + 0.1);
+  return hits.filter(
+    ({ entry, cost }, rank) =>
+      rank < MAX_LOOSE_HITS ||
+      cost <= hits[0].cost + 0.1 ||
+      !['street', 'landmark'].includes(atlas.kind(entry)),
+  );
 }
 
 /** Whether a name can end just before this word without cutting another name in two. */

@@ -87,6 +87,10 @@ function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: numb
   return [...exact, { ...best, entry, cost, match: 'street' }];
 }
 
+/** Streets and shops borrow their district's name, and the district is what people mean. */
+const namesArea = (atlas: Atlas, { places }: Mention): boolean =>
+  places.some(({ entry, cost }) => cost < 0.6 && atlas.kind(entry) !== 'landmark');
+
 function streetReadings(
   atlas: Atlas,
   words: Word[],
@@ -101,10 +105,9 @@ function streetReadings(
   const numbers = spareNumbers(words, mention, context);
   const numberAt = numbers.includes(start - 1) ? start - 1 : numbers.at(0);
   const isMarked = typeAt !== undefined || numberAt === start - 1;
-  const namesArea = mention.places.some(
-    ({ entry, cost }) => cost < 0.6 && atlas.kind(entry) !== 'landmark',
-  );
-  if (!isMarked && (namesArea || (to === from + 1 && words[from].kind !== 'name'))) return [];
+
+  if (!isMarked && (namesArea(atlas, mention) || (to === from + 1 && words[from].kind !== 'name')))
+    return [];
   const isNearby = NEARBY.has(words[start - 1]?.text);
   const houseNumber = numberAt === undefined || isNearby ? undefined : Number(words[numberAt].text);
   const type = typeAt === undefined ? '' : words[typeAt].text;
@@ -125,8 +128,10 @@ function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: C
   const isStreetName = findType(words, mention) !== undefined;
   if (isStreetName || (isRegion(words, mention) && words.length > 1)) return [];
   const hasNumber = spareNumbers(words, mention, context).length > 0;
+  const isArea = namesArea(atlas, mention);
   return mention.places.flatMap(({ entry, cost }): Reading[] => {
     const kind = atlas.kind(entry);
+    if (isArea && kind === 'landmark') return [];
     if (!isWhole && (kind === 'landmark' || cost > 0.5 || !endsClean(words, mention, context)))
       return [];
     const placed = place(atlas, context, atlas.centre(entry));
