@@ -38,6 +38,7 @@ enum TripCancelCause {
 
 enum TripEndCause {
   driver
+  dispatcher
   cutShort
   /// Nobody ended it.
   forgotten
@@ -80,8 +81,6 @@ model Trip {
   crewPinned      Boolean  @default(false)
   /// Their phones may still hold work on this trip.
   formerDriverIds String[] @default([]) @db.Uuid
-  /// Rises with each change that riders are told of, so that each is told once.
-  revision        Int      @default(0)
 
   startedAt   DateTime?        @db.Timestamptz(3)
   endedAt     DateTime?        @db.Timestamptz(3)
@@ -223,6 +222,8 @@ model TripProgress {
   /// Behind the planned times, an announced delay included. Negative when early.
   lateS     Int       @default(0)
   offRoute  Boolean   @default(false)
+  /// Seconds from `at` to each stop, null where it is passed.
+  etaS      Json      @default("[]")
   /// The tracker's working memory.
   state     Json
   /// The expected seconds to each stop from the one before, learned from earlier trips.

@@ -1,4 +1,37 @@
 import { Module } from '@nestjs/common';
+import { CalendarModule } from '../calendar/calendar.module';
+import { LinesModule } from '../lines/lines.module';
+import { DrivingController } from './driving.controller';
+import { TripAccess } from './trip-access';
+import { TripActions } from './trip-actions';
+import { TripControlController } from './trip-control.controller';
+import { TripControl } from './trip-control';
+import { TripFeedback } from './trip-feedback';
+import { TripMaker } from './trip-maker';
+import { TripMarks } from './trip-marks';
+import { TripNews } from './trip-news';
+import { TripReader } from './trip-reader';
+import { TripRunning } from './trip-running';
+import { TripSchedule } from './trip-schedule';
+import { TripStore } from './trip-store';
+import { TripsController } from './trips.controller';
 
-@Module({})
+@Module({
+  imports: [LinesModule, CalendarModule],
+  controllers: [DrivingController, TripControlController, TripsController],
+  providers: [
+    TripAccess,
+    TripActions,
+    TripControl,
+    TripFeedback,
+    TripMaker,
+    TripMarks,
+    TripNews,
+    TripReader,
+    TripRunning,
+    TripSchedule,
+    TripStore,
+  ],
+  exports: [TripAccess, TripMaker, TripNews, TripReader, TripRunning, TripStore],
+})
 export class TripsModule {}

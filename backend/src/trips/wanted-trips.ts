@@ -1,0 +1,69 @@
+import { type ServiceDate, directions } from '@fleet/contracts';
+import { type CalendarRule, type Timetable, findRun } from '../calendar/run-times';
+import type { LineWithWays, TimedDeparture } from '../lines/line-rows';
+import { fromDbDate, toDbDate } from '../prisma/db-dates';
+import { courseOf, inheritedFrom } from './trip-rows';
+import type { NewTrip } from './trip-store';
+
+export const runKey = (departureId: string | null | undefined, date: ServiceDate): string =>
+  `${departureId} ${date}`;
+
+const dateOrNull = (date: Date | null): ServiceDate | null => date && fromDbDate(date);
+
+function toTimetable(departure: TimedDeparture): Timetable {
+  return {
+    ...departure,
+    fromDate: dateOrNull(departure.validFrom),
+    toDate: dateOrNull(departure.validTo),
+    changes: departure.changes.map((change) => ({
+      ...change,
+      fromDate: fromDbDate(change.fromDate),
+      toDate: dateOrNull(change.toDate),
+    })),
+  };
+}
+
+/** The trips that a line should have on these dates, and the holidays that stop others, by `runKey`. */
+export function listWantedTrips(
+  line: LineWithWays,
+  calendar: CalendarRule[],
+  dates: ServiceDate[],
+  seatsOf: (vehicleId: string) => number,
+): { trips: Map<string, NewTrip>; holidays: Map<string, string> } {
+  const wanted = { trips: new Map<string, NewTrip>(), holidays: new Map<string, string>() };
+  if (line.status !== 'active') return wanted;
+  const courses = Object.fromEntries(
+    directions.map((direction) => [direction, courseOf(line, direction)]),
+  );
+
+  for (const departure of line.departures) {
+    const { id: departureId, direction, forMembers } = departure;
+    const vehicleId = departure.vehicleId ?? (line.vehicleId as string);
+    const crew = {
+      vehicleId,
+      driverId: departure.driverId ?? (line.driverId as string),
+      capacity: seatsOf(vehicleId),
+    };
+    const timetable = toTimetable(departure);
+    for (const date of dates) {
+      const run = findRun(timetable, calendar, date);
+      if (run?.holiday !== undefined) wanted.holidays.set(runKey(departureId, date), run.holiday);
+      else if (run) {
+        const fields = {
+          ...inheritedFrom(line),
+          ...crew,
+          departureId,
+          direction,
+          forMembers,
+          serviceDate: toDbDate(date),
+        };
+        wanted.trips.set(runKey(departureId, date), {
+          fields,
+          course: courses[direction],
+          startAt: run.startAt,
+        });
+      }
+    }
+  }
+  return wanted;
+}
