@@ -1,0 +1,117 @@
+import {
+  type Membership,
+  type ServiceDate,
+  type SkipDto,
+  cairoDate,
+  shownName,
+} from '@fleet/contracts';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { orNotFound } from '../common/api-error';
+import { Events } from '../common/events';
+import type { LineMember, Prisma } from '../generated/prisma/client';
+import { requireOrdered } from '../lines/departures.service';
+import { LineParties } from '../lines/line-parties';
+import { type LineWithWays, withWays } from '../lines/line-rows';
+import { toDbDate } from '../prisma/db-dates';
+import { PrismaService } from '../prisma/prisma.service';
+import { accountDeleted, userRenamed } from '../users/user-events';
+import { UsersService } from '../users/users.service';
+import { chooseStops, livePlaces, toMembership } from './member-rows';
+import { Places } from './places';
+
+/** What riders and guardians do with their own places. */
+@Injectable()
+export class MembersService implements OnModuleInit {
+  constructor(
+    private readonly prisma: PrismaService,
+    private readonly events: Events,
+    private readonly users: UsersService,
+    private readonly parties: LineParties,
+    private readonly places: Places,
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(userRenamed, async ({ userId }) => {
+      await this.places.update(await this.places.list({ userId, childId: null }), {
+        name: shownName(await this.users.get(userId)),
+      });
+    });
+    this.events.on(accountDeleted, ({ userId }) => this.erase({ userId }));
+  }
+
+  async listMine(userId: string, id?: string): Promise<Membership[]> {
+    const { today } = this.places;
+    const members = await this.prisma.db.lineMember.findMany({
+      where: { id, userId, ...livePlaces(today) },
+      include: {
+        line: { include: withWays },
+        skips: { where: { toDate: { gte: today } }, orderBy: { fromDate: 'asc' } },
+      },
+      orderBy: [{ validFrom: 'asc' }, { seq: 'asc' }],
+    });
+    const names = await this.parties.name(members.map(({ line }) => line));
+    return members.map((member) => toMembership(member, names));
+  }
+
+  changeStop(userId: string, id: string, stopId: string): Promise<void> {
+    return this.withOwn(userId, id, (member, line) =>
+      this.places.update([member], { ...chooseStops(line, stopId), walkM: null }),
+    );
+  }
+
+  skip(userId: string, id: string, { fromDate, toDate, direction }: SkipDto): Promise<void> {
+    requireOrdered(fromDate, toDate);
+    return this.withOwn(userId, id, async (member) => {
+      const skip = {
+        memberId: id,
+        fromDate: toDbDate(fromDate),
+        toDate: toDbDate(toDate),
+        direction: direction ?? null,
+      };
+      const { memberSkip } = this.prisma.db;
+      if (!(await memberSkip.count({ where: skip }))) await memberSkip.create({ data: skip });
+      await this.places.announce([member]);
+    });
+  }
+
+  /** Returns the dates on which the seat has been taken meanwhile. */
+  unskip(userId: string, id: string, skipId: string): Promise<ServiceDate[]> {
+    return this.withOwn(userId, id, async (member) => {
+      await this.prisma.db.memberSkip.delete({ where: { id: skipId, memberId: id } });
+      await this.places.announce([member]);
+      const waiting = await this.prisma.db.seat.findMany({
+        where: { memberId: id, state: 'waiting' },
+        orderBy: { boardAt: 'asc' },
+      });
+      return [...new Set(waiting.map(({ boardAt }) => cairoDate(boardAt)))];
+    });
+  }
+
+  leave(userId: string, id: string): Promise<void> {
+    return this.withOwn(userId, id, (member) => this.places.end([member], 'left'));
+  }
+
+  /** Ends the places of a person or a child, and leaves their past trips anonymous. */
+  async erase(who: { userId: string } | { childId: string }): Promise<void> {
+    const { db } = this.prisma;
+    await this.places.end(await this.places.list(who), 'left');
+    const nobody = {
+      userId: null,
+      childId: null,
+      name: '',
+    } satisfies Prisma.LineMemberUncheckedUpdateManyInput;
+    await db.memberSkip.deleteMany({ where: { member: who } });
+    await db.lineMember.updateMany({ where: who, data: { ...nobody, staffId: null, walkM: null } });
+  }
+
+  private withOwn<Result>(
+    userId: string,
+    id: string,
+    work: (member: LineMember, line: LineWithWays) => Promise<Result>,
+  ): Promise<Result> {
+    return this.prisma.transaction(async () => {
+      const member = orNotFound((await this.places.list({ id, userId }))[0]);
+      return work(member, await this.places.lockLine(member.lineId));
+    });
+  }
+}
