@@ -1,11 +1,6 @@
 import { defineErrors } from '../common';
 
 export const organisationsErrors = defineErrors({
-  belongsElsewhere: {
-    status: 409,
-    en: 'This person already works with another organisation here. It has to remove them first.',
-    ar: 'هذا الشخص مسجّل لدى جهة أخرى. يجب أن تحذفه تلك الجهة أولًا.',
-  },
   nameTaken: {
     status: 409,
     en: 'The name “%{name}” is already in use. Choose another.',

@@ -21,9 +21,9 @@ export const organisationsNotices = defineNotices({
   companyRequested: {
     en: {
       title: 'New request to join',
-      body: '%{name} used your company code and is waiting for an answer.',
+      body: 'Someone used your company code and is waiting for an answer.',
     },
-    ar: { title: 'طلب انضمام جديد', body: 'وصل طلب من %{name} بكود الجهة وينتظر ردّك.' },
+    ar: { title: 'طلب انضمام جديد', body: 'وصل طلب بكود الجهة وينتظر ردّك.' },
   },
   companyRequestAccepted: {
     en: { title: 'You ride with %{company}', body: 'Your request was accepted.' },

@@ -1,0 +1,58 @@
+import type {
+  ColleagueView,
+  CompanyView,
+  PartnerView,
+  ShiftView,
+  SiteView,
+  VehicleView,
+} from '@fleet/contracts';
+import type { Company, Partner, Shift, Site, User, Vehicle } from '../generated/prisma/client';
+
+export const toColleague = ({ id, name, phone, email }: User): ColleagueView => ({
+  id,
+  name,
+  phone,
+  email,
+});
+
+export const toCompany = ({ id, name, kind, city, joinCode }: Company): CompanyView => ({
+  id,
+  name,
+  kind,
+  city,
+  joinCode,
+});
+
+export const toPartner = ({ id, name, city, dispatchPhone }: Partner): PartnerView => ({
+  id,
+  name,
+  city,
+  dispatchPhone,
+});
+
+export function toShift({ id, siteId, name, startTime, endTime, days }: Shift): ShiftView {
+  return { id, siteId, name, startTime, endTime, days };
+}
+
+export function toSite({
+  id,
+  name,
+  address,
+  lat,
+  lng,
+  shifts,
+}: Site & { shifts: Shift[] }): SiteView {
+  return { id, name, address, lat, lng, shifts: shifts.map(toShift) };
+}
+
+export function toVehicle({
+  id,
+  plate,
+  category,
+  model,
+  seats,
+  capacityKg,
+  active,
+}: Vehicle): VehicleView {
+  return { id, plate, category, model, seats, capacityKg, active };
+}
