@@ -3,7 +3,6 @@ import { LatLngDto } from '../geo';
 import {
   CommitImportDto,
   ImportChoicesDto,
-  LinkStaffDto,
   RosterTemplateQuery,
   RosterUploadQuery,
   RotationDto,
@@ -96,13 +95,6 @@ export const rosterApi = {
     summary: 'Record a leaver, and end their seat',
     access,
     body: StaffDateDto,
-  }).returns(),
-  link: endpoint({
-    method: 'POST',
-    path: '/roster/people/:id/account',
-    summary: "Link a row to someone who asked with the company's code",
-    access,
-    body: LinkStaffDto,
   }).returns(),
   unlink: endpoint({
     method: 'DELETE',

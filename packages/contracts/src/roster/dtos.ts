@@ -89,11 +89,6 @@ export class StaffDto extends StaffDateDto {
   @Optional() @IsContact() email?: string | null;
 }
 
-export class LinkStaffDto {
-  /** A request made with the company's code, which the admin has accepted. */
-  @IsId() requestId!: string;
-}
-
 export class RotationDto {
   /** Empty ends the rotation. */
   @IsList({ max: 6 }) @IsId({ each: true }) shiftIds!: string[];
