@@ -61,7 +61,7 @@ interface SectionProps {
   actions?: ReactNode;
   /** Lets a table run to the card's edges. */
   flush?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A card with a heading. */

@@ -14,3 +14,5 @@ export * from './PlacePicker';
 export * from './StatCards';
 export * from './states';
 export * from './url-state';
+export * from './lists';
+export * from './RenameDialog';
