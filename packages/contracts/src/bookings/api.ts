@@ -13,7 +13,6 @@ import {
 } from './dtos';
 import type {
   BookedSeat,
-  BookingHome,
   BookingView,
   OfferDetail,
   OfferResults,
@@ -23,6 +22,7 @@ import type {
   SwapPreview,
   TripLoadView,
   UnmetDemandView,
+  UsualCommute,
 } from './views';
 
 const owners = ['companyAdmin', 'partner', 'operator'] as const;
@@ -31,7 +31,7 @@ const bookingLimit = { count: 60, perS: 60 };
 export const bookingsApi = {
   search: endpoint({
     method: 'GET',
-    path: '/offers',
+    path: '/offers/search',
     summary: 'Seats from a place to a place, best door-to-door time first',
     access: 'signedIn',
     query: OfferSearchQuery,
@@ -59,12 +59,18 @@ export const bookingsApi = {
     access: 'signedIn',
     query: MyBookingsQuery,
   }).returns<Page<BookingView>>(),
-  home: endpoint({
+  usual: endpoint({
     method: 'GET',
-    path: '/bookings/home',
-    summary: 'Your next booking and your usual commute',
+    path: '/bookings/usual',
+    summary: 'The next run of your usual commute',
     access: 'signedIn',
-  }).returns<BookingHome>(),
+  }).returns<{ usual: UsualCommute | null }>(),
+  children: endpoint({
+    method: 'GET',
+    path: '/bookings/children',
+    summary: 'The children that you may book for',
+    access: 'signedIn',
+  }).returns<{ id: string; name: string }[]>(),
   recurring: endpoint({
     method: 'GET',
     path: '/bookings/recurring',

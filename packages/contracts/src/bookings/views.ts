@@ -115,10 +115,10 @@ export const savedPlaceKinds = ['home', 'work'] as const;
 export type SavedPlaceKind = (typeof savedPlaceKinds)[number];
 export type SavedPlaces = Partial<Record<SavedPlaceKind, LatLng & { label: string }>>;
 
-export interface BookingHome {
-  next: BookingView | null;
-  /** The next unbooked run of the commute that the rider books most. */
-  usual: (SeatOffer & { childId: string | null; rules: CancelRules }) | null;
+/** The next unbooked run of the commute that the rider books most. */
+export interface UsualCommute extends SeatOffer {
+  childId: string | null;
+  rules: CancelRules;
 }
 
 export interface TripLoadView {
