@@ -78,8 +78,7 @@ model RecurringBooking {
   direction   Direction
   fromStopId  String    @db.Uuid
   toStopId    String    @db.Uuid
-  /// The departure that was chosen. When it no longer runs, the nearest in time takes its place.
-  departTime  String
+  departureId String @db.Uuid
   days        Int[]
   fromDate    DateTime  @db.Date
   clientId    String    @db.Uuid
@@ -90,7 +89,7 @@ model RecurringBooking {
   dates RecurringDate[]
 
   @@unique([userId, clientId])
-  @@index([lineId])
+  @@index([departureId])
 }
 
 /// A date that a recurring booking has dealt with, so that it is tried and reported only once.

@@ -1,4 +1,9 @@
-import { type Endpoint, inboxApi } from '@fleet/contracts';
+import { bookingsApi, type Endpoint, inboxApi } from '@fleet/contracts';
 
 /** The routes whose last answer is kept on the phone, so that their screens open offline. */
-export const savedRoutes: Endpoint[] = [inboxApi.list];
+export const savedRoutes: Endpoint[] = [
+  bookingsApi.mine,
+  bookingsApi.get,
+  bookingsApi.places,
+  inboxApi.list,
+];

@@ -137,6 +137,7 @@ export interface TripLoadView {
   refilled: number;
   waitlist: { id: string; name: string; fromOrder: number; toOrder: number; isMember: boolean }[];
   employerDuePiastres: number;
+  /** Not yet collected. */
   cashDuePiastres: number;
   cashCollectedPiastres: number;
 }
