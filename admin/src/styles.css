@@ -120,3 +120,34 @@ body {
 .skip-link:not(:focus) {
   top: -100px;
 }
+
+.calendar-day {
+  display: flex;
+  min-height: 76px;
+  flex-direction: column;
+  gap: 2px;
+  padding: 4px 6px;
+  border: 1px solid transparent;
+  border-radius: 8px;
+  background-color: var(--console-page);
+}
+
+.calendar-day:disabled {
+  cursor: default;
+}
+
+.calendar-day:enabled:hover,
+.calendar-day[aria-current] {
+  border-color: var(--mantine-color-blue-5);
+}
+
+.calendar-day > [title] {
+  overflow: hidden;
+  width: 100%;
+  padding: 0 4px;
+  border-radius: 4px;
+  font-size: 11px;
+  text-align: start;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}

@@ -16,3 +16,5 @@ export * from './states';
 export * from './url-state';
 export * from './lists';
 export * from './RenameDialog';
+export * from './LeaveGuard';
+export * from './MonthSwitch';

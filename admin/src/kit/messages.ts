@@ -32,6 +32,8 @@ export const kitMessages = defineMessages({
     status: 'Status',
     saved: 'Saved',
     all: 'All',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
   },
   ar: {
     product: 'أسطول الرحلات المشتركة',
@@ -64,5 +66,7 @@ export const kitMessages = defineMessages({
     status: 'الحالة',
     saved: 'تم الحفظ',
     all: 'الكل',
+    previousMonth: 'الشهر السابق',
+    nextMonth: 'الشهر التالي',
   },
 });

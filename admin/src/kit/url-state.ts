@@ -1,3 +1,4 @@
+import { cairoDate, isServiceDate } from '@fleet/contracts';
 import { useSearchParams } from 'react-router';
 
 /** A filter kept in the address, so that it survives a reload. Changing one goes back to page 1. */
@@ -35,4 +36,11 @@ export function usePaging(limit = 25, name = 'page'): Paging {
     page,
     setPage: (to) => setText(String(to)),
   };
+}
+
+/** `YYYY-MM`, this month at first. */
+export function useUrlMonth(): [string, (month: string) => void] {
+  const current = cairoDate(new Date()).slice(0, 7);
+  const [month, setMonth] = useUrlState('month', current);
+  return [isServiceDate(`${month}-01`) ? month : current, setMonth];
 }

@@ -1,3 +1,36 @@
-import type { ConsoleRoute } from '../../kit/console-route';
+import { IconCalendar, IconRoute } from '@tabler/icons-react';
+import { lazyPage, type ConsoleRoute } from '../../kit/console-route';
 
-export const linesRoutes: ConsoleRoute[] = [];
+const roles: ConsoleRoute['roles'] = ['companyAdmin', 'partner', 'operator'];
+
+export const linesRoutes: ConsoleRoute[] = [
+  {
+    path: '/lines',
+    roles,
+    page: lazyPage(() => import('./LinesPage'), 'LinesPage'),
+    nav: { group: 'run', icon: IconRoute, label: { en: 'Lines', ar: 'الخطوط' } },
+    opens: ['kind:lineAccepted', 'kind:lineDeclined'],
+  },
+  {
+    path: '/lines/new',
+    roles: ['companyAdmin', 'partner'],
+    page: lazyPage(() => import('./NewLinePage'), 'NewLinePage'),
+  },
+  {
+    path: '/lines/:id',
+    roles,
+    page: lazyPage(() => import('./LinePage'), 'LinePage'),
+    opens: ['line'],
+  },
+  {
+    path: '/lines/:id/stops',
+    roles,
+    page: lazyPage(() => import('./EditStopsPage'), 'EditStopsPage'),
+  },
+  {
+    path: '/calendar',
+    roles,
+    page: lazyPage(() => import('./CalendarPage'), 'CalendarPage'),
+    nav: { group: 'run', icon: IconCalendar, label: { en: 'Calendar', ar: 'التقويم' } },
+  },
+];

@@ -22,7 +22,7 @@ function NewCompanyDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useText(messages);
   const kit = useText(kitMessages);
   const create = useAction(companiesApi.create);
-  const form = useDtoForm(CreateCompanyDto, {
+  const form = useDtoForm<CreateCompanyDto>(CreateCompanyDto, {
     defaultValues: { name: '', kind: 'company', city: 'cairo', admin: { name: '', contact: '' } },
   });
   return (

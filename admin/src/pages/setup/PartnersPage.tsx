@@ -21,7 +21,7 @@ function NewPartnerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useText(messages);
   const kit = useText(kitMessages);
   const create = useAction(partnersApi.create);
-  const form = useDtoForm(CreatePartnerDto, {
+  const form = useDtoForm<CreatePartnerDto>(CreatePartnerDto, {
     defaultValues: { name: '', city: 'cairo', admin: { name: '', contact: '' } },
   });
   return (

@@ -26,7 +26,7 @@ export function SiteDialog({
   const kit = useText(kitMessages);
   const create = useAction(sitesApi.create);
   const update = useAction(sitesApi.update);
-  const form = useDtoForm(SiteDto, {
+  const form = useDtoForm<SiteDto>(SiteDto, {
     defaultValues: {
       name: site?.name ?? '',
       place: site && { lat: site.lat, lng: site.lng, label: site.address },

@@ -1,0 +1,123 @@
+import { useEndpoint, useMe, useText } from '@fleet/client';
+import { linesApi, lineStatuses, type LineListing } from '@fleet/contracts';
+import { Anchor, Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
+import { IconRoute } from '@tabler/icons-react';
+import type { ReactNode } from 'react';
+import { Link, useNavigate } from 'react-router';
+import {
+  AddButton,
+  kitMessages,
+  Ltr,
+  Page,
+  Plate,
+  QueryTable,
+  Section,
+  StatusPill,
+  TwoLines,
+  useSearchedList,
+  useUrlState,
+} from '../../kit';
+import { LineNextStep } from './LineNextStep';
+import { LineStatusPill } from './LineStatusPill';
+import { messages } from './messages';
+
+const filters = ['current', ...lineStatuses] as const;
+
+function SeatsCell({ line: { members, seats, applicants } }: { line: LineListing }): ReactNode {
+  const t = useText(messages);
+  return (
+    <Stack gap={4} align="flex-start">
+      <Text size="sm">
+        <Ltr>
+          {members} / {seats}
+        </Ltr>
+      </Text>
+      <Progress aria-hidden w={72} size="xs" color="blue.5" value={(100 * members) / seats} />
+      {applicants > 0 && (
+        <StatusPill tone="warning">{t('waiting', { count: applicants })}</StatusPill>
+      )}
+    </Stack>
+  );
+}
+
+function CrewCell({ line }: { line: LineListing }): ReactNode {
+  if (line.status === 'proposed')
+    return (
+      <Group gap="xs">
+        <LineNextStep line={line} size="xs" />
+      </Group>
+    );
+  return (
+    <TwoLines main={line.plate ? <Plate>{line.plate}</Plate> : '—'} detail={line.driverName} />
+  );
+}
+
+export function LinesPage(): ReactNode {
+  const t = useText(messages);
+  const kit = useText(kitMessages);
+  const navigate = useNavigate();
+  const me = useMe();
+  const { query, paging, searchBox, empty } = useSearchedList();
+  const [filter, setFilter] = useUrlState('status', 'current', filters);
+  const lines = useEndpoint(linesApi.list, {
+    query: { ...query, status: filter === 'current' ? undefined : filter },
+  });
+  const mayDraw = me.managedCompanyId || me.roles.includes('partner');
+
+  return (
+    <Page
+      title={t('lines')}
+      subtitle={t('linesHint')}
+      actions={
+        mayDraw && <AddButton onClick={() => navigate('/lines/new')}>{t('drawLine')}</AddButton>
+      }
+    >
+      <Section
+        flush
+        actions={
+          <>
+            {searchBox}
+            <SegmentedControl
+              value={filter}
+              onChange={setFilter}
+              data={filters.map((value) => ({ value, label: t(value) }))}
+            />
+          </>
+        }
+      >
+        <QueryTable
+          query={lines}
+          paging={paging}
+          rowKey={({ id }) => id}
+          onRowClick={({ id }) => navigate(`/lines/${id}`)}
+          empty={empty({ icon: IconRoute, title: t('noLines'), hint: t('noLinesHint') })}
+          columns={[
+            {
+              title: t('line'),
+              cell: (line) => (
+                <TwoLines
+                  main={
+                    <Anchor component={Link} to={`/lines/${line.id}`} inherit c="bright">
+                      {line.name}
+                    </Anchor>
+                  }
+                  detail={[
+                    t(line.kind),
+                    !me.managedCompanyId && line.companyName,
+                    !line.isPartner && line.partnerName,
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
+                />
+              ),
+            },
+            { title: t('leaves'), cell: ({ departTime }) => departTime ?? '—' },
+            { title: t('seats'), cell: (line) => <SeatsCell line={line} /> },
+            { title: kit('status'), cell: (line) => <LineStatusPill line={line} /> },
+            { title: t('crew'), cell: (line) => <CrewCell line={line} /> },
+          ]}
+        />
+      </Section>
+    </Page>
+  );
+}
