@@ -6,4 +6,5 @@ export { listPlacements, type Placement } from './placements';
 export { type BrokenLimit, type LinePrice, priceLine } from './price-line';
 export * from './problem';
 export { parseProblem, PROBLEM_LIMITS, ProblemError } from './problem-file';
-export { solve } from './solve';
+export { makeSampleProblem } from './sample-problem';
+export { MAX_THREADS, solve } from './solve';

@@ -1,47 +1,35 @@
-import { setImmediate } from 'node:timers/promises';
-import { checkPlan } from './check-plan';
+import { startSearchThreads } from './threads';
 import type { Plan, Problem, SolveOptions } from './problem';
-import { Annealer, STEPS_PER_ROUND } from './search/anneal';
-import { layStartingLines, toPlan } from './search/convert';
-import { Model } from './search/model';
-import { Search } from './search/search';
+import { type RankedPlan, solveAlone } from './solve-alone';
 
-const REPORT_EVERY_S = 0.25;
+export const MAX_THREADS = 64;
 
+/**
+ * Plans lines for a problem. With more threads, each runs a search of its own and the best plan wins.
+ * The calling thread's is the search that one thread would have run.
+ */
 export async function solve(problem: Problem, options: SolveOptions): Promise<Plan> {
-  const { budget, onProgress, shouldStop } = options;
-  const startedMs = performance.now();
-  const elapsedS = (): number => (performance.now() - startedMs) / 1000;
-  const model = new Model(problem, options.start);
-  const search = new Search(model, options.seed);
-  layStartingLines(search.draft);
-  search.repair();
-  const annealer = new Annealer(search);
-  const bestPlan = (): Plan => {
-    const plan = toPlan(model, annealer.best);
-    const { faults } = checkPlan(problem, plan);
-    if (faults.length > 0)
-      throw new Error(`The plan is not valid: ${faults.slice(0, 5).join('; ')}`);
-    return plan;
-  };
-  onProgress?.(bestPlan(), elapsedS());
-  if (model.reach.riders.length === 0) return bestPlan();
-
-  model.roads.transpose();
-  let reportedS = elapsedS();
-  let reportedValue = annealer.bestValue;
-  for (let steps = 0; ; steps += STEPS_PER_ROUND) {
-    const progress = 'seconds' in budget ? elapsedS() / budget.seconds : steps / budget.iterations;
-    if (!(progress < 1) || shouldStop?.()) break;
-    annealer.round(progress, STEPS_PER_ROUND);
-    if (elapsedS() - reportedS < REPORT_EVERY_S) continue;
-    if (annealer.bestValue < reportedValue) onProgress?.(bestPlan(), elapsedS());
-    reportedS = elapsedS();
-    reportedValue = annealer.bestValue;
-    await setImmediate();
+  const { seed, budget, start, threads = 1, onProgress, shouldStop } = options;
+  const amount = 'seconds' in budget ? budget.seconds : budget.iterations;
+  if (!(amount >= 0 && Number.isFinite(amount)))
+    throw new RangeError('budget must be a number, 0 or more');
+  if (!Number.isInteger(threads) || threads < 1 || threads > MAX_THREADS) {
+    throw new RangeError(`threads must be a whole number from 1 to ${MAX_THREADS}`);
   }
-  search.repair();
-  annealer.offer();
-  if (process.env.STATS) console.error(search.tried, search.won);
-  return bestPlan();
+
+  const job = { seed, budget, start, startedAtMs: Date.now() };
+  let bestValue = Infinity;
+  const onBetter = ({ plan, value }: RankedPlan): void => {
+    if (value >= bestValue) return;
+    bestValue = value;
+    onProgress?.(plan, (Date.now() - job.startedAtMs) / 1000);
+  };
+  const others = startSearchThreads(threads - 1, problem, job, onBetter);
+  try {
+    const own = await solveAlone(problem, { ...job, onBetter, shouldStop });
+    const results = [own, ...(await others.collect(shouldStop))];
+    return results.reduce((best, result) => (result.value < best.value ? result : best)).plan;
+  } finally {
+    await others.close();
+  }
 }

@@ -1,4 +1,4 @@
-import { getVehicleType, totalCost } from '../price-line';
+import { totalCost } from '../price-line';
 import type { Plan, PlanLine } from '../problem';
 import { listUnplaced } from '../unplaced';
 import type { Draft, LineCopy } from './draft';
@@ -29,7 +29,7 @@ export function layStartingLines(draft: Draft): void {
 
 export function toPlan({ problem, start }: Model, copies: LineCopy[]): Plan {
   const locked = start.lines.flatMap(({ vehicleType, visits, locked: isLocked }, startLine) =>
-    isLocked ? { vehicleType: getVehicleType(problem, vehicleType).name, visits, startLine } : [],
+    isLocked ? { vehicleType, visits, startLine } : [],
   );
   const planned = copies.map(({ line, type, stops, riders, boarding }): PlanLine => ({
     vehicleType: problem.vehicleTypes[type].name,

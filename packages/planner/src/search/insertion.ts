@@ -2,6 +2,7 @@ import type { Draft } from './draft';
 import { NONE } from './model';
 import type { Objective } from './objective';
 import type { Random } from './random';
+import { SKETCH_FIELDS } from './roads';
 import { TUNING } from './tuning';
 
 /** Finds the cheapest way to seat one rider, judged by its cost for each waiting rider it serves. */
@@ -13,7 +14,8 @@ export class Insertion {
   position = NONE;
   /** The chance of overlooking a place, which varies the result of a greedy rebuild. */
   blinkRate = 0;
-  mayUpsize = true;
+  /** Tries every stop at every position, where the search trusts the anchor. */
+  thorough = true;
   /** By number of riders served: what the cost is divided by. */
   readonly credit: Float64Array;
 
@@ -23,6 +25,9 @@ export class Insertion {
   private readonly optionStop: Int32Array;
   private readonly optionDemand: Int32Array;
   private mostDemand = 0;
+  private anchor: Uint16Array = new Uint16Array(0);
+  private spreadM = 0.5;
+  private spreadS = 0.5;
 
   constructor(
     private readonly draft: Draft,
@@ -31,14 +36,17 @@ export class Insertion {
   ) {
     const { model } = draft;
     this.credit = new Float64Array(draft.width).fill(1);
-    const room = Math.max(model.roads.stopCount, model.reach.optionStop.length);
+    const room = model.problem.riders.reduce(
+      (most, { options }) => Math.max(most, options.length),
+      1,
+    );
     this.optionStop = new Int32Array(room);
     this.optionDemand = new Int32Array(room);
   }
 
   /** `demand` counts, by stop, the waiting riders who can walk there. */
-  begin(rider: number, demand: Int32Array): void {
-    const { reach, oneLinePerStop, maxLoad } = this.draft.model;
+  begin(rider: number, demand: Int32Array, onlyStop = NONE): void {
+    const { reach, roads, oneLinePerStop, maxLoad } = this.draft.model;
     this.rider = rider;
     this.line = NONE;
     this.score = Infinity;
@@ -46,11 +54,16 @@ export class Insertion {
     for (let option = reach.optionStart[rider]; option < reach.optionStart[rider + 1]; option++) {
       const stop = reach.optionStop[option];
       if (oneLinePerStop && this.draft.callerCount[stop] > 0) continue;
+      if (onlyStop !== NONE && stop !== onlyStop) continue;
       const waiting = Math.min(demand[stop], maxLoad);
       this.optionStop[this.optionCount] = stop;
       this.optionDemand[this.optionCount++] = waiting;
       if (waiting > this.mostDemand) this.mostDemand = waiting;
     }
+    if (this.thorough || this.optionCount === 0) return;
+    this.anchor = roads.sketch(this.optionStop[this.random.below(this.optionCount)]);
+    this.spreadM = reach.spreadM[rider] * TUNING.spread;
+    this.spreadS = reach.spreadS[rider] * TUNING.spread;
   }
 
   /** Tries the full lines that call within the rider's walk, with a larger vehicle or a fine. */
@@ -70,58 +83,89 @@ export class Insertion {
     }
   }
 
-  /** Tries each of the rider's stops at each position of a line. This is the hot loop. */
+  /**
+   * The hot loop. A rider's stops lie close together, so one of them (the anchor) picks the position
+   * on the line, and the others are tried only there.
+   */
   tryLine(line: number): void {
-    const { draft, credit, optionStop, optionDemand, optionCount } = this;
+    const { draft, anchor } = this;
     const { model, stops, legM, legS } = draft;
-    if (draft.type[line] === NONE || draft.load[line] >= model.maxLoad) return;
+    if (draft.type[line] === NONE || draft.load[line] >= model.maxLoad || this.optionCount === 0)
+      return;
     const type = this.typeForOneMore(line);
     const seatCost = this.seatCost(line, type);
     const room = Math.max(1, model.seats[type] - draft.load[line]);
-    const mostCredit = credit[Math.min(room, this.mostDemand)];
-    if (optionCount === 0 || seatCost >= this.score * mostCredit) return;
+    const allowance = this.score * this.credit[Math.min(room, this.mostDemand)] - seatCost;
+    if (!(allowance > 0)) return;
 
-    const { distanceM, durationS, inboundM, inboundS, stopCount, toStride, fromStride } =
-      model.roads;
-    const { lateFine, timeValue } = this.objective;
-    const costPerM = model.costPerM[type];
-    const slackS = Math.max(0, model.maxRideS - draft.rideS[line]) - model.dwellS;
-    const anchor = model.reach.nearestStop(this.rider);
-    const spreadM = model.reach.spreadM[this.rider] * TUNING.spread;
-    const spreadS = model.reach.spreadS[this.rider] * TUNING.spread;
     const first = line * draft.width;
     const end = first + draft.size[line];
+    if (this.thorough) {
+      for (let cell = first; cell <= end; cell++)
+        this.tryPosition(line, cell, type, seatCost, room);
+      return;
+    }
 
+    const { stepM, stepS } = model.roads;
+    const { lateFine } = this.objective;
+    const costPerM = model.costPerM[type];
+    const slackS = this.slackS(line) + this.spreadS;
+    let least = allowance + this.spreadM * costPerM;
+    let bestCell = NONE;
+    let stepsInM = model.closedRoutes ? anchor[2] : 0;
+    let stepsInS = 0;
     for (let cell = first; cell <= end; cell++) {
-      const previous = cell > first ? stops[cell - 1] * fromStride : 0;
-      const next = stops[cell];
-      const paysApproach = cell > first || model.closedRoutes;
-      // A rider's stops lie close together, so the detour to one bounds the detour to the rest.
-      let leastM = distanceM[anchor * stopCount + next] - legM[cell] - spreadM;
-      if (paysApproach) leastM += inboundM[anchor * toStride + previous];
-      let least = seatCost + leastM * costPerM;
-      if (least >= this.score * mostCredit) continue;
-      let leastLateS = durationS[anchor * stopCount + next] - legS[cell] - spreadS - slackS;
-      if (cell > first) leastLateS += inboundS[anchor * toStride + previous];
-      if (leastLateS > 0) least += leastLateS * lateFine;
-      if (least >= this.score * mostCredit) continue;
-
-      for (let option = 0; option < optionCount; option++) {
-        const stop = optionStop[option];
-        const share = credit[optionDemand[option] < room ? optionDemand[option] : room];
-        let addedM = distanceM[stop * stopCount + next] - legM[cell];
-        if (paysApproach) addedM += inboundM[stop * toStride + previous];
-        let cost = seatCost + addedM * costPerM + model.stopCost[stop];
-        if (cost >= this.score * share) continue;
-        let addedS = durationS[stop * stopCount + next] - legS[cell];
-        if (cell > first) addedS += inboundS[stop * toStride + previous];
-        cost += (addedS + model.dwellS) * timeValue;
-        if (addedS > slackS) cost += (addedS - slackS) * lateFine;
-        if (!(cost < this.score * share) || draft.callsAt(line, stop)) continue;
-        if (!this.random.chance(this.blinkRate)) {
-          this.keep(cost / share, line, type, stop, cell - first);
-        }
+      const next = stops[cell] * SKETCH_FIELDS;
+      const addedM = (stepsInM + anchor[next]) * stepM - legM[cell];
+      const lateS = (stepsInS + anchor[next + 1]) * stepS - legS[cell] - slackS;
+      const cost = addedM * costPerM + (lateS > 0 ? lateS * lateFine : 0);
+      if (cost < least && !this.random.chance(this.blinkRate)) {
+        least = cost;
+        bestCell = cell;
       }
+      stepsInM = anchor[next + 2];
+      stepsInS = anchor[next + 3];
+    }
+    if (bestCell !== NONE) this.tryPosition(line, bestCell, type, seatCost, room);
+  }
+
+  /** The driving time that one more stop may add to a line without a fine. */
+  private slackS(line: number): number {
+    const { model, rideS } = this.draft;
+    return (rideS[line] < model.maxRideS ? model.maxRideS - rideS[line] : 0) - model.dwellS;
+  }
+
+  private tryPosition(
+    line: number,
+    cell: number,
+    type: number,
+    seatCost: number,
+    room: number,
+  ): void {
+    const { draft, credit, optionStop, optionDemand, optionCount } = this;
+    const { model, stops } = draft;
+    const { distanceM, durationS, stopCount } = model.roads;
+    const { lateFine } = this.objective;
+    const position = cell - line * draft.width;
+    const costPerM = model.costPerM[type];
+    const slackS = this.slackS(line);
+    const fromRow = position > 0 ? stops[cell - 1] * stopCount : 0;
+    const paysApproach = position > 0 || model.closedRoutes;
+    const next = stops[cell];
+    for (let option = 0; option < optionCount; option++) {
+      const stop = optionStop[option];
+      const share = credit[optionDemand[option] < room ? optionDemand[option] : room];
+      let addedM = distanceM[stop * stopCount + next] - draft.legM[cell];
+      if (paysApproach) addedM += distanceM[fromRow + stop];
+      let cost = seatCost + addedM * costPerM + model.stopCost[stop];
+      if (cost >= this.score * share) continue;
+      let addedS = durationS[stop * stopCount + next] - draft.legS[cell];
+      if (position > 0) addedS += durationS[fromRow + stop];
+      if (addedS > slackS) cost += (addedS - slackS) * lateFine;
+      const stranded = model.oneLinePerStop ? model.reach.captives[stop] - room : 0;
+      if (stranded > 0) cost += stranded * this.objective.seatFine;
+      if (!(cost < this.score * share) || draft.callsAt(line, stop)) continue;
+      if (!this.random.chance(this.blinkRate)) this.keep(cost / share, line, type, stop, position);
     }
   }
 
@@ -154,7 +198,7 @@ export class Insertion {
     const { draft } = this;
     const { model } = draft;
     let bestType = draft.type[line];
-    if (draft.freeSeats(line) > 0 || !this.mayUpsize) return bestType;
+    if (draft.freeSeats(line) > 0 || this.objective.fleetPinned) return bestType;
     let best = this.objective.seatFine;
     for (let type = 0; type < model.typeCount; type++) {
       if (model.seats[type] <= draft.load[line] || draft.idle[type] < 1) continue;

@@ -28,6 +28,8 @@ export class Network {
   readonly callers: Int32Array;
   /** Vehicles of each type that no line has. */
   readonly idle: Float64Array;
+  /** Scratch space by stop, all zero between uses. */
+  readonly stopMarks: Uint8Array;
 
   constructor(readonly model: Model) {
     const { maxLines, riderCount, reach, roads } = model;
@@ -48,6 +50,7 @@ export class Network {
     this.callerStart = reach.walkerStart.map((start, stop) => start + stop);
     this.callerCount = new Int32Array(roads.stopCount);
     this.callers = new Int32Array(reach.walkers.length + roads.stopCount);
+    this.stopMarks = new Uint8Array(roads.stopCount);
     this.idle = model.onHand.slice();
   }
 
@@ -57,6 +60,11 @@ export class Network {
 
   breaksLimits(line: number): boolean {
     return this.size[line] > 0 && (this.freeSeats(line) < 0 || this.isLate(line));
+  }
+
+  keepsLimits(): boolean {
+    for (let line = 0; line < this.lineLimit; line++) if (this.breaksLimits(line)) return false;
+    return true;
   }
 
   isLate(line: number): boolean {

@@ -1,5 +1,7 @@
 import type { Draft } from './draft';
 import { NONE } from './model';
+import { TUNING } from './tuning';
+import { sumWalksM } from './walks';
 
 /** Small enough that walks and rides only ever decide between plans of equal cost. */
 const TIE_BREAK = 1e-10;
@@ -10,15 +12,14 @@ export class Objective {
   seatFine = Infinity;
   /** For each second over the longest ride. Infinite makes the limit hard. */
   lateFine = Infinity;
-  /** For each second of a ride, since time left over is room for another stop. */
-  timeValue = 0;
+  /** While set, lines keep their vehicles and none is opened. */
+  fleetPinned = false;
   /** More than any one rider can cost to carry. */
   readonly waitingFine: number;
   private readonly tieBreak: number;
   /** Each line's value when it was last committed. */
   private readonly values: Float64Array;
   private readonly pending: Float64Array;
-  private readonly boarded: Uint8Array;
 
   constructor(private readonly draft: Draft) {
     const { model } = draft;
@@ -36,7 +37,6 @@ export class Objective {
     this.tieBreak = TIE_BREAK * (1 + dearest);
     this.values = new Float64Array(model.maxLines);
     this.pending = new Float64Array(model.maxLines);
-    this.boarded = new Uint8Array(stopCount);
   }
 
   total(): number {
@@ -78,59 +78,28 @@ export class Objective {
     this.commit();
   }
 
-  /** Sends the riders of edited lines to their line's nearest stop. True if a stop fell empty. */
-  shortenWalks(): boolean {
-    const { draft, boarded } = this;
-    const { reach, formerLine, formerStop, moveCost } = draft.model;
-    let dropped = false;
-    for (let index = 0; index < draft.edited.size; index++) {
-      const line = draft.edited.items[index];
-      const first = line * draft.width;
-      for (let cell = first; cell < first + draft.size[line]; cell++)
-        boarded[draft.stops[cell]] = 1;
-      for (let seat = first; seat < first + draft.load[line]; seat++) {
-        const rider = draft.riders[seat];
-        let option = reach.optionStart[rider];
-        while (boarded[reach.optionStop[option]] === 0) option++;
-        const stays = moveCost > 0 && formerLine[rider] === line && boarded[formerStop[rider]] > 0;
-        draft.stopOf[rider] = stays ? formerStop[rider] : reach.optionStop[option];
-        boarded[draft.stopOf[rider]] = 2;
-      }
-      for (let position = draft.size[line] - 1; position >= 0; position--) {
-        const stop = draft.stops[first + position];
-        if (boarded[stop] === 1) {
-          draft.removeStops(line, position, 1);
-          draft.measure(line);
-          dropped = true;
-        }
-        boarded[stop] = 0;
-      }
-    }
-    return dropped;
+  /** Makes the limits hard, and frees the fleet. */
+  harden(): void {
+    this.seatFine = this.lateFine = Infinity;
+    this.fleetPinned = false;
   }
 
   /** The total walk and ride, weighted so as to break ties only. */
   discomfort(): number {
     const { draft } = this;
-    const { reach } = draft.model;
-    let sum = 0;
+    let sum = sumWalksM(draft);
     for (let line = 0; line < draft.lineLimit; line++) sum += draft.rideS[line];
-    for (const rider of reach.riders) {
-      if (draft.lineOf[rider] === NONE) continue;
-      let option = reach.optionStart[rider];
-      while (reach.optionStop[option] !== draft.stopOf[rider]) option++;
-      sum += reach.optionWalkM[option];
-    }
     return sum * this.tieBreak;
   }
 
+  /** Gives a line the cheapest vehicle that it may have, and returns that cost with any seat fine. */
   fitVehicle(line: number): number {
     const { draft } = this;
     const { model } = draft;
     let bestType = draft.type[line];
     let best = Infinity;
     for (let type = 0; type < model.typeCount; type++) {
-      if (type !== draft.type[line] && draft.idle[type] < 1) continue;
+      if (type !== draft.type[line] && (draft.idle[type] < 1 || this.fleetPinned)) continue;
       const standing = draft.load[line] - model.seats[type];
       const fine = standing > 0 ? standing * this.seatFine : 0;
       const value = model.vehicleCost(type, draft.lengthM[line]) + fine;
@@ -148,7 +117,7 @@ export class Objective {
     const { model } = draft;
     const first = line * draft.width;
     const lateS = draft.rideS[line] - model.maxRideS;
-    let value = draft.rideS[line] * this.timeValue + (lateS > 0 ? lateS * this.lateFine : 0);
+    let value = lateS > 0 ? (lateS + TUNING.lateBaseS) * this.lateFine : 0;
     for (let cell = first; cell < first + draft.size[line]; cell++) {
       value += model.stopCost[draft.stops[cell]];
     }

@@ -9,6 +9,8 @@ export class Reach {
   /** A stop's walkers are `walkerStart[stop]` up to `walkerStart[stop + 1]`, least choice first. */
   readonly walkerStart: Int32Array;
   readonly walkers: Int32Array;
+  /** By stop: how many riders have no other. */
+  readonly captives: Int32Array;
   /** The longest round trip from a rider's nearest option to another of theirs. */
   readonly spreadM: Float64Array;
   readonly spreadS: Float64Array;
@@ -31,6 +33,10 @@ export class Reach {
     for (const rider of riders.sort((a, b) => options[a].length - options[b].length)) {
       for (const { stop } of options[rider]) walkers[stop].push(rider);
     }
+    this.captives = Int32Array.from(
+      walkers,
+      (row) => row.filter((rider) => options[rider].length === 1).length,
+    );
     this.walkerStart = rowStarts(walkers);
     this.walkers = new Int32Array(walkers.flat());
 

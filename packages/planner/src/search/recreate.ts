@@ -18,9 +18,6 @@ export class Recreate {
   readonly insertion: Insertion;
   /** The riders to seat. */
   readonly queue: IntSet;
-  mayOpenLines = true;
-  /** How many full lines are searched for a rider who can step over to another. */
-  chainLines = 0;
   /** Beyond this many candidates, a new line takes the place of the fullest. */
   maxCandidates = Infinity;
 
@@ -30,7 +27,7 @@ export class Recreate {
 
   constructor(
     private readonly draft: Draft,
-    objective: Objective,
+    private readonly objective: Objective,
     private readonly random: Random,
   ) {
     const { model } = draft;
@@ -53,6 +50,8 @@ export class Recreate {
   run(order: RiderOrder): void {
     const { queue, sortKeys } = this;
     const count = queue.size;
+    // A stop that only one line may serve leaves a chain as the only way in.
+    const chainLines = this.draft.model.oneLinePerStop ? this.draft.lineLimit : TUNING.chainLines;
     for (let index = 0; index < count; index++) {
       const rider = queue.items[index];
       sortKeys[index] = Math.floor(this.rank(rider, order)) * RIDER_ID_RANGE + rider;
@@ -63,7 +62,7 @@ export class Recreate {
       const key = sortKeys[index];
       const rider = (key - Math.floor(key / RIDER_ID_RANGE) * RIDER_ID_RANGE) | 0;
       if (!queue.has(rider)) continue;
-      if (!this.freeSeats.seat(rider, this.chainLines)) this.insert(rider);
+      if (!this.freeSeats.seat(rider, chainLines)) this.insert(rider);
       this.dequeue(rider);
     }
   }
@@ -84,18 +83,11 @@ export class Recreate {
     insertion.tryServedStops();
     for (let index = 0; index < candidates.size; index++)
       insertion.tryLine(candidates.items[index]);
-    if (this.mayOpenLines) insertion.tryNewLine();
+    if (!this.objective.fleetPinned) insertion.tryNewLine();
 
-    const { line, type, stop, position } = insertion;
-    if (line === NONE) return;
-    draft.setType(line, type);
-    if (position !== NONE) {
-      draft.addStop(line, position, stop);
-      draft.measure(line);
-    }
-    draft.board(rider, line, stop);
-    if (!candidates.has(line)) this.addCandidate(line);
+    if (!this.applyInsertion(rider)) return;
 
+    const { line, stop } = insertion;
     const { walkers, walkerStart } = draft.model.reach;
     let others = Math.min(this.demand[stop] - 1, draft.freeSeats(line));
     for (let cell = walkerStart[stop]; others > 0 && cell < walkerStart[stop + 1]; cell++) {
@@ -104,6 +96,42 @@ export class Recreate {
       draft.board(walker, line, stop);
       this.dequeue(walker);
       others--;
+    }
+  }
+
+  private applyInsertion(rider: number): boolean {
+    const { draft } = this;
+    const { line, type, stop, position } = this.insertion;
+    if (line === NONE) return false;
+    draft.setType(line, type);
+    if (position !== NONE) {
+      draft.addStop(line, position, stop);
+      draft.measure(line);
+    }
+    draft.board(rider, line, stop);
+    if (!this.candidates.has(line)) this.addCandidate(line);
+    return true;
+  }
+
+  /** In a re-plan, puts riders back on their former line and stop, bar those of a random few stops. */
+  returnRiders(): void {
+    const { draft, insertion, queue } = this;
+    const { formerLine, formerStop } = draft.model;
+    const phase = this.random.next();
+    const movingShare = this.random.next() / 2;
+    for (let index = queue.size - 1; index >= 0; index--) {
+      const rider = queue.items[index];
+      const line = formerLine[rider];
+      const stop = formerStop[rider];
+      if (line === NONE || draft.type[line] === NONE || draft.freeSeats(line) <= 0) continue;
+      if ((phase * stop * stop) % 1 < movingShare) continue;
+      if (draft.callsAt(line, stop)) draft.board(rider, line, stop);
+      else {
+        insertion.begin(rider, this.demand, stop);
+        insertion.tryLine(line);
+        if (!this.applyInsertion(rider)) continue;
+      }
+      queue.delete(rider);
     }
   }
 
@@ -151,4 +179,3 @@ function sortPrefix(keys: Float64Array, count: number): void {
     keys[at] = key;
   }
 }
-void TUNING;

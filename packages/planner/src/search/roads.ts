@@ -1,37 +1,36 @@
 import type { Problem } from '../problem';
 
-type Matrix = Problem['distanceM'];
+const LARGEST_CELL = 2 ** 16 - 1;
+/** A stop's sketch holds, for each other stop: distance out, time out, distance in, time in. */
+export const SKETCH_FIELDS = 4;
 
-const TILE = 32;
-const STOP_ID_RANGE = 2 ** 16;
-
-/** The problem's matrices, laid out for the search. */
+/** The problem's matrices, with rough copies that are laid out for the search. */
 export class Roads {
   readonly stopCount: number;
-  readonly distanceM: Matrix;
-  readonly durationS: Matrix;
-  /** Legs into a stop, at `[to * toStride + from * fromStride]`. */
-  inboundM: Matrix;
-  inboundS: Matrix;
-  toStride = 1;
-  fromStride: number;
+  readonly distanceM: Problem['distanceM'];
+  readonly durationS: Problem['durationS'];
+  /** What one step of a sketch stands for. */
+  readonly stepM: number;
+  readonly stepS: number;
+  private readonly sketches: (Uint16Array | undefined)[];
   private readonly neighbours: (Uint16Array | undefined)[];
-  private readonly sortKeys: Float64Array;
 
   constructor({ stopCount, distanceM, durationS }: Problem) {
-    this.stopCount = this.fromStride = stopCount;
-    this.distanceM = this.inboundM = distanceM;
-    this.durationS = this.inboundS = durationS;
+    this.stopCount = stopCount;
+    this.distanceM = distanceM;
+    this.durationS = durationS;
+    this.stepM = stepFor(distanceM, stopCount);
+    this.stepS = stepFor(durationS, stopCount);
+    this.sketches = Array.from({ length: stopCount }, () => undefined);
     this.neighbours = Array.from({ length: stopCount }, () => undefined);
-    this.sortKeys = new Float64Array(stopCount);
   }
 
-  /** Makes inbound legs contiguous. It takes quadratic time, so the first plan does without it. */
-  transpose(): void {
-    this.inboundM = transposed(this.distanceM, this.stopCount);
-    this.inboundS = transposed(this.durationS, this.stopCount);
-    this.toStride = this.stopCount;
-    this.fromStride = 1;
+  /**
+   * All legs from and to a stop, rounded to 16 bits and side by side, so that judging a position
+   * reads one cache line in place of four. Made on first use.
+   */
+  sketch(stop: number): Uint16Array {
+    return (this.sketches[stop] ??= this.makeSketch(stop));
   }
 
   /** All stops, nearest first in whichever direction is shorter. Sorted on first use. */
@@ -39,29 +38,35 @@ export class Roads {
     return (this.neighbours[stop] ??= this.sortAround(stop));
   }
 
+  private makeSketch(stop: number): Uint16Array {
+    const { stopCount, distanceM, durationS, stepM, stepS } = this;
+    const sketch = new Uint16Array(stopCount * SKETCH_FIELDS);
+    for (let other = 0, at = 0; other < stopCount; other++) {
+      sketch[at++] = Math.min(LARGEST_CELL, distanceM[stop * stopCount + other] / stepM);
+      sketch[at++] = Math.min(LARGEST_CELL, durationS[stop * stopCount + other] / stepS);
+      sketch[at++] = Math.min(LARGEST_CELL, distanceM[other * stopCount + stop] / stepM);
+      sketch[at++] = Math.min(LARGEST_CELL, durationS[other * stopCount + stop] / stepS);
+    }
+    return sketch;
+  }
+
   private sortAround(stop: number): Uint16Array {
-    const { stopCount, sortKeys } = this;
-    for (let other = 0; other < stopCount; other++) {
-      const outM = this.distanceM[stop * stopCount + other];
-      const inM = this.inboundM[stop * this.toStride + other * this.fromStride];
-      sortKeys[other] = Math.round(Math.min(outM, inM, 1e10)) * STOP_ID_RANGE + other;
+    const sketch = this.sketch(stop);
+    const keys = new Uint32Array(this.stopCount);
+    for (let other = 0; other < keys.length; other++) {
+      const at = other * SKETCH_FIELDS;
+      keys[other] = (Math.min(sketch[at], sketch[at + 2]) << 16) | other;
     }
-    sortKeys.sort();
-    const stops = new Uint16Array(stopCount);
-    for (let rank = 0; rank < stopCount; rank++) {
-      stops[rank] = sortKeys[rank] - Math.floor(sortKeys[rank] / STOP_ID_RANGE) * STOP_ID_RANGE;
-    }
-    return stops;
+    // Narrowing keeps the low half of each key, which is the stop.
+    return new Uint16Array(keys.sort());
   }
 }
 
-function transposed(matrix: Matrix, size: number): Matrix {
-  const result = matrix.slice();
-  for (let tile = 0; tile < size; tile += TILE) {
-    const end = Math.min(size, tile + TILE);
-    for (let to = 0; to < size; to++) {
-      for (let from = tile; from < end; from++) result[to * size + from] = matrix[from * size + to];
-    }
+/** Leaves room for a leg three times as long as the longest to the site. */
+function stepFor(matrix: Problem['distanceM'], stopCount: number): number {
+  let longest = 1;
+  for (let leg = 0; leg < matrix.length; leg += stopCount) {
+    if (Number.isFinite(matrix[leg])) longest = Math.max(longest, matrix[leg]);
   }
-  return result;
+  return (3 * longest) / LARGEST_CELL;
 }

@@ -6,11 +6,12 @@ import type { Random } from './random';
 import { TailSwap } from './tail-swap';
 import { TUNING } from './tuning';
 
+const SHORT_STRING = 2;
+
 /** Takes apart the lines around one stop: string removals (as in SISR), after a change of shape. */
 export class Ruin {
   /** The lines nearest to the centre, nearest first. */
   readonly near: IntSet;
-  kind = 0;
   /** For each of those lines, its stop nearest to the centre. */
   private readonly nearStop: Int32Array;
   private readonly tails: TailSwap;
@@ -25,24 +26,34 @@ export class Ruin {
     this.tails = new TailSwap(draft);
   }
 
-  run(centre: number, meanSize: number): void {
-    const { random, near } = this;
-    const maxString = Math.min(TUNING.maxString, meanSize);
-    const strings = 1 + random.below((4 * TUNING.removed) / (1 + Math.max(3, maxString)) - 1);
-    this.findNear(centre, Math.max(strings, TUNING.near));
+  run(centre: number): void {
+    const { random, near, objective } = this;
+    const strings = 1 + random.below((4 * TUNING.removedStops) / (1 + TUNING.longestString) - 1);
+    const wanted = Math.max(strings, TUNING.nearLines);
+    this.findNear(centre, wanted);
     if (near.size === 0) return;
+    if (random.chance(TUNING.alongRate)) this.moveAlong(wanted);
 
-    let roll = random.next();
-    this.kind = 0;
-    if ((roll -= TUNING.tails) < 0) this.swapTails();
-    else if ((roll -= TUNING.retype) < 0) this.changeVehicle();
-    else if (roll - TUNING.dropLine < 0) this.dropLine();
+    if (random.chance(TUNING.tailSwapRate)) this.swapTails();
+    else if (!objective.fleetPinned) {
+      if (random.chance(TUNING.vehicleChangeRate)) this.changeVehicle();
+      else if (random.chance(TUNING.lineDropRate)) this.dropLine();
+    }
     for (let index = 0; index < strings && index < near.size; index++) {
-      this.removeString(near.items[index], maxString);
+      this.removeString(near.items[index], TUNING.longestString);
     }
   }
 
-  private findNear(centre: number, wanted: number): void {
+  /** Frees seats at the centre, and moves on to another stop of that line, where they may be used. */
+  private moveAlong(wanted: number): void {
+    const { draft, near } = this;
+    const line = near.items[0];
+    if (draft.size[line] <= SHORT_STRING) return;
+    this.removeString(line, SHORT_STRING);
+    this.findNear(draft.stops[line * draft.width + this.random.below(draft.size[line])], wanted);
+  }
+
+  findNear(centre: number, wanted: number): void {
     const { near } = this;
     const { callers, callerStart, callerCount, model } = this.draft;
     const around = model.roads.around(centre);
@@ -69,7 +80,7 @@ export class Ruin {
     const size = draft.size[line];
     if (size === 0) return;
     const count = 1 + random.below(Math.min(size, maxString));
-    const spares = count > 1 && count < size && random.chance(TUNING.split);
+    const spares = count > 1 && count < size && random.chance(TUNING.splitStringRate);
     const kept = spares ? 1 + random.below(size - count) : 0;
     const span = count + kept;
     const position = this.nearPosition(line);
@@ -79,13 +90,13 @@ export class Ruin {
     if (spares) draft.removeStops(line, from + before + kept, count - before);
     draft.removeStops(line, from, before);
     draft.measure(line);
-    if (draft.size[line] === 0 && random.chance(0.5)) draft.setType(line, NONE);
+    if (draft.size[line] === 0 && !this.objective.fleetPinned && random.chance(0.5))
+      draft.setType(line, NONE);
   }
 
   private swapTails(): void {
     const { draft, random, near } = this;
     if (near.size < 2) return;
-    this.kind = 1;
     const line = near.items[0];
     const other = near.items[1 + random.below(Math.min(3, near.size - 1))];
     const position = this.nearPosition(line) + random.below(2);
@@ -102,7 +113,6 @@ export class Ruin {
     const type = this.idleType();
     if (type === NONE || type === draft.type[line]) return;
     const grows = seats[type] > seats[draft.type[line]];
-    this.kind = grows ? 2 : 3;
     draft.setType(line, type);
     this.trim(line);
     const other = near.size > 1 ? near.items[1 + random.below(Math.min(3, near.size - 1))] : NONE;
@@ -118,7 +128,6 @@ export class Ruin {
   private dropLine(): void {
     const { draft } = this;
     const line = this.near.items[0];
-    this.kind = 4;
     draft.clearLine(line);
     if (this.random.chance(0.5)) draft.setType(line, this.idleType());
   }

@@ -1,0 +1,64 @@
+import { setImmediate } from 'node:timers/promises';
+import { checkPlan } from './check-plan';
+import type { Plan, Problem, SolveOptions } from './problem';
+import { layStartingLines, toPlan } from './search/convert';
+import { Model } from './search/model';
+import { Optimiser } from './search/optimiser';
+import { dissolveSpareLines, repair } from './search/repair';
+import { Search } from './search/search';
+
+const REPORT_EVERY_S = 0.25;
+
+export interface RankedPlan {
+  plan: Plan;
+  /** Lower is better: the cost, with unplaced riders, moves and preferences priced in. */
+  value: number;
+}
+
+export interface SoloOptions extends Omit<SolveOptions, 'onProgress' | 'threads'> {
+  /** When the budget began, as `Date.now()`, which all threads share. */
+  startedAtMs: number;
+  onBetter?: (found: RankedPlan) => void;
+}
+
+/** One search, on the calling thread. It lets the event loop run a few times a second. */
+export async function solveAlone(problem: Problem, options: SoloOptions): Promise<RankedPlan> {
+  const { budget, onBetter, shouldStop } = options;
+  const elapsedS = (): number => (Date.now() - options.startedAtMs) / 1000;
+  const model = new Model(problem, options.start);
+  const search = new Search(model, options.seed);
+  layStartingLines(search.draft);
+  const optimiser = new Optimiser(search);
+  const { best } = optimiser;
+  const spent = (): number =>
+    'seconds' in budget ? elapsedS() / budget.seconds : search.steps / budget.iterations;
+
+  let reportedValue = best.value;
+  let reportedS = elapsedS();
+  const report = (): void =>
+    onBetter?.({ plan: verified(problem, toPlan(model, best.lines)), value: best.value });
+  report();
+  for (
+    const rounds = optimiser.run(spent);
+    spent() < 1 && !shouldStop?.() && !rounds.next().done;
+  ) {
+    if (elapsedS() - reportedS < REPORT_EVERY_S) continue;
+    if (best.value < reportedValue) report();
+    reportedValue = best.value;
+    reportedS = elapsedS();
+    await setImmediate();
+  }
+
+  optimiser.finish();
+  search.load(best.lines);
+  dissolveSpareLines(search);
+  if (search.draft.waiting.size > 0) repair(search);
+  const value = search.objective.total() + search.objective.discomfort();
+  return { plan: verified(problem, toPlan(model, search.draft.copyLines())), value };
+}
+
+function verified(problem: Problem, plan: Plan): Plan {
+  const { faults } = checkPlan(problem, plan);
+  if (faults.length > 0) throw new Error(`The plan is not valid: ${faults.slice(0, 5).join('; ')}`);
+  return plan;
+}
