@@ -1,8 +1,9 @@
-import { type Page, PageQuery, endpoint } from '../common';
+import { type FileReply, type Page, PageQuery, endpoint } from '../common';
 import {
   ApprovePlanDto,
   CreatePlanDto,
   EditPlanDto,
+  PlanExportQuery,
   PlanRevisionDto,
   PlanSettingsDto,
   SeatJoinerDto,
@@ -68,6 +69,14 @@ export const plansApi = {
     summary: "A plan's state and cost curve",
     access,
   }).returns<PlanSummary>(),
+  export: endpoint({
+    method: 'GET',
+    path: '/plans/:id/export',
+    summary: 'A plan as a spreadsheet or GeoJSON',
+    access,
+    query: PlanExportQuery,
+    limit,
+  }).returns<FileReply>(),
   stop: endpoint({
     method: 'POST',
     path: '/plans/:id/stop',

@@ -7,7 +7,9 @@ import {
   IsServiceDate,
   IsText,
   IsWhole,
+  type Language,
   Optional,
+  languages,
 } from '../common';
 import { LatLngDto } from '../geo';
 import type { NamedPoint, PlanSettings, PlanVehicleType } from './plan.types';
@@ -109,6 +111,13 @@ export class ApprovePlanDto extends PlanRevisionDto {
   @IsServiceDate() startsOn!: string;
   /** New lines are offered to this partner. A re-planned line stays with its own. */
   @Optional() @IsId() partnerId?: string | null;
+}
+
+export const planExportFormats = ['xlsx', 'csv', 'geojson'] as const;
+
+export class PlanExportQuery {
+  @IsOneOf(planExportFormats) format!: (typeof planExportFormats)[number];
+  @IsOneOf(languages) language!: Language;
 }
 
 export class SeatJoinerDto {
