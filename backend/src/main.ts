@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { cityCommand } from './cli/city.command';
 import { demoCommand } from './cli/demo.command';
 import { operatorCommand } from './cli/operator.command';
 import { tell } from './cli/output';
@@ -10,7 +11,14 @@ import { solveCommand } from './cli/solve.command';
 if (process.env.npm_lifecycle_event === 'fleet') process.chdir(process.env.INIT_CWD ?? '.');
 
 const fleet = new Command('fleet').description('Ride Sharing Fleet');
-for (const command of [demoCommand, serveCommand, workerCommand, operatorCommand, solveCommand]) {
+for (const command of [
+  demoCommand,
+  serveCommand,
+  workerCommand,
+  operatorCommand,
+  cityCommand,
+  solveCommand,
+]) {
   fleet.addCommand(command);
 }
 

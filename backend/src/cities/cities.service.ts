@@ -1,20 +1,22 @@
-import { type City, openCity } from '@fleet/city';
-import { type CityName, type LatLng, isServed } from '@fleet/contracts';
+import type { City } from '@fleet/city';
+import { type CityName, type LatLng, cityNames, isServed } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Settings } from '../settings/settings';
+import { openConfiguredCity } from './open-city';
 
 @Injectable()
 export class CitiesService {
-  private readonly opened = new Map<CityName, City>();
+  private readonly opened: Record<CityName, City>;
 
-  constructor(private readonly settings: Settings) {}
+  /** Opened at boot, so that a damaged pack or a wrong speed stops the start and not a request. */
+  constructor(settings: Settings) {
+    const cities = cityNames.map((name) => [name, openConfiguredCity(name, settings)]);
+    this.opened = Object.fromEntries(cities);
+  }
 
-  /** The city's street pack if the data folder has one, else its bundled outline. */
   get(name: CityName): City {
-    const city = this.opened.get(name) ?? openCity(name, { packDir: this.settings.packDir });
-    this.opened.set(name, city);
-    return city;
+    return this.opened[name];
   }
 
   /** Refuses a point outside the city's service area, beside the named field if there is one. */

@@ -12,6 +12,7 @@ import type { LineMember, Prisma } from '../generated/prisma/client';
 import { requireOrdered } from '../lines/departures.service';
 import { LineParties } from '../lines/line-parties';
 import { type LineWithWays, withWays } from '../lines/line-rows';
+import { companyRiderRemoved } from '../organisations/organisation-events';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { accountDeleted, userRenamed } from '../users/user-events';
@@ -35,6 +36,10 @@ export class MembersService implements OnModuleInit {
       await this.places.update(await this.places.list({ userId, childId: null }), {
         name: shownName(await this.users.get(userId)),
       });
+    });
+    this.events.on(companyRiderRemoved, async ({ userId, companyId }) => {
+      const places = await this.places.list({ userId, childId: null, line: { companyId } });
+      await this.places.end(places, 'removed', 'placeEnded');
     });
     this.events.on(accountDeleted, ({ userId }) => this.erase({ userId }));
   }

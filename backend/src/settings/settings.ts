@@ -40,7 +40,7 @@ const environment = z.object({
   METRICS_TOKEN: z.string().min(16).optional(),
   RUN_JOBS: z.stringbool().default(true),
   POINT_RETENTION_DAYS: whole(180, 1, 3650),
-  ROAD_SPEEDS: json.optional(),
+  ROAD_SPEEDS: json.pipe(z.record(z.string(), z.record(z.string(), z.number()))).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

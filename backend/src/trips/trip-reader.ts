@@ -176,10 +176,13 @@ export class TripReader {
   }
 
   async inspect(actor: Actor, id: string): Promise<DriverTrip> {
-    const trip = await this.prisma.db.trip.findUnique({ where: { id }, include: inFull });
-    const [view] = await this.withPassengers([
-      orNotFound(trip && overseesTrip(actor, trip) ? trip : null),
-    ]);
+    const trip = await this.prisma.db.trip.findUnique({ where: { id } });
+    return this.getWithPassengers(orNotFound(trip && overseesTrip(actor, trip) ? id : null));
+  }
+
+  async getWithPassengers(id: string): Promise<DriverTrip> {
+    const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id }, include: inFull });
+    const [view] = await this.withPassengers([trip]);
     return view;
   }
 

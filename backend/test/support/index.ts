@@ -7,3 +7,4 @@ export function collect(socket, event) {
   return payloads;
 }
 export * from './fake-service';
+export * from './commute';
