@@ -130,6 +130,8 @@ export class SitesService {
   }
 
   private async isUsed(by: { siteId: string } | { shiftId: string }): Promise<boolean> {
-    return (await this.prisma.db.line.count({ where: { ...by, status: { not: 'archived' } } })) > 0;
+    const { line, staffMember } = this.prisma.db;
+    const lines = await line.count({ where: { ...by, status: { not: 'archived' } } });
+    return lines > 0 || (await staffMember.count({ where: by })) > 0;
   }
 }

@@ -1,4 +1,4 @@
-import type { LatLng } from '@fleet/contracts';
+import { straightM, type LatLng } from '@fleet/contracts';
 import { useReducedMotion } from '@mantine/hooks';
 import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 import { useEffect, useRef } from 'react';
@@ -16,7 +16,8 @@ export function useGlidingVehicles(map: MapLibre | null, vehicles: MapVehicle[])
     const source = map?.getSource<GeoJSONSource>('vehicles');
     if (!source) return;
     const origins = drawn.current;
-    const glides = !still && vehicles.some(({ id }) => origins.has(id));
+    const hasMoved = (to: MapVehicle): boolean => straightM(origins.get(to.id) ?? to, to) > 1;
+    const glides = !still && vehicles.some(hasMoved);
     const startMs = performance.now();
     let frame = 0;
     const draw = (): void => {

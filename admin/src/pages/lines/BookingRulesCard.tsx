@@ -1,80 +1,14 @@
-import { useAction, useDtoForm, useFormat, useText } from '@fleet/client';
-import {
-  bookingAudiences,
-  BookingRulesDto,
-  farePayers,
-  linesApi,
-  type LineDetail,
-} from '@fleet/contracts';
-import { Button, Group } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useFormat, useText } from '@fleet/client';
+import type { LineDetail } from '@fleet/contracts';
+import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
-import {
-  Facts,
-  FormDialog,
-  kitMessages,
-  MoneyField,
-  NumberField,
-  Section,
-  SelectField,
-} from '../../kit';
+import { Link } from 'react-router';
+import { Facts, Section } from '../../kit';
 import { bookingMessages } from './messages';
 
-function BookingRulesDialog({
-  line,
-  onClose,
-}: {
-  line: LineDetail;
-  onClose: () => void;
-}): ReactNode {
+export function BookingRulesCard({ line }: { line: LineDetail }): ReactNode {
   const t = useText(bookingMessages);
-  const save = useAction(linesApi.setBookingRules);
-  const form = useDtoForm(BookingRulesDto, { defaultValues: line.booking });
-  return (
-    <FormDialog
-      size="lg"
-      title={t('booking')}
-      form={form}
-      onSave={(body) => save.mutateAsync({ params: { id: line.id }, body })}
-      onClose={onClose}
-    >
-      <Group grow align="flex-start">
-        <SelectField
-          name="audience"
-          label={t('audience')}
-          data={bookingAudiences.map((value) => ({ value, label: t(value) }))}
-        />
-        <SelectField
-          name="payer"
-          label={t('payer')}
-          data={farePayers.map((value) => ({ value, label: t(value) }))}
-        />
-      </Group>
-      <Group grow align="flex-start">
-        <MoneyField name="baseFarePiastres" label={t('baseFare')} />
-        <MoneyField name="farePerKmPiastres" label={t('perKm')} />
-      </Group>
-      <NumberField name="freeCancelMin" label={t('freeCancelMin')} />
-      <Group grow align="flex-start">
-        {(['strikeLimit', 'strikeWindowDays', 'restrictionDays'] as const).map((name) => (
-          <NumberField key={name} name={name} label={t(name)} />
-        ))}
-      </Group>
-    </FormDialog>
-  );
-}
-
-export function BookingRulesCard({
-  line,
-  editable,
-}: {
-  line: LineDetail;
-  editable: boolean;
-}): ReactNode {
-  const t = useText(bookingMessages);
-  const kit = useText(kitMessages);
   const format = useFormat();
-  const [editing, dialog] = useDisclosure();
   const { audience, payer, baseFarePiastres, farePerKmPiastres } = line.booking;
   const fare = [
     { label: t('payer'), value: t(payer) },
@@ -85,11 +19,9 @@ export function BookingRulesCard({
     <Section
       title={t('booking')}
       actions={
-        editable && (
-          <Button size="xs" variant="default" onClick={dialog.open}>
-            {kit('edit')}
-          </Button>
-        )
+        <Button component={Link} to={`/bookings?line=${line.id}`} size="xs" variant="default">
+          {t('open')}
+        </Button>
       }
     >
       <Facts
@@ -98,7 +30,6 @@ export function BookingRulesCard({
           ...(audience === 'closed' ? [] : fare),
         ]}
       />
-      {editing && <BookingRulesDialog line={line} onClose={dialog.close} />}
     </Section>
   );
 }

@@ -145,7 +145,7 @@ function Line({ line }: { line: LineDetail }): ReactNode {
               />
             </Section>
             {editable && line.code && <JoiningCard line={line} code={line.code} />}
-            {line.kind !== 'school' && <BookingRulesCard line={line} editable={editable} />}
+            {line.kind !== 'school' && <BookingRulesCard line={line} />}
           </Stack>
         </Grid.Col>
       </Grid>

@@ -200,6 +200,7 @@ export const messages = defineMessages({
 export const bookingMessages = defineMessages({
   en: {
     booking: 'Spare seats',
+    open: 'Bookings',
     audience: 'Who may book',
     closed: 'Nobody',
     company: "The company's people",
@@ -209,13 +210,10 @@ export const bookingMessages = defineMessages({
     rider: 'The rider, in cash',
     baseFare: 'Fare',
     perKm: 'Plus, for each km',
-    freeCancelMin: 'Free cancelling until (minutes before)',
-    strikeLimit: 'No-shows allowed',
-    strikeWindowDays: 'Within (days)',
-    restrictionDays: 'Restricted for (days)',
   },
   ar: {
     booking: 'المقاعد الشاغرة',
+    open: 'الحجوزات',
     audience: 'من يمكنه الحجز',
     closed: 'لا أحد',
     company: 'أفراد الجهة',
@@ -225,10 +223,6 @@ export const bookingMessages = defineMessages({
     rider: 'الراكب نقدًا',
     baseFare: 'الأجرة',
     perKm: 'يضاف لكل كيلومتر',
-    freeCancelMin: 'الإلغاء مجاني حتى (دقائق قبل الموعد)',
-    strikeLimit: 'مرات الغياب المسموحة',
-    strikeWindowDays: 'خلال (أيام)',
-    restrictionDays: 'مدة التقييد (أيام)',
   },
 });
 

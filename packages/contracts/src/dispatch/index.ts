@@ -1,1 +1,2 @@
-export {};
+export * from './alerts';
+export * from './api';
