@@ -151,3 +151,26 @@ body {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
+.board-row {
+  padding-inline: 16px;
+  border-bottom: 1px solid var(--console-border);
+}
+
+.board-row[role='listitem']:hover,
+.board-filter:hover {
+  background-color: var(--mantine-color-dark-5);
+}
+
+.board-filter {
+  padding: 8px 16px;
+  border: 1px solid var(--console-border);
+  border-radius: 16px;
+  background-color: var(--console-card);
+  text-align: start;
+}
+
+.board-filter[aria-pressed='true'] {
+  border-color: var(--mantine-color-blue-5);
+  box-shadow: inset 0 0 0 1px var(--mantine-color-blue-5);
+}

@@ -76,3 +76,8 @@ export function Facts({ facts }: { facts: { label: string; value: ReactNode }[] 
     </Stack>
   );
 }
+
+/** Joins the parts that are there with dots. Each keeps its own direction, whatever script it is in. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.flatMap((part) => (part ? `\u2068${part}\u2069` : [])).join(' · ');
+}

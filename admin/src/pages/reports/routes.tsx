@@ -1,3 +1,11 @@
-import type { ConsoleRoute } from '../../kit/console-route';
+import { IconChartBar } from '@tabler/icons-react';
+import { lazyPage, type ConsoleRoute } from '../../kit/console-route';
 
-export const reportsRoutes: ConsoleRoute[] = [];
+export const reportsRoutes: ConsoleRoute[] = [
+  {
+    path: '/reports',
+    roles: ['companyAdmin', 'partner', 'operator'],
+    page: lazyPage(() => import('./ReportsPage'), 'ReportsPage'),
+    nav: { group: 'review', icon: IconChartBar, label: { en: 'Reports', ar: 'التقارير' } },
+  },
+];

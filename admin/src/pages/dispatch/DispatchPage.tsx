@@ -1,0 +1,61 @@
+import { useFormat, useMe, useText } from '@fleet/client';
+import { cairoDate, cityLabels, cityNames, isServiceDate } from '@fleet/contracts';
+import { SegmentedControl, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { AddButton, Loaded, Page, SearchBox, useUrlState } from '../../kit';
+import { BoardView } from './BoardView';
+import { ExtraRunDialog } from './ExtraRunDialog';
+import { messages } from './messages';
+import { useLiveBoard } from './useLiveBoard';
+
+export function DispatchPage(): ReactNode {
+  const t = useText(messages);
+  const format = useFormat();
+  const navigate = useNavigate();
+  const { roles } = useMe();
+  const today = cairoDate(new Date());
+  const [wanted, setDate] = useUrlState('date', today);
+  const date = isServiceDate(wanted) ? wanted : today;
+  const [city, setCity] = useUrlState('city', 'cairo', cityNames);
+  const [search, setSearch] = useUrlState('search', '');
+  const [adding, dialog] = useDisclosure();
+  const board = useLiveBoard({ city, date: date === today ? undefined : date });
+
+  return (
+    <Page
+      title={t('dispatch')}
+      actions={
+        <>
+          {roles.includes('operator') && (
+            <SegmentedControl
+              value={city}
+              onChange={setCity}
+              data={cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }))}
+            />
+          )}
+          <SearchBox value={search} onChange={setSearch} />
+          <TextInput
+            type="date"
+            aria-label={t('date')}
+            value={date}
+            onChange={({ currentTarget: { value } }) => isServiceDate(value) && setDate(value)}
+          />
+          {roles.includes('partner') && (
+            <AddButton onClick={dialog.open}>{t('extraRun')}</AddButton>
+          )}
+        </>
+      }
+    >
+      <Loaded query={board}>{(live) => <BoardView board={live} search={search} />}</Loaded>
+      {adding && (
+        <ExtraRunDialog
+          date={date}
+          onAdded={(id) => navigate(`/dispatch/${id}`)}
+          onClose={dialog.close}
+        />
+      )}
+    </Page>
+  );
+}
