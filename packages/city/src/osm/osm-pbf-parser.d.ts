@@ -11,6 +11,8 @@ declare module 'osm-pbf-parser/lib/parsers.js' {
     encode(fields: Fields): Buffer;
   }
 
+  export const osm: { HeaderBlock: Message<object>; PrimitiveBlock: Message<object> };
+
   export const file: {
     BlobHeader: Message<{ type: string; datasize: number }>;
     Blob: Message<{ raw?: Buffer | null; zlib_data?: Buffer | null }>;

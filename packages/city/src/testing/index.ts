@@ -1,0 +1,3 @@
+export { gridTown } from './grid-town';
+export { PlainDijkstra } from './plain-dijkstra';
+export { encodePbf } from './write-pbf';
