@@ -3,7 +3,7 @@ import {
   type OfferDetail,
   type OfferQuery,
   type SeatOffer,
-  bookingHorizonDays,
+  horizonDays,
   straightM,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
@@ -46,7 +46,7 @@ export class OfferDetails {
     const now = this.clock.now();
     const { passage, strikes } = await this.passages.get(rider, query);
     const obstacle = findObstacle(passage, now);
-    if (obstacle) throw new ApiError(obstacle, { days: bookingHorizonDays });
+    if (obstacle) throw new ApiError(obstacle, { days: horizonDays });
 
     const { tripId, departureId, board, alight, rules } = passage;
     const between = { order: { gte: board.order, lte: alight.order } };

@@ -4,7 +4,7 @@ import {
   type OfferSearchQuery,
   type ServiceDate,
   addServiceDays,
-  bookingHorizonDays,
+  horizonDays,
   cairoDate,
   cairoInstant,
   cairoMinute,
@@ -49,8 +49,8 @@ export class OfferSearch {
     const now = this.clock.now();
     const date = query.date ?? cairoDate(now);
     const daysAhead = serviceDaysBetween(cairoDate(now), date);
-    if (daysAhead < 0 || daysAhead > bookingHorizonDays) {
-      throw ApiError.atField('date', 'tooFarAhead', { days: bookingHorizonDays });
+    if (daysAhead < 0 || daysAhead > horizonDays) {
+      throw ApiError.atField('date', 'tooFarAhead', { days: horizonDays });
     }
     const asked = cairoInstant(date, query.time ? clockToMinute(query.time) : cairoMinute(now));
     const wish = {

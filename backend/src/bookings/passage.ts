@@ -8,7 +8,7 @@ import {
   type SeatOffer,
   type ServiceDate,
   type TripState,
-  bookingHorizonDays,
+  horizonDays,
   cairoDate,
   serviceDaysBetween,
   signalLostAfterS,
@@ -80,9 +80,7 @@ export function findObstacle(passage: Passage, now: Date): ErrorCode | null {
   if (tripState === 'cancelled' || board.skipped || alight.skipped) return 'tripNotBookable';
   if (busHasLeft(passage)) return 'busHasLeft';
   if (isOutOfContact(passage, now)) return 'busOutOfContact';
-  return serviceDaysBetween(cairoDate(now), serviceDate) > bookingHorizonDays
-    ? 'tooFarAhead'
-    : null;
+  return serviceDaysBetween(cairoDate(now), serviceDate) > horizonDays ? 'tooFarAhead' : null;
 }
 
 export function describeStop(

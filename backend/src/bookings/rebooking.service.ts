@@ -1,9 +1,4 @@
-import {
-  type UsualCommute,
-  type SeatOffer,
-  addServiceDays,
-  bookingHorizonDays,
-} from '@fleet/contracts';
+import { type UsualCommute, type SeatOffer, addServiceDays, horizonDays } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { Clock } from '../common/clock';
@@ -75,7 +70,7 @@ export class Rebooking {
       rider,
       [habit],
       today,
-      addServiceDays(today, bookingHorizonDays),
+      addServiceDays(today, horizonDays),
     );
     const taken = await this.prisma.db.seat.findMany({
       where: { ...rider, state: { in: ['held', 'waiting'] }, alightAt: { gt: now } },

@@ -5,7 +5,7 @@ import {
   type SeatRequestDto,
   type SeatState,
   addServiceDays,
-  bookingHorizonDays,
+  horizonDays,
   serviceDates,
   timeAtStop,
   weekdayOf,
@@ -185,7 +185,7 @@ export class RecurringBookings implements OnModuleInit {
         SELECT s.state::text FROM "Seat" s JOIN "Trip" t ON t.id = s."tripId"
         WHERE s."recurringId" = d."recurringId" AND t."serviceDate" = d.date ORDER BY s.seq DESC LIMIT 1) AS state
       FROM "RecurringDate" d WHERE d."recurringId" = ${id}::uuid AND d.date >= ${today}::date`;
-    const lastDate = addServiceDays(today, bookingHorizonDays);
+    const lastDate = addServiceDays(today, horizonDays);
     return serviceDates(today, lastDate)
       .filter((date) => date >= fromDbDate(fromDate) && days.includes(weekdayOf(date)))
       .flatMap((date) => {

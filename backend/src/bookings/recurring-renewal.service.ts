@@ -3,7 +3,7 @@ import {
   type RecurringOutcome,
   type ServiceDate,
   addServiceDays,
-  bookingHorizonDays,
+  horizonDays,
 } from '@fleet/contracts';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
@@ -61,7 +61,7 @@ export class RecurringRenewal implements OnModuleInit {
         t."serviceDate"::text AS date, current_stop(r."fromStopId") AS "fromStopId", current_stop(r."toStopId") AS "toStopId"
       FROM "RecurringBooking" r JOIN "Trip" t ON t."departureId" = r."departureId"
       WHERE r."endedAt" IS NULL AND r.id = coalesce(${onlyId}::uuid, r.id) AND t.state IN ('scheduled', 'started')
-        AND t."serviceDate" BETWEEN greatest(r."fromDate", ${today}::date) AND ${addServiceDays(today, bookingHorizonDays)}::date
+        AND t."serviceDate" BETWEEN greatest(r."fromDate", ${today}::date) AND ${addServiceDays(today, horizonDays)}::date
         AND extract(dow FROM t."serviceDate")::int = ANY(r.days)
         AND NOT EXISTS (SELECT FROM "RecurringDate" d WHERE d."recurringId" = r.id AND d.date = t."serviceDate")
       ORDER BY r."createdAt", r.id, t."serviceDate"`;

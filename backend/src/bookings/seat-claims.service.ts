@@ -1,7 +1,7 @@
 import {
   type BookedSeat,
   type ErrorCode,
-  bookingHorizonDays,
+  horizonDays,
   cairoDate,
   shownName,
   userRoom,
@@ -88,7 +88,7 @@ export class SeatClaims {
 
 export function findRefusal({ passage, strikes }: RiderPassage, now: Date): ApiError | null {
   const obstacle = findObstacle(passage, now);
-  if (obstacle) return new ApiError(obstacle, { days: bookingHorizonDays });
+  if (obstacle) return new ApiError(obstacle, { days: horizonDays });
   const limitedUntil = findRestrictionEnd(strikes, passage.rules, now);
   return limitedUntil && passage.serviceDate > cairoDate(now)
     ? new ApiError('sameDayOnly', { date: cairoDate(limitedUntil) })

@@ -60,9 +60,8 @@ export async function addBookableLine(
   { points = corridor, seats = 2, booking, ...draft }: BookableLineOptions = {},
 ): Promise<BookableLine> {
   const { db } = app;
-  const createdAt = app.clock.now();
   const { id: partnerId } = await db.partner.create({
-    data: { name: 'Test Coaches', city: 'cairo', createdAt },
+    data: { name: 'Test Coaches', city: 'cairo' },
   });
   const owner = await app.person({ grant: { role: 'partner', partnerId } });
   const driver = await app.person({ name: 'Samir Fathy', grant: { role: 'driver', partnerId } });
@@ -74,7 +73,6 @@ export async function addBookableLine(
           plate: randomUUID().slice(0, 7),
           category: 'van',
           seats: size,
-          createdAt,
         },
       })
     ).id;

@@ -2,7 +2,7 @@ import { useEndpoint, useText } from '@fleet/client';
 import {
   type SearchMode,
   addServiceDays,
-  bookingHorizonDays,
+  horizonDays,
   bookingsApi,
   cairoDate,
   searchModes,
@@ -100,7 +100,7 @@ export function BookingSearchScreen({
             <DayStrip
               label={t('day')}
               min={today}
-              max={addServiceDays(today, bookingHorizonDays)}
+              max={addServiceDays(today, horizonDays)}
               value={date}
               onChange={setDate}
             />

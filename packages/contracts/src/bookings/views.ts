@@ -4,8 +4,6 @@ import type { BookingRules, FarePayer } from '../lines';
 import type { SeatState } from '../seats';
 import type { TripState } from '../trips';
 
-export const bookingHorizonDays = 14;
-
 export type CancelRules = Pick<
   BookingRules,
   'freeCancelMin' | 'strikeLimit' | 'strikeWindowDays' | 'restrictionDays'
