@@ -48,12 +48,6 @@ export interface BookableLine {
   ): Promise<JourneyDto>;
 }
 
-const usualDepartures: DepartureDraft[] = [
-  { direction: 'toSite', days: everyDay, departTime: '07:00' },
-  { direction: 'toSite', days: everyDay, departTime: '07:20', forMembers: false },
-  { direction: 'toHome', days: everyDay, departTime: '17:00' },
-];
-
 /** A running public line of a new partner, at EGP 25 in cash, with its trips made. */
 export async function addBookableLine(
   app: TestApp,
@@ -61,7 +55,7 @@ export async function addBookableLine(
 ): Promise<BookableLine> {
   const { db } = app;
   const { id: partnerId } = await db.partner.create({
-    data: { name: 'Test Coaches', city: 'cairo' },
+    data: { name: `Coaches ${randomUUID()}`, city: 'cairo' },
   });
   const owner = await app.person({ grant: { role: 'partner', partnerId } });
   const driver = await app.person({ name: 'Samir Fathy', grant: { role: 'driver', partnerId } });
@@ -77,6 +71,16 @@ export async function addBookableLine(
       })
     ).id;
 
+  const secondCrew = {
+    vehicleId: await addVehicle(seats),
+    driverId: (await app.person({ grant: { role: 'driver', partnerId } })).id,
+  };
+  const departures: DepartureDraft[] = [
+    { direction: 'toSite', days: everyDay, departTime: '07:00' },
+    { direction: 'toSite', days: everyDay, departTime: '07:20', forMembers: false, ...secondCrew },
+    { direction: 'toHome', days: everyDay, departTime: '17:00' },
+  ];
+
   const line = await app.get(LinesService).create({
     name: 'Nasr Road',
     kind: 'private',
@@ -86,7 +90,7 @@ export async function addBookableLine(
     vehicleId: await addVehicle(seats),
     driverId: driver.id,
     stops: { toSite: draftStops(points), toHome: draftStops(points.toReversed()) },
-    departures: usualDepartures,
+    departures,
     booking: { audience: 'public', payer: 'rider', baseFarePiastres: 2500, ...booking },
     ...draft,
   });

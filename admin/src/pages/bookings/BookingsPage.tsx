@@ -1,0 +1,61 @@
+import { useEndpoint, useText } from '@fleet/client';
+import { linesApi } from '@fleet/contracts';
+import { Group, Select } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { IconArmchair } from '@tabler/icons-react';
+import { useState, type ReactNode } from 'react';
+import { EmptyState, Loaded, Page, useUrlState } from '../../kit';
+import { BookingRulesCard } from '../lines/BookingRulesCard';
+import { LineLoad } from './LineLoad';
+import { messages } from './messages';
+import { useDateFilter } from './useDateFilter';
+
+const running = { status: 'active', limit: 100 } as const;
+
+export function BookingsPage(): ReactNode {
+  const t = useText(messages);
+  const lines = useEndpoint(linesApi.list, { query: running });
+  const [lineId, setLineId] = useUrlState('line', lines.data?.items[0]?.id ?? '');
+  const line = useEndpoint(linesApi.get, lineId ? { params: { id: lineId } } : null).data;
+  const [fromDate, dateBox] = useDateFilter(t('weekFrom'));
+
+  // An operator has more lines than one page holds, so typing asks the server.
+  const [typed, setTyped] = useState('');
+  const [search] = useDebouncedValue(typed === line?.name ? '' : typed.slice(0, 80), 250);
+  const found = useEndpoint(linesApi.list, search ? { query: { ...running, search } } : null).data;
+  const choices = new Map(
+    [line ?? [], (found ?? lines.data)?.items ?? []].flat().map(({ id, name }) => [id, name]),
+  );
+
+  const filters = (
+    <Group align="flex-end">
+      <Select
+        searchable
+        w={260}
+        label={t('line')}
+        allowDeselect={false}
+        data={[...choices].map(([value, label]) => ({ value, label }))}
+        value={lineId}
+        onChange={setLineId}
+        onSearchChange={setTyped}
+      />
+      {dateBox}
+    </Group>
+  );
+  return (
+    <Page title={t('bookings')} subtitle={t('bookingsHint')} actions={lineId && filters}>
+      <Loaded query={lines}>
+        {() =>
+          lineId ? (
+            <>
+              {line && <BookingRulesCard line={line} editable={line.isOwner} />}
+              <LineLoad lineId={lineId} fromDate={fromDate} />
+            </>
+          ) : (
+            <EmptyState icon={IconArmchair} title={t('noLines')} hint={t('noLinesHint')} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
