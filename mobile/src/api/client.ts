@@ -6,6 +6,7 @@ import { signInStore } from '../storage/sign-in-store';
 import { serverUrl } from './address';
 import { watchNetwork } from './network';
 import { keepSavedQueries } from './saved-queries';
+import { followServerClock } from './server-clock';
 
 const languageKey = 'fleet/language';
 const phoneLanguage: Language = getLocales()[0].languageCode === 'en' ? 'en' : 'ar';
@@ -19,4 +20,5 @@ export const client = createClient({
 
 client.language.subscribe((language) => deviceStore.save(languageKey, language));
 keepSavedQueries(client);
+followServerClock(client.queries);
 watchNetwork(client);

@@ -38,8 +38,13 @@ export function keepSavedQueries({ queries, session }: FleetClient): void {
     const { queryKey: key, state } = event.query;
     if (!user || event.type !== 'updated' || !paths.has(key[0])) return;
     const { action } = event;
-    if (action.type === 'success' && !action.manual) {
-      deviceStore.save(entryOf(user.id, key), { key, data: state.data, updatedAt: Date.now() });
+    // What `restore` puts back carries its old time, and is on the device already.
+    if (action.type === 'success' && !action.dataUpdatedAt) {
+      deviceStore.save(entryOf(user.id, key), {
+        key,
+        data: state.data,
+        updatedAt: state.dataUpdatedAt,
+      });
     }
     // What the server no longer lets this person see does not stay on the phone.
     if (action.type === 'error' && [403, 404].includes(action.error.status)) {

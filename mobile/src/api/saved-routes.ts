@@ -1,9 +1,25 @@
-import { bookingsApi, type Endpoint, inboxApi } from '@fleet/contracts';
+import {
+  type Endpoint,
+  bookingsApi,
+  chatApi,
+  drivingApi,
+  inboxApi,
+  membersApi,
+  trackingApi,
+  tripsApi,
+} from '@fleet/contracts';
 
 /** The routes whose last answer is kept on the phone, so that their screens open offline. */
 export const savedRoutes: Endpoint[] = [
+  inboxApi.list,
+  membersApi.mine,
+  tripsApi.mine,
+  tripsApi.get,
+  // Not a question to the server: each trip's last heard position is kept under this route.
+  trackingApi.send,
+  drivingApi.trips,
+  chatApi.list,
   bookingsApi.mine,
   bookingsApi.get,
   bookingsApi.places,
-  inboxApi.list,
 ];

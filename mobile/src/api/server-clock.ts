@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { deviceStore } from '../storage/device-store';
 
 const key = 'fleet/clockOffsetMs';
@@ -13,10 +14,22 @@ export function serverNowMs(): number {
   return Date.now() + offsetMs;
 }
 
-/** Call it as a reply arrives, with the phone's time when it was asked for. */
-export function learnServerTime(serverTime: string, askedAtMs: number): void {
+function learnServerTime(serverTime: string, askedAtMs: number): void {
   const roundTripMs = Date.now() - askedAtMs;
   if (roundTripMs > slowestUsefulMs) return;
   offsetMs = Math.round(Date.parse(serverTime) - (askedAtMs + roundTripMs / 2));
   deviceStore.save(key, offsetMs);
+}
+
+/** Sets the clock by every fetched answer that carries a `serverTime`. */
+export function followServerClock(queries: QueryClient): void {
+  const askedAtMs = new WeakMap<object, number>();
+  queries.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated') return;
+    const { action, query } = event;
+    if (action.type === 'fetch') askedAtMs.set(query, Date.now());
+    if (action.type === 'success' && !action.manual && action.data?.serverTime) {
+      learnServerTime(action.data.serverTime, askedAtMs.get(query) ?? 0);
+    }
+  });
 }

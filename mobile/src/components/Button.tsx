@@ -23,19 +23,23 @@ export interface ButtonProps {
   /** Shares the width of a row equally. */
   grow?: boolean;
   busy?: boolean;
+  /** Shown in a bubble when above zero. */
+  count?: number;
   disabled?: boolean;
   /** For screen readers, where the label alone does not say what the button acts on. */
   name?: string;
 }
 
+const withCount = (name: string, count: number): string => (count ? `${name} (${count})` : name);
+
 export function Button(props: ButtonProps): ReactElement {
-  const { label, kind = 'main', icon, busy, disabled } = props;
+  const { label, kind = 'main', icon, busy, disabled, count = 0 } = props;
   const look = looks[kind];
   const small = props.small || kind === 'quiet';
   const lesser = kind === 'secondary' || kind === 'danger';
   return (
     <Tappable
-      aria-label={props.name ?? label}
+      aria-label={withCount(props.name ?? label, count)}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => props.onPress()}
@@ -62,6 +66,7 @@ export function Button(props: ButtonProps): ReactElement {
       >
         {label}
       </Text>
+      <CountBubble count={count} />
     </Tappable>
   );
 }
@@ -81,7 +86,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, color, count = 0, disabled } = props;
   return (
     <Tappable
-      aria-label={count ? `${label} (${count})` : label}
+      aria-label={withCount(label, count)}
       disabled={disabled}
       onPress={() => props.onPress()}
       style={[styles.round, disabled && styles.disabled]}

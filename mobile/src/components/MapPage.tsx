@@ -20,6 +20,8 @@ interface MapPageProps {
   actions?: ReactNode;
   /** The share of the height that the sheet rests at. */
   rest?: number;
+  /** The sheet scrolls back to its top when this changes. */
+  scrollKey?: string;
   /** Stays in view below the sheet. */
   footer?: ReactNode;
   /** The sheet's content, spaced for you. */
@@ -69,7 +71,10 @@ export function MapPage({ rest = 0.55, ...props }: MapPageProps): ReactElement {
           </Row>
         </View>
         {height > 0 && (
-          <Sheet heights={[lowestSheet, restHeight, Math.max(restHeight + 1, height - barHeight)]}>
+          <Sheet
+            scrollKey={props.scrollKey}
+            heights={[lowestSheet, restHeight, Math.max(restHeight + 1, height - barHeight)]}
+          >
             {props.children}
           </Sheet>
         )}

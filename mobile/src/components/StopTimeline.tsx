@@ -14,6 +14,8 @@ export interface TimelineStop {
   state?: 'passed' | 'current' | 'ahead';
   /** Picks the stop out, such as "Your stop". */
   tag?: string;
+  /** Shown among a choice of stops, but not on offer. */
+  fixed?: boolean;
 }
 
 interface StopTimelineProps {
@@ -73,6 +75,7 @@ export function StopTimeline(props: StopTimelineProps): ReactElement {
             key={stop.id}
             role="radio"
             aria-checked={chosen}
+            disabled={stop.fixed}
             onPress={() => onChoose(stop.id)}
             style={[styles.stop, styles.choice, chosen && styles.chosen]}
           >

@@ -9,6 +9,8 @@ export interface TextProps extends NativeProps {
   center?: boolean;
   /** Takes the free width of a row, and wraps within it. */
   grow?: boolean;
+  /** For what people wrote, which may be in either language. */
+  ownDirection?: boolean;
 }
 
 /** Phones read `left` as the start of the line; a browser starts there unless told otherwise. */
@@ -19,10 +21,12 @@ export function Text({
   color = variant === 'detail' ? 'secondary' : 'text',
   center,
   grow,
+  ownDirection,
   style,
   ...props
 }: TextProps): ReactElement {
-  const dir = useDirection();
+  const readers = useDirection();
+  const dir = ownDirection ? 'auto' : readers;
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

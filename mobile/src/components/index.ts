@@ -25,7 +25,7 @@ export { PinPicker } from './place/PinPicker';
 export { PlaceChooser } from './place/PlaceChooser';
 export type { Place } from './place/types';
 export { Prompts, ask, showToast } from './prompts';
-export { EmptyState, ErrorNote, ErrorState, Loaded, Loading } from './states';
+export { EmptyState, ErrorNote, ErrorState, type Fetched, Loaded, Loading } from './states';
 export { StopTimeline, type TimelineStop } from './StopTimeline';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

@@ -8,6 +8,7 @@ import { bookingScreens } from '../screens/Booking/routes';
 import { carShareScreens } from '../screens/CarShare/routes';
 import { chatScreens } from '../screens/Chat/routes';
 import { companyScreens } from '../screens/Company/routes';
+import { PositionSharer } from '../screens/Driver/PositionSharer';
 import { driverScreens } from '../screens/Driver/routes';
 import { inboxScreens } from '../screens/Inbox/routes';
 import { NoticeListener } from '../screens/Inbox/NoticeListener';
@@ -69,6 +70,7 @@ export function AppNavigator(): ReactElement {
         ))}
       </Stack.Navigator>
       <NoticeListener />
+      <PositionSharer />
     </NavigationContainer>
   );
 }

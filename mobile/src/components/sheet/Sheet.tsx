@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { type SheetProps, sheetStyles } from './shared';
 
-export function Sheet({ heights, children }: SheetProps): ReactElement {
+export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElement {
   return (
     <BottomSheet
       index={1}
@@ -13,7 +13,7 @@ export function Sheet({ heights, children }: SheetProps): ReactElement {
       backgroundStyle={sheetStyles.sheet}
       handleIndicatorStyle={sheetStyles.handle}
     >
-      <BottomSheetScrollView contentContainerStyle={sheetStyles.content}>
+      <BottomSheetScrollView key={scrollKey} contentContainerStyle={sheetStyles.content}>
         {children}
       </BottomSheetScrollView>
     </BottomSheet>

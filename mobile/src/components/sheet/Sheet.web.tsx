@@ -10,7 +10,7 @@ const eased = { transitionProperty: 'height', transitionDuration: '200ms' } as V
 const noTouchScroll = { touchAction: 'none' } as ViewStyle;
 
 /** Scrolls at any height, so that a wheel or a keyboard reaches all of it. */
-export function Sheet({ heights, children }: SheetProps): ReactElement {
+export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElement {
   const t = useText(messages);
   const [level, setLevel] = useState(1);
   const touchedAtY = useRef(0);
@@ -30,7 +30,9 @@ export function Sheet({ heights, children }: SheetProps): ReactElement {
       >
         <View style={sheetStyles.handle} />
       </Tappable>
-      <ScrollView contentContainerStyle={sheetStyles.content}>{children}</ScrollView>
+      <ScrollView key={scrollKey} contentContainerStyle={sheetStyles.content}>
+        {children}
+      </ScrollView>
     </View>
   );
 }

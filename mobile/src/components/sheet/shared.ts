@@ -5,6 +5,8 @@ import { colors, radii, space } from '../../theme';
 export interface SheetProps {
   /** Heights in points: mostly map, at rest, and mostly sheet. */
   heights: [number, number, number];
+  /** The content goes back to its top when this changes. */
+  scrollKey?: string;
   children: ReactNode;
 }
 

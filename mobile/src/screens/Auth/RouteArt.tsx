@@ -67,5 +67,12 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: mapColors.land,
   },
-  bus: { padding: 9, borderRadius: radii.pill, backgroundColor: colors.vehicle },
+  bus: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.vehicle,
+  },
 });

@@ -1,6 +1,92 @@
+import { useEndpoint, useFormat, useText, words } from '@fleet/client';
+import { type DriverTrip, inboxApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Page } from '../../components';
+import {
+  Card,
+  Column,
+  EmptyState,
+  IconButton,
+  ListPage,
+  PlateBadge,
+  Row,
+  SectionTitle,
+  Text,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { TripBadges, TripStateBadge, useTripTitle } from '../../trips/parts';
+import { dueMs } from '../../trips/ride-progress';
+import { messages } from './messages';
+import { FailedActions, QueuedBadge } from './panel/sync';
+import { useDriverTrips } from './useDriverTrips';
+
+function TripCard({ trip }: { trip: DriverTrip }): ReactElement {
+  const format = useFormat();
+  const word = useText(words);
+  const titleOf = useTripTitle();
+  const navigation = useAppNavigation();
+  const { stops, state } = trip;
+  const over = state === 'completed' || state === 'cancelled';
+  const counts = [
+    word('stops', { count: stops.length }),
+    word('riders', { count: trip.passengers.length }),
+  ];
+  return (
+    <Card
+      chosen={state === 'started'}
+      onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}
+    >
+      <Row spread>
+        <Text variant="heading" color={over ? 'hint' : 'text'}>
+          {format.time(new Date(dueMs(stops[0], trip)))}
+        </Text>
+        {trip.plate && !over ? <PlateBadge plate={trip.plate} /> : null}
+      </Row>
+      <Column gap={0}>
+        <Text variant="section">{titleOf(trip)}</Text>
+        <Text color="secondary">{format.name(stops[0].name)}</Text>
+      </Column>
+      <Row wrap gap={6}>
+        <TripStateBadge trip={trip} />
+        <TripBadges trip={trip} />
+        <QueuedBadge tripId={trip.id} />
+        <Text variant="detail">{counts.join(' · ')}</Text>
+      </Row>
+    </Card>
+  );
+}
 
 export function DriverTabScreen(): ReactElement {
-  return <Page title="DriverTab" />;
+  const t = useText(messages);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const query = useDriverTrips();
+  const unread = useEndpoint(inboxApi.list).data?.unread;
+  const trips = query.data ?? [];
+  return (
+    <ListPage
+      title={t('title')}
+      actions={
+        <IconButton
+          icon="notifications"
+          label={t('inbox')}
+          count={unread}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+      }
+      query={query}
+      items={trips}
+      keyOf={(trip) => trip.id}
+      renderItem={(trip, index) => (
+        <Column gap={8}>
+          {trip.serviceDate !== trips[index - 1]?.serviceDate && (
+            <SectionTitle>{format.day(trip.serviceDate)}</SectionTitle>
+          )}
+          <TripCard trip={trip} />
+        </Column>
+      )}
+      empty={<EmptyState icon="speedometer-outline" title={t('noTrips')} body={t('noTripsBody')} />}
+    >
+      <FailedActions />
+    </ListPage>
+  );
 }

@@ -1,21 +1,41 @@
 import { useEndpoint, useText } from '@fleet/client';
-import { inboxApi } from '@fleet/contracts';
+import { inboxApi, membersApi, tripsApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { IconButton, MapPage } from '../../components';
+import { IconButton, Loaded, MapPage } from '../../components';
+import { useServerNow } from '../../hooks/useServerNow';
+import { findNextTrip } from '../../trips/ride-progress';
+import { tripMap } from '../../trips/trip-map';
+import { useLiveTrip } from '../../trips/useLiveTrip';
 import { HomeBookingCard } from '../Booking/HomeBookingCard';
 import { HomeRequestCard } from '../Requests/HomeRequestCard';
+import { Invitations, UnconfirmedHomes } from './home/Invitations';
+import { MyLines, NoLinesCard } from './home/lines';
 import { MenuDrawer } from './home/MenuDrawer';
 import { messages } from './home/messages';
+import { NextTripCard } from './home/NextTripCard';
 import { ServiceTiles } from './home/ServiceTiles';
+import { wayMap } from './line/parts';
 
 export function HomeScreen(): ReactElement {
   const t = useText(messages);
+  const nowMs = useServerNow();
   const [menuOpen, setMenuOpen] = useState(false);
   const unread = useEndpoint(inboxApi.list).data?.unread ?? 0;
+  const memberships = useEndpoint(membersApi.mine);
+  // Children have their own tab, and a requested vehicle its own card.
+  const places = memberships.data?.filter((place) => !place.childId) ?? [];
+  const trips = useEndpoint(tripsApi.mine).data?.filter(
+    (trip) => trip.lineId && !trip.ride.childId,
+  );
+  const next = findNextTrip(trips ?? [], nowMs);
+  // Fetching it here also saves it, so that it opens at the stop with no connection.
+  const live = useLiveTrip(next?.ride.seatState === 'held' ? next.id : undefined).data;
+  const lineMap = places.length ? wayMap(places[0].line.ways.toSite, places[0].stopId) : {};
+
   return (
     <>
       <MapPage
-        map={{}}
+        map={live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap}
         lead={
           <IconButton
             icon="menu"
@@ -25,9 +45,19 @@ export function HomeScreen(): ReactElement {
           />
         }
       >
+        <Invitations />
+        {next ? (
+          <NextTripCard trip={next} position={live?.position ?? null} />
+        ) : (
+          <Loaded query={memberships}>
+            {() => (places.length ? <MyLines places={places} /> : <NoLinesCard />)}
+          </Loaded>
+        )}
+        <UnconfirmedHomes />
         <HomeBookingCard />
         <HomeRequestCard />
         <ServiceTiles />
+        {next && <MyLines places={places} />}
       </MapPage>
       {menuOpen && <MenuDrawer unread={unread} onClose={() => setMenuOpen(false)} />}
     </>

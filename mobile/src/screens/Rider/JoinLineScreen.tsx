@@ -1,6 +1,77 @@
-import type { ReactElement } from 'react';
-import { Page } from '../../components';
+import { useAction, useClient, useDtoForm, useText, queryKeyOf } from '@fleet/client';
+import {
+  CodeDto,
+  type CodeMatch,
+  type Membership,
+  companyRequestsApi,
+  membersApi,
+} from '@fleet/contracts';
+import { type ReactElement, useState } from 'react';
+import { Button, ErrorNote, FormError, Page, TextField, showToast } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { LinePreview } from './line/LinePreview';
+import { messages } from './line/messages';
 
-export function JoinLineScreen(): ReactElement {
-  return <Page title="JoinLine" />;
+export function JoinLineScreen({ navigation }: ScreenProps<'JoinLine'>): ReactElement {
+  const t = useText(messages);
+  const client = useClient();
+  const form = useDtoForm(CodeDto, { defaultValues: { code: '' } });
+  const [found, setFound] = useState<{ code: string; match: CodeMatch }>();
+  const request = useAction(companyRequestsApi.create);
+  const { isSubmitting } = form.formState;
+  const back = (): void => setFound(undefined);
+
+  const find = form.submit(async (body) => {
+    setFound({ code: body.code, match: await client.call(membersApi.lookUp, { body }) });
+  });
+
+  function openLine(joined: Membership): void {
+    // The list is still being fetched again, and the next screen reads the line from it.
+    client.queries.setQueryData<Membership[]>(queryKeyOf(membersApi.mine), (held = []) => [
+      ...held.filter(({ id }) => id !== joined.id),
+      joined,
+    ]);
+    navigation.replace('LineDetail', { lineId: joined.line.id });
+  }
+
+  if (found?.match.type === 'line') {
+    return <LinePreview code={found.code} match={found.match} onJoined={openLine} onBack={back} />;
+  }
+  if (found?.match.type === 'company') {
+    const company = found.match.companyName;
+    const onSuccess = (): void => {
+      showToast(t('requestSent', { company }));
+      navigation.goBack();
+    };
+    const send = (): void => request.mutate({ body: { code: found.code } }, { onSuccess });
+    return (
+      <Page
+        title={company}
+        subtitle={t('companyBody')}
+        badge={t('lines')}
+        onBack={back}
+        footer={<Button label={t('sendRequest')} busy={request.isPending} onPress={send} />}
+      >
+        <ErrorNote error={request.error} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('joinTitle')}
+      subtitle={t('joinBody')}
+      badge={t('lines')}
+      footer={<Button label={t('find')} busy={isSubmitting} onPress={find} />}
+    >
+      <TextField
+        code
+        autoFocus
+        control={form.control}
+        name="code"
+        label={t('code')}
+        onSubmitEditing={() => find()}
+      />
+      <FormError control={form.control} />
+    </Page>
+  );
 }

@@ -1,6 +1,28 @@
+import { useEndpoint, useText } from '@fleet/client';
+import { membersApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Page } from '../../components';
+import { Button, EmptyState, Loaded, Page } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { messages } from './line/messages';
+import { MyLine } from './line/MyLine';
 
-export function LineDetailScreen(): ReactElement {
-  return <Page title="LineDetail" />;
+export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
+  const t = useText(messages);
+  const { lineId, childId = null } = route.params;
+  const query = useEndpoint(membersApi.mine);
+  const places = query.data?.filter((each) => each.line.id === lineId) ?? [];
+  // A notice about a child's line names only the line.
+  const place = places.find((each) => each.childId === childId) ?? places.at(0);
+  if (place) return <MyLine place={place} />;
+  return (
+    <Page title={t('line')}>
+      <Loaded query={query}>
+        {() => (
+          <EmptyState icon="git-commit" title={t('notMember')} body={t('notMemberBody')}>
+            <Button small label={t('joinTitle')} onPress={() => navigation.replace('JoinLine')} />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Page>
+  );
 }

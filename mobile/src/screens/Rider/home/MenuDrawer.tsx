@@ -15,10 +15,12 @@ import {
   ListRow,
   Row,
   Text,
+  ask,
 } from '../../../components';
+import { useCity } from '../../../hooks/useCity';
 import { messages } from '../../../navigation/messages';
 import { useAppNavigation } from '../../../navigation/types';
-import { useCity } from '../../../hooks/useCity';
+import { useOutboxEntries } from '../../../outbox/app-outbox';
 import { type ColorName, colors, sizes, space } from '../../../theme';
 
 const width = 304;
@@ -53,6 +55,14 @@ export function MenuDrawer({
     const useNativeDriver = Platform.OS !== 'web';
     Animated.timing(slide, { toValue: 0, duration: 180, useNativeDriver }).start();
   }, [slide]);
+
+  // Asked while the drawer is closed, since iOS shows one modal at a time.
+  async function signOut(): Promise<void> {
+    onClose();
+    const unsent = useOutboxEntries.getState().entries.some((entry) => !entry.failure);
+    const question = { title: t('signOutTitle'), body: t('unsent'), confirmLabel: t('signOut') };
+    if (!unsent || (await ask({ ...question, danger: true }))) await client.session.signOut();
+  }
 
   return (
     <Modal transparent statusBarTranslucent aria-label={t('menu')} onRequestClose={onClose}>
@@ -94,7 +104,7 @@ export function MenuDrawer({
                   icon="log-out"
                   accent="dangerText"
                   title={t('signOut')}
-                  onPress={() => client.session.signOut()}
+                  onPress={signOut}
                 />
               </Column>
             </ScrollView>

@@ -1,0 +1,16 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [untransformed, ...others] = transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testRegex: '\\.spec\\.tsx?$',
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ['./test/setup.tsx'],
+  moduleNameMapper: { '^@fleet/contracts$': '<rootDir>/../packages/contracts/src' },
+  transformIgnorePatterns: [
+    untransformed.replace('(?!(', '(?!(@shopify/flash-list|i18n-js|make-plural|'),
+    ...others,
+  ],
+};

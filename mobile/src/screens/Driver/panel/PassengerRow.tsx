@@ -1,0 +1,107 @@
+import { useFormat, useText } from '@fleet/client';
+import { type DriverTrip, type Passenger, type PickupStatus, noShowFromMs } from '@fleet/contracts';
+import type { ReactElement } from 'react';
+import { Button, Column, Row, Text } from '../../../components';
+import { queueAction } from '../../../outbox/app-outbox';
+import { messages } from '../messages';
+import { useQueuedActions } from './sync';
+
+export function mark(
+  trip: DriverTrip,
+  stopId: string,
+  passengers: Passenger[],
+  status: PickupStatus,
+): void {
+  const memberRefs = passengers.map(({ memberRef }) => memberRef);
+  queueAction('mark', { tripId: trip.id, stopId, memberRefs, status });
+}
+
+export const statusBefore = (status: PickupStatus): PickupStatus =>
+  status === 'dropped' ? 'picked_up' : 'pending';
+
+const statusColors = {
+  pending: 'secondary',
+  picked_up: 'success',
+  no_show: 'dangerText',
+  dropped: 'secondary',
+} as const;
+
+interface PassengerRowProps {
+  trip: DriverTrip;
+  passenger: Passenger;
+  /** The stop on show, where a drop-off is recorded. */
+  stopId: string;
+  alighting?: boolean;
+  nowMs: number;
+}
+
+/** One passenger, with the marks that can be made next. Each is one tap. */
+export function PassengerRow({
+  trip,
+  passenger,
+  stopId,
+  alighting,
+  nowMs,
+}: PassengerRowProps): ReactElement {
+  const t = useText(messages);
+  const format = useFormat();
+  const { status, memberRef, kind } = passenger;
+  const name = passenger.name ?? t('walkOn');
+  const boardAt = trip.stops[passenger.fromOrder];
+  const queued = useQueuedActions(trip.id).some(({ kind, body }) =>
+    kind === 'mark' ? body.memberRefs.includes(memberRef) : body.clientId === memberRef,
+  );
+  const owes = passenger.payer === 'rider' && passenger.farePiastres > 0 && !alighting;
+  const notes = [
+    kind !== 'member' && passenger.name && t(kind),
+    owes && t('cash', { fare: format.money(passenger.farePiastres) }),
+  ].filter(Boolean);
+
+  const button = (
+    to: PickupStatus,
+    label: string,
+    look: 'main' | 'secondary' | 'quiet',
+  ): ReactElement => (
+    <Button
+      small
+      kind={look}
+      label={label}
+      name={`${label}: ${name}`}
+      disabled={to === 'no_show' && nowMs < noShowFromMs(boardAt, trip.delayS)}
+      onPress={() => mark(trip, to === 'dropped' ? stopId : boardAt.stopId, [passenger], to)}
+    />
+  );
+
+  function buttons(): ReactElement {
+    if (alighting && status === 'picked_up') return button('dropped', t('dropped'), 'main');
+    if (status !== 'pending') return button(statusBefore(status), t('undo'), 'quiet');
+    return (
+      <>
+        {button('no_show', t('no_show'), 'secondary')}
+        {button('picked_up', t('picked_up'), 'main')}
+      </>
+    );
+  }
+
+  return (
+    <Row gap={8}>
+      <Column grow gap={0}>
+        <Text variant="section">{name}</Text>
+        {notes.length > 0 && <Text variant="detail">{notes.join(' · ')}</Text>}
+        <Row wrap gap={6}>
+          {status !== 'pending' && (
+            <Text variant="chip" color={statusColors[status]}>
+              {t(status)}
+            </Text>
+          )}
+          {queued && (
+            <Text variant="chip" color="warning">
+              {t('queued')}
+            </Text>
+          )}
+        </Row>
+      </Column>
+      {trip.state === 'started' && buttons()}
+    </Row>
+  );
+}

@@ -1,0 +1,70 @@
+import { useLanguage, useText } from '@fleet/client';
+import { describeError } from '@fleet/contracts';
+import type { ReactElement } from 'react';
+import { Badge, Button, Callout, Row, ask } from '../../../components';
+import { checkLocation, useSharing } from '../../../location/sharing';
+import { getOutbox, useOutboxEntries } from '../../../outbox/app-outbox';
+import { type ActionKind, type Entry, isAction } from '../../../outbox/entries';
+import { openSettings } from '../../../platform/settings';
+import { messages } from '../messages';
+
+export function useQueuedActions(tripId: string): Entry<ActionKind>[] {
+  const actions = useOutboxEntries().entries.filter(isAction);
+  return actions.filter(({ body, failure }) => body.tripId === tripId && !failure);
+}
+
+export function QueuedBadge({ tripId }: { tripId: string }): ReactElement | null {
+  const t = useText(messages);
+  const count = useQueuedActions(tripId).length;
+  return count ? <Badge color="warning" icon="time" label={t('queuedCount', { count })} /> : null;
+}
+
+/** What the server refused, with its reason, until the driver has seen it. */
+export function FailedActions({ tripId }: { tripId?: string }): ReactElement[] {
+  const t = useText(messages);
+  const language = useLanguage();
+  const actions = useOutboxEntries().entries.filter(isAction);
+  return actions.flatMap((entry) =>
+    entry.failure && (tripId ?? entry.body.tripId) === entry.body.tripId ? (
+      <Callout
+        key={entry.seq}
+        color="danger"
+        title={t('failed', { what: t(`kind.${entry.kind}`) })}
+        text={describeError(entry.failure, language)}
+      >
+        <Button
+          small
+          kind="secondary"
+          label={t('dismiss')}
+          onPress={() => getOutbox().remove(entry)}
+        />
+      </Callout>
+    ) : (
+      []
+    ),
+  );
+}
+
+export function LocationBlocked(): ReactElement | null {
+  const t = useText(messages);
+  const block = useSharing((state) => state.block);
+  async function showSettings(): Promise<void> {
+    if (!(await openSettings()))
+      await ask({ title: t('locationTitle'), body: t('browserSettings') });
+  }
+  if (!block) return null;
+  return (
+    <Callout color="danger" icon="location" title={t('locationTitle')} text={t(block)}>
+      <Row gap={8}>
+        <Button small grow label={t('openSettings')} onPress={showSettings} />
+        <Button
+          small
+          grow
+          kind="secondary"
+          label={t('checkAgain')}
+          onPress={() => checkLocation({ mayAsk: true })}
+        />
+      </Row>
+    </Callout>
+  );
+}
