@@ -48,7 +48,7 @@ export function BookingsPage(): ReactNode {
         {() =>
           lineId ? (
             <>
-              {line && <BookingRulesCard line={line} editable={line.isOwner} />}
+              {line && <BookingRulesCard line={line} />}
               <LineLoad lineId={lineId} fromDate={fromDate} />
             </>
           ) : (
