@@ -25,6 +25,7 @@ export const paymentsApi = {
   collectFare: endpoint({
     method: 'POST',
     path: '/fares',
+    socketEvent: 'fare',
     summary: "Record a rider's cash fare, once however often it is sent",
     access: ['driver'],
     body: CollectFareDto,
