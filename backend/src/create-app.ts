@@ -38,7 +38,7 @@ export async function createApp(
   const { settings } = platform;
   const imports = [
     PlatformModule.on(platform),
-    LoggerModule.forRoot({ pinoHttp: requestLogOptions(settings) }),
+    LoggerModule.forRoot({ pinoHttp: requestLogOptions(settings), forRoutes: ['{*path}'] }),
     ...extraModules,
   ];
   const app = await NestFactory.create<NestExpressApplication>(

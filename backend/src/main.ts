@@ -2,8 +2,10 @@
 import { Command } from 'commander';
 import { cityCommand } from './cli/city.command';
 import { demoCommand } from './cli/demo.command';
+import { geocodeCommand } from './cli/geocode.command';
 import { operatorCommand } from './cli/operator.command';
 import { tell } from './cli/output';
+import { planCommand } from './cli/plan.command';
 import { serveCommand, workerCommand } from './cli/serve.command';
 import { solveCommand } from './cli/solve.command';
 
@@ -17,6 +19,8 @@ for (const command of [
   workerCommand,
   operatorCommand,
   cityCommand,
+  geocodeCommand,
+  planCommand,
   solveCommand,
 ]) {
   fleet.addCommand(command);

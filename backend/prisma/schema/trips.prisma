@@ -83,6 +83,8 @@ model Trip {
   formerDriverIds String[] @default([]) @db.Uuid
 
   startedAt   DateTime?        @db.Timestamptz(3)
+  /// When it last passed to another driver while running.
+  handedOverAt DateTime? @db.Timestamptz(3)
   endedAt     DateTime?        @db.Timestamptz(3)
   endCause    TripEndCause?
   cancelCause TripCancelCause?
@@ -228,10 +230,6 @@ model TripProgress {
   state     Json
   /// The expected seconds to each stop from the one before, learned from earlier trips.
   stretchS  Int[]
-  /// The last stop whose riders have been told that the vehicle is near.
-  nearOrder Int       @default(-1)
-  /// The track has been summed up, so a further point has to do that again.
-  settled   Boolean   @default(false)
 
   trip Trip @relation(fields: [tripId], references: [id], onDelete: Cascade)
 }

@@ -1,4 +1,16 @@
 import { Module } from '@nestjs/common';
+import { TripsModule } from '../trips/trips.module';
+import { PointIntake } from './point-intake';
+import { PointWriter } from './point-writer';
+import { TrackService } from './track.service';
+import { TrackingController } from './tracking.controller';
+import { TripAlerts } from './trip-alerts';
+import { TripCourses } from './trip-courses';
 
-@Module({})
+@Module({
+  imports: [TripsModule],
+  controllers: [TrackingController],
+  providers: [PointIntake, PointWriter, TrackService, TripAlerts, TripCourses],
+  exports: [TrackService],
+})
 export class TrackingModule {}

@@ -55,6 +55,7 @@ export class TripControl {
           ...crew,
           capacity,
           crewPinned: true,
+          handedOverAt: isNewDriver && trip.state === 'started' ? this.clock.now() : undefined,
           formerDriverIds: isNewDriver ? { push: trip.driverId } : undefined,
         },
       });

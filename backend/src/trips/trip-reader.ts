@@ -48,6 +48,7 @@ export function toLocationUpdate({
   heading,
   nextOrder,
   atStop,
+  offRoute,
   lateS,
   etaS,
 }: TripProgress): LocationUpdate | null {
@@ -61,6 +62,7 @@ export function toLocationUpdate({
     heading,
     nextOrder,
     atStop,
+    offRoute,
     lateS,
     etaS: etaS as LocationUpdate['etaS'],
   };

@@ -1,3 +1,8 @@
 import { defineNotices } from '../common';
 
-export const chatNotices = defineNotices({});
+export const chatNotices = defineNotices({
+  newMessage: {
+    en: { title: 'New message', body: 'In the chat of %{title}.' },
+    ar: { title: 'رسالة جديدة', body: 'في محادثة %{title}.' },
+  },
+});

@@ -26,6 +26,7 @@ export interface LocationUpdate extends Position {
   /** The first stop that the vehicle has not left. */
   nextOrder: number;
   atStop: boolean;
+  offRoute: boolean;
   /** Behind the planned times. Negative when early. */
   lateS: number;
   /** Seconds from `at` to each stop, by order. Null for a stop that is passed or cannot be timed. */

@@ -1,0 +1,151 @@
+import { type ErrorCode, earliestStartS, locationEvent } from '@fleet/contracts';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { distinct, groupBy } from '../common/collections';
+import { Events } from '../common/events';
+import type { Trip } from '../generated/prisma/client';
+import { PrismaService } from '../prisma/prisma.service';
+import { Realtime } from '../realtime/realtime.service';
+import { watchersOf } from '../trips/trip-access';
+import { tripStarted } from '../trips/trip-events';
+import type { Fix } from './clean-track';
+import { TrackService } from './track.service';
+import { type AlertedTrip, type Announced, TripAlerts } from './trip-alerts';
+import { TripCourses } from './trip-courses';
+import { type TrackerState, freshState, track } from './trip-tracker';
+
+export interface Report {
+  driverId: string;
+  tripId: string;
+  fixes: Fix[];
+}
+
+type Memory = TrackerState & { announced: Announced; driverId?: string };
+
+type TripRow = AlertedTrip &
+  Pick<
+    Trip,
+    'state' | 'routeId' | 'driverId' | 'formerDriverIds' | 'plannedStartAt' | 'handedOverAt'
+  > & { memory: Memory | null; stretchS: number[] | null };
+
+const freshMemory: Memory = { ...freshState, announced: { nearOrder: -1 } };
+
+/** A phone's clock may be this far ahead even after its offset is taken off. */
+const clockSlackS = 30;
+
+/** Stores a batch of reports and moves their trips on, in a few statements however many there are. */
+@Injectable()
+export class PointWriter implements OnModuleInit {
+  constructor(
+    private readonly prisma: PrismaService,
+    private readonly clock: Clock,
+    private readonly events: Events,
+    private readonly realtime: Realtime,
+    private readonly courses: TripCourses,
+    private readonly alerts: TripAlerts,
+    private readonly tracks: TrackService,
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(tripStarted, async ({ tripId }) => {
+      const row = {
+        tripId,
+        stretchS: await this.courses.learnStretches(tripId),
+        state: JSON.parse(JSON.stringify(freshMemory)),
+      };
+      await this.prisma.db.tripProgress.upsert({ where: { tripId }, create: row, update: row });
+    });
+  }
+
+  /** Returns, for each report, why it was refused, or null once it is stored. */
+  write(reports: Report[]): Promise<(ErrorCode | null)[]> {
+    return this.prisma.transaction(async () => {
+      const trips = await this.lockTrips(distinct(reports.map(({ tripId }) => tripId)));
+      const isAllowed = ({ tripId, driverId }: Report): boolean => {
+        const trip = trips.get(tripId);
+        return trip !== undefined && [trip.driverId, ...trip.formerDriverIds].includes(driverId);
+      };
+      const accepted = reports
+        .filter(isAllowed)
+        .map((report) => ({
+          ...report,
+          fixes: this.listUsable(trips.get(report.tripId) as TripRow, report),
+        }));
+      await this.storeFixes(accepted);
+
+      const moved: object[] = [];
+      for (const [tripId, own] of groupBy(accepted, (report) => report.tripId)) {
+        const trip = trips.get(tripId) as TripRow;
+        const live = own
+          .filter(({ driverId }) => driverId === trip.driverId)
+          .flatMap(({ fixes }) => fixes);
+        if (trip.state === 'started' && live.length) moved.push(await this.move(trip, live));
+        if (trip.state === 'completed') await this.tracks.summarise(tripId);
+      }
+      await this.storeProgress(moved);
+      return reports.map((report) => (isAllowed(report) ? null : 'notFound'));
+    });
+  }
+
+  private async lockTrips(ids: string[]): Promise<Map<string, TripRow>> {
+    const { db } = this.prisma;
+    // The read is a statement of its own, so that it sees what the lock's last holder wrote.
+    await db.$executeRaw`SELECT FROM "Trip" WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+    const rows = await db.$queryRaw<TripRow[]>`
+      SELECT id, name, trip.state::text, "partnerId", "companyId", "riderId", "routeId", "driverId",
+        "formerDriverIds"::text[], "plannedStartAt", "handedOverAt", "delayS", progress.state AS memory, "stretchS"
+      FROM "Trip" trip LEFT JOIN "TripProgress" progress ON "tripId" = id WHERE id = ANY(${ids}::uuid[])`;
+    return new Map(rows.map((row) => [row.id, row]));
+  }
+
+  /** Leaves out fixes from the future, from before the trip, and from a driver who has since handed it over. */
+  private listUsable(trip: TripRow, { driverId, fixes }: Report): Fix[] {
+    if (trip.plannedStartAt < this.tracks.keptSince) return [];
+    const fromMs = +trip.plannedStartAt - earliestStartS * 1000;
+    const toMs =
+      driverId === trip.driverId ? +this.clock.inSeconds(clockSlackS) : +(trip.handedOverAt ?? 0);
+    return fixes.filter(({ atMs }) => fromMs <= atMs && atMs <= toMs);
+  }
+
+  private async storeFixes(reports: Report[]): Promise<void> {
+    const rows = reports.flatMap(({ tripId, fixes }) =>
+      fixes.map(({ atMs, ...fix }) => ({ ...fix, tripId, at: new Date(atMs) })),
+    );
+    await this.prisma.db.$executeRaw`
+      INSERT INTO "LocationFix" SELECT * FROM json_populate_recordset(NULL::"LocationFix", ${JSON.stringify(rows)}::text::json)
+      ON CONFLICT DO NOTHING`;
+  }
+
+  private async move(trip: TripRow, fixes: Fix[]): Promise<object> {
+    const memory = trip.memory ?? freshMemory;
+    const course = {
+      ...(await this.courses.getShape(trip)),
+      id: trip.id,
+      stretchS: trip.stretchS ?? [],
+      plannedStartMs: +trip.plannedStartAt,
+      delayS: trip.delayS,
+    };
+    // Another vehicle is somewhere else, which is not a jump.
+    const recent = memory.driverId === trip.driverId ? memory.recent : [];
+    const tracked = track(course, { ...memory, recent }, fixes);
+    const state: Memory = {
+      ...tracked.state,
+      driverId: trip.driverId,
+      announced: await this.alerts.announce(trip, tracked, memory.announced),
+    };
+    if (tracked.update) this.realtime.emit(locationEvent, watchersOf(trip), tracked.update);
+    return { ...tracked.update, tripId: trip.id, state };
+  }
+
+  private async storeProgress(moved: object[]): Promise<void> {
+    if (moved.length === 0) return;
+    await this.prisma.db.$executeRaw`
+      WITH moved AS (SELECT * FROM json_populate_recordset(NULL::"TripProgress", ${JSON.stringify(moved)}::text::json)),
+      unmoved AS (
+        UPDATE "TripProgress" progress SET state = moved.state FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NULL
+      )
+      UPDATE "TripProgress" progress SET (state, at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "lateS", "offRoute", "etaS") =
+        (moved.state, moved.at, moved.lat, moved.lng, moved."speedKmh", moved.heading, moved."nextOrder", moved."atStop", moved."lateS", moved."offRoute", moved."etaS")
+      FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NOT NULL`;
+  }
+}
