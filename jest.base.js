@@ -11,7 +11,7 @@ const tsconfig = {
 };
 
 /** Jest cannot `require` an ES module as Node does, so these are transpiled too. */
-const esModules = ['flatbush', 'flatqueue', 'geojson-vt'];
+const esModules = ['flatbush', 'flatqueue', 'geojson-vt', 'iconv-lite'];
 
 module.exports = {
   testEnvironment: 'node',
