@@ -224,6 +224,10 @@ export class TripReader {
       where: { tripId: { in: idsOf(trips) }, OR: [onTheList, { id: { in: marked } }] },
       orderBy: { seq: 'asc' },
     });
+    const payments = await db.payment.findMany({
+      where: { seatId: { in: idsOf(seats) }, state: 'paid' },
+    });
+    const paid = new Set(payments.map(({ seatId }) => seatId));
     const riders = byId(
       await db.user.findMany({
         where: { id: { in: distinct(trips.map(({ riderId }) => riderId)) } },
@@ -254,6 +258,7 @@ export class TripReader {
           toOrder,
           farePiastres,
           payer,
+          cashTaken: paid.has(who.id),
         };
       };
       const rider = riders.get(trip.riderId ?? '');

@@ -98,6 +98,7 @@ export interface Passenger {
   statusAt: string | null;
   farePiastres: number;
   payer: FarePayer | null;
+  cashTaken: boolean;
 }
 
 export interface DriverTrip extends TripView {
