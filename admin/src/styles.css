@@ -6,6 +6,11 @@ body {
   background-color: var(--console-page);
 }
 
+.mantine-Checkbox-input:not(:checked, [data-indeterminate]),
+.mantine-Timeline-itemBullet:not([data-active]) {
+  border-color: var(--mantine-color-dark-3);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
   font-weight: 600;
@@ -56,8 +61,8 @@ body {
   text-align: right;
 }
 
-.maplibregl-ctrl.maplibregl-ctrl-group,
-.maplibregl-ctrl.maplibregl-ctrl-attrib {
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-group,
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   background-color: var(--console-card);
   color: var(--console-muted);
 }

@@ -94,6 +94,7 @@ export const theme = createTheme({
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
     },
+    Checkbox: { defaultProps: { radius: 'xs' } },
     Card: { defaultProps: { radius: 'lg', padding: 'lg', withBorder: true } },
     Modal: { defaultProps: { radius: 'lg', padding: 'lg', centered: true } },
     Alert: { defaultProps: { radius: 'md' } },

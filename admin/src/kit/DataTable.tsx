@@ -148,9 +148,12 @@ export interface RowAction {
 export function RowMenu({
   name,
   actions,
+  framed,
 }: {
   name: string;
   actions: (RowAction | false)[];
+  /** For a place among buttons, outside a table. */
+  framed?: boolean;
 }): ReactNode {
   const t = useText(kitMessages);
   const offered = actions.filter((action) => action !== false);
@@ -158,7 +161,12 @@ export function RowMenu({
   return (
     <Menu>
       <Menu.Target>
-        <ActionIcon variant="subtle" color="gray" size="lg" aria-label={t('actionsFor', { name })}>
+        <ActionIcon
+          variant={framed ? 'default' : 'subtle'}
+          color="gray"
+          size={framed ? 36 : 'lg'}
+          aria-label={t('actionsFor', { name })}
+        >
           <IconDots size={18} />
         </ActionIcon>
       </Menu.Target>

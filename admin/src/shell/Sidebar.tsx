@@ -5,7 +5,7 @@ import { IconLogout } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { navGroups, type ConsoleRoute } from '../kit/console-route';
-import { TwoLines } from '../kit/labels';
+import { joinDetails, TwoLines } from '../kit/labels';
 import { Brand, LanguageSwitch } from './Brand';
 import { Inbox } from './Inbox';
 import { messages } from './messages';
@@ -24,7 +24,7 @@ export function Sidebar({
   const { session } = useClient();
   const company = useEndpoint(companyApi.get, me.roles.includes('companyAdmin') ? {} : null).data;
   const partner = useEndpoint(partnerApi.get, me.roles.includes('partner') ? {} : null).data;
-  const detail = [me.name, me.isSample && t('sample')].filter(Boolean).join(' · ');
+  const detail = joinDetails([me.name, me.isSample && t('sample')]);
   const places = [company?.name, partner?.name, me.roles.includes('operator') && word('operator')];
 
   return (
@@ -62,7 +62,7 @@ export function Sidebar({
       </AppShell.Section>
       <Box p="sm" className="sidebar-foot">
         <Box px="sm" mb={6}>
-          <TwoLines main={places.filter(Boolean).join(' · ')} detail={detail} />
+          <TwoLines main={joinDetails(places)} detail={detail} />
         </Box>
         <Group justify="space-between" gap={0}>
           <LanguageSwitch />

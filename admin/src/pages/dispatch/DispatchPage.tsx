@@ -4,7 +4,7 @@ import { SegmentedControl, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
-import { AddButton, Loaded, Page, SearchBox, useUrlState } from '../../kit';
+import { AddButton, Loaded, Page, SearchBox, StatusPill, useUrlState } from '../../kit';
 import { BoardView } from './BoardView';
 import { ExtraRunDialog } from './ExtraRunDialog';
 import { messages } from './messages';
@@ -26,6 +26,7 @@ export function DispatchPage(): ReactNode {
   return (
     <Page
       title={t('dispatch')}
+      badge={<StatusPill tone={date === today ? 'info' : 'neutral'}>{format.day(date)}</StatusPill>}
       actions={
         <>
           {roles.includes('operator') && (

@@ -40,9 +40,10 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
     {
       label: t('vehicle'),
       value: (
-        <>
-          {word('seats', { count: trip.capacity })} {trip.plate && <Plate>{trip.plate}</Plate>}
-        </>
+        <Group gap="xs" component="span">
+          {word('seats', { count: trip.capacity })}
+          {trip.plate && <Plate>{trip.plate}</Plate>}
+        </Group>
       ),
     },
     controllable
@@ -95,7 +96,7 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
           resolvable={controllable}
         />
       ))}
-      <Facts facts={facts} />
+      <Facts facts={facts.filter(({ value }) => value)} />
       {controllable && <TripControls trip={trip} nowMs={nowMs} />}
       <Divider />
       <Loaded query={detail}>

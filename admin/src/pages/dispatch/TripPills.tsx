@@ -41,7 +41,7 @@ export function TripPills({ trip }: { trip: LiveTrip }): ReactNode {
         )[state]
       }
     >
-      {t(state)}
+      {t(state === 'started' && !position ? 'running' : state)}
     </StatusPill>
   );
 }

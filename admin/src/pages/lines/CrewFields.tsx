@@ -1,7 +1,7 @@
 import { useErrorText, useText, words } from '@fleet/client';
 import { driversApi, vehiclesApi } from '@fleet/contracts';
 import type { ReactNode } from 'react';
-import { SelectField } from '../../kit';
+import { joinDetails, SelectField } from '../../kit';
 import { useAllPages } from '../../kit/useAllPages';
 import { messages } from './messages';
 
@@ -25,7 +25,7 @@ export function CrewFields(): ReactNode {
           ?.filter(({ active }) => active)
           .map(({ id, plate, seats, lines }) => ({
             value: id,
-            label: [`\u2068${plate}\u2069`, word('seats', { count: seats }), ...lines].join(' · '),
+            label: joinDetails([plate, word('seats', { count: seats }), ...lines]),
           }))}
       />
       <SelectField
@@ -35,7 +35,7 @@ export function CrewFields(): ReactNode {
         nothingFoundMessage={whyEmpty(drivers)}
         data={drivers.data?.map(({ id, name, lines }) => ({
           value: id,
-          label: [`\u2068${name}\u2069`, ...lines].join(' · '),
+          label: joinDetails([name, ...lines]),
         }))}
       />
     </>

@@ -57,6 +57,7 @@ export function LineMenu({ line }: { line: LineDetail }): ReactNode {
         </Button>
       )}
       <RowMenu
+        framed
         name={line.name}
         actions={[
           { label: t('rename'), onClick: dialog.open },

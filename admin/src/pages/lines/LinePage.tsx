@@ -6,6 +6,7 @@ import { useParams } from 'react-router';
 import {
   CodeBox,
   Facts,
+  joinDetails,
   Loaded,
   Ltr,
   MapView,
@@ -89,8 +90,9 @@ function Line({ line }: { line: LineDetail }): ReactNode {
   const summary = [
     t(line.kind),
     line.companyName,
-    last &&
-      `${word('stops', { count: stops.length })} · ${format.distance(last.alongM)} · ${format.duration(last.offsetS)}`,
+    last && word('stops', { count: stops.length }),
+    last && format.distance(last.alongM),
+    last && format.duration(last.offsetS),
   ];
   const switcher = (
     <SegmentedControl
@@ -105,7 +107,7 @@ function Line({ line }: { line: LineDetail }): ReactNode {
     <Page
       title={line.name}
       badge={<LineStatusPill line={line} />}
-      subtitle={summary.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(summary)}
       back={{ to: '/lines', label: t('lines') }}
       actions={
         <>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import {
   AddButton,
+  joinDetails,
   kitMessages,
   Ltr,
   Page,
@@ -101,13 +102,11 @@ export function LinesPage(): ReactNode {
                       {line.name}
                     </Anchor>
                   }
-                  detail={[
+                  detail={joinDetails([
                     t(line.kind),
                     !me.managedCompanyId && line.companyName,
                     !line.isPartner && line.partnerName,
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  ])}
                 />
               ),
             },

@@ -53,7 +53,7 @@ function SiteCard({ city, site }: { city: CityName; site: SiteView }): ReactNode
     <Section
       flush
       title={site.name}
-      hint={site.address}
+      hint={site.address !== site.name && site.address}
       actions={
         <>
           <AddButton quiet onClick={() => setShiftDialog({})}>

@@ -1,0 +1,90 @@
+import { dispatchApi, drivingApi, listAlerts, tripControlApi } from '@fleet/contracts';
+import { PGlite } from '@electric-sql/pglite';
+import { TestApp } from './support';
+import { addCommute } from './support/commute';
+
+let app: TestApp;
+beforeAll(async () => {
+  app = await TestApp.start();
+});
+beforeEach(() => app.clock.set('2027-01-10T04:00:00Z'));
+afterAll(() => app.close());
+
+const alertsOn = async (person) => {
+  const { trips, serverTime } = await person.call(dispatchApi.board);
+  return trips.map((trip) => listAlerts(trip, Date.parse(serverTime)));
+};
+
+it('shows a trip going from overdue to broken down, until the dispatcher has dealt with it', async () => {
+  const { dispatcher, driver, join, trip, start, action, stopIds } = await addCommute(app);
+  const rider = await join();
+  await join(1);
+  const { id } = await trip('2027-01-10');
+  expect(await alertsOn(dispatcher)).toEqual([[], []]);
+
+  app.clock.set('2027-01-10T05:03:00Z');
+  expect(await alertsOn(dispatcher)).toEqual([['notStarted'], []]);
+
+  await start(id);
+  const seat = await app.db.seat.findFirstOrThrow({ where: { tripId: id, userId: rider.id } });
+  await driver.call(drivingApi.mark, {
+    body: { ...action(id), stopId: stopIds[0], memberRefs: [seat.id], status: 'picked_up' },
+  });
+  await driver.call(drivingApi.reportBreakdown, { body: { ...action(id), note: 'Flat tyre' } });
+  app.clock.advance(61);
+  expect(await alertsOn(dispatcher)).toEqual([['breakdown', 'silent'], []]);
+  const [running] = (await dispatcher.call(dispatchApi.board)).trips;
+  expect(running).toMatchObject({
+    controllable: true,
+    expected: 2,
+    boarded: 1,
+    issues: [{ note: 'Flat tyre' }],
+  });
+
+  await dispatcher.call(tripControlApi.resolveIssue, { params: { id: running.issues[0].id } });
+  expect(await alertsOn(dispatcher)).toEqual([['silent'], []]);
+});
+
+it('lets the company watch its own trips only, and keeps riders and drivers out', async () => {
+  const ours = await addCommute(app);
+  await addCommute(app);
+  await app.db.user.update({ where: { id: ours.driver.id }, data: { phone: '+201001112223' } });
+  const watched = { lineId: ours.line.id, controllable: false, driverPhone: null };
+  const run = { lineId: ours.line.id, driverPhone: '+201001112223' };
+
+  expect((await ours.admin.call(dispatchApi.board)).trips).toMatchObject([watched, watched]);
+  expect((await ours.dispatcher.call(dispatchApi.board)).trips).toMatchObject([run, run]);
+  for (const person of [ours.driver, await ours.join()]) {
+    await expect(person.call(dispatchApi.board)).rejects.toMatchObject({ code: 'forbidden' });
+  }
+});
+
+it("keeps yesterday's running trip on today's board, but not on another day's", async () => {
+  const { dispatcher, trip, start } = await addCommute(app);
+  const { id } = await trip('2027-01-10', 'toHome');
+  app.clock.set('2027-01-10T15:00:00Z');
+  await start(id);
+  app.clock.set('2027-01-10T22:30:00Z');
+  const idsOn = async (date?: string) =>
+    (await dispatcher.call(dispatchApi.board, { query: { date } })).trips.map((each) => each.id);
+
+  expect(await idsOn()).toContain(id);
+  expect(await idsOn('2027-01-12')).not.toContain(id);
+});
+
+it('asks the database no more often for four lines than for one', async () => {
+  const organisations = await addCommute(app);
+  const countQueries = async () => {
+    await app.settle();
+    const query = jest.spyOn(PGlite.prototype, 'query');
+    await organisations.dispatcher.call(dispatchApi.board);
+    const { length } = query.mock.calls;
+    query.mockRestore();
+    return length;
+  };
+  const forOne = await countQueries();
+  for (let more = 0; more < 3; more++) await addCommute(app, { organisations });
+
+  expect(forOne).toBeGreaterThan(0);
+  expect(await countQueries()).toBe(forOne);
+});
