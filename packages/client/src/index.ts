@@ -12,3 +12,4 @@ export * from './text/format';
 export * from './text/messages';
 export * from './text/use-text';
 export * from './text/words';
+export * from './hooks/use-plan';

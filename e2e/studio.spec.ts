@@ -1,0 +1,103 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  companiesApi,
+  linesApi,
+  longestWalkM,
+  partnersApi,
+  plansApi,
+  sitesApi,
+} from '@fleet/contracts';
+import type { Page } from 'playwright-core';
+import { describeInBrowser } from './support/stage';
+
+const roster = process.env.ROSTER ?? join(__dirname, '../samples/cairo-office-30.csv');
+
+describeInBrowser('the planning studio', (stage) => {
+  let admin, siteId: string;
+
+  const button = (page: Page, name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true });
+  const stat = (page: Page, name: string) =>
+    page.getByRole('group', { name, exact: true }).innerText();
+  const shownPlan = (page: Page) =>
+    admin.call(plansApi.get, { params: { id: /plans\/([\w-]+)/.exec(page.url())[1] } });
+
+  beforeAll(async () => {
+    const operator = await stage.sample('operator');
+    admin = await stage.person({ name: 'Mona Adel' });
+    await operator.call(companiesApi.create, {
+      body: {
+        name: 'Nile Software',
+        kind: 'company',
+        city: 'cairo',
+        admin: { contact: admin.contact },
+      },
+    });
+    await operator.call(partnersApi.create, {
+      body: { name: 'Delta Coaches', city: 'cairo', admin: { contact: 'delta@example.com' } },
+    });
+    const place = { lat: 30.0735, lng: 31.0175, label: 'Smart Village' };
+    siteId = (await admin.call(sitesApi.create, { body: { name: 'Smart Village', place } })).id;
+  });
+
+  it('acceptance check 11: 30 imported staff get proposed lines, with every walk at most 800 m', async () => {
+    const page = await stage.open('/console/roster', { as: admin });
+    await page.locator('input[type=file]').setInputFiles(roster);
+    await button(page, 'Save roster').waitFor();
+    expect(await stat(page, 'New')).toContain('30');
+    await button(page, 'Save roster').click();
+    await page.getByRole('link', { name: 'Plan lines' }).click();
+    await button(page, 'Plan lines').click();
+
+    await page.getByRole('img', { name: 'Cost a day as the search goes on' }).waitFor();
+    await page.reload();
+    await button(page, 'Stop and keep the best').click();
+    await button(page, 'Approve all lines').waitFor();
+
+    const plan = await shownPlan(page);
+    expect(plan.figures.placed).toBeGreaterThanOrEqual(27);
+    expect(plan.figures.placed + plan.unplaced.length).toBe(30);
+    expect(Math.max(...plan.lines.map(longestWalkM))).toBeLessThanOrEqual(800);
+    const rows = page.getByRole('region', { name: 'Proposed lines' }).locator('tbody tr');
+    expect(await rows.count()).toBe(plan.lines.length);
+  });
+
+  it('shows what an edit breaks, undoes it, and offers the approved lines to a partner', async () => {
+    const [{ id }] = (await admin.call(plansApi.list, { params: { siteId } })).items;
+    const page = await stage.open(`/console/plans/${id}?line=1`, { as: admin });
+    const panel = page.getByRole('region', { name: 'Line 1', exact: true });
+    await panel.getByLabel('Vehicle').click();
+    await page.getByRole('option', { name: /Sedan/ }).click();
+    await panel.getByText(/riders, 4 seats/).waitFor();
+    await button(page, 'Undo').click();
+    await panel.getByText(/riders, 4 seats/).waitFor({ state: 'detached' });
+
+    await button(page, 'Approve all lines').click();
+    await page.getByRole('dialog').getByLabel('Offer to').click();
+    await page.getByRole('option', { name: 'Delta Coaches' }).click();
+    await button(page, 'Approve').click();
+    await panel.getByRole('link', { name: 'Open the line' }).waitFor();
+
+    const plan = await shownPlan(page);
+    const { items } = await admin.call(linesApi.list);
+    expect(items.map((line) => line.offerState)).toEqual(plan.lines.map(() => 'offered'));
+    await page.goto(`${stage.url}/console/plans/${id}/print?kind=slips`);
+    await page.getByRole('article').first().waitFor();
+    expect(await page.getByRole('article').count()).toBe(plan.figures.placed);
+  });
+
+  it('takes a roster on the phone, where importing it again changes nothing, and shows the lines', async () => {
+    const page = await stage.open('/app/', { as: admin });
+    await page.getByRole('button', { name: /^Company/ }).click();
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: /^Import staff/ }).click();
+    await (
+      await chooser
+    ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: readFileSync(roster) });
+    await button(page, 'Save roster').click();
+    await page.getByText('0 added, 0 changed').waitFor();
+    await page.getByRole('button', { name: /^Plan 1/ }).click();
+    await page.getByRole('button', { name: /^Line 1/ }).waitFor();
+  });
+});
