@@ -8,7 +8,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
 import { watchersOf } from '../trips/trip-access';
 import { tripStarted } from '../trips/trip-events';
-import type { Fix } from './clean-track';
+import { type Fix, inTimeOrder } from './clean-track';
 import { TrackService } from './track.service';
 import { type AlertedTrip, type Announced, TripAlerts } from './trip-alerts';
 import { TripCourses } from './trip-courses';
@@ -65,12 +65,10 @@ export class PointWriter implements OnModuleInit {
         const trip = trips.get(tripId);
         return trip !== undefined && [trip.driverId, ...trip.formerDriverIds].includes(driverId);
       };
-      const accepted = reports
-        .filter(isAllowed)
-        .map((report) => ({
-          ...report,
-          fixes: this.listUsable(trips.get(report.tripId) as TripRow, report),
-        }));
+      const accepted = reports.filter(isAllowed).map((report) => ({
+        ...report,
+        fixes: this.listUsable(trips.get(report.tripId) as TripRow, report),
+      }));
       await this.storeFixes(accepted);
 
       const moved: object[] = [];
@@ -108,21 +106,28 @@ export class PointWriter implements OnModuleInit {
   }
 
   private async storeFixes(reports: Report[]): Promise<void> {
-    const rows = reports.flatMap(({ tripId, fixes }) =>
-      fixes.map(({ atMs, ...fix }) => ({ ...fix, tripId, at: new Date(atMs) })),
+    const rows = [...groupBy(reports, ({ tripId }) => tripId)].flatMap(([tripId, own]) =>
+      inTimeOrder(own.flatMap(({ fixes }) => fixes)).map(({ atMs, ...fix }) => ({
+        ...fix,
+        tripId,
+        at: new Date(atMs),
+      })),
     );
+    // Of two fixes in one second, the one that `inTimeOrder` keeps stays, whichever came first.
     await this.prisma.db.$executeRaw`
-      INSERT INTO "LocationFix" SELECT * FROM json_populate_recordset(NULL::"LocationFix", ${JSON.stringify(rows)}::text::json)
-      ON CONFLICT DO NOTHING`;
+      INSERT INTO "LocationFix" AS kept SELECT * FROM json_populate_recordset(NULL::"LocationFix", ${JSON.stringify(rows)}::text::json)
+      ON CONFLICT ("tripId", at) DO UPDATE
+      SET (lat, lng, "speedKmh", heading) = (excluded.lat, excluded.lng, excluded."speedKmh", excluded.heading)
+      WHERE (excluded.lat, excluded.lng, coalesce(excluded."speedKmh", -1), coalesce(excluded.heading, -1))
+        < (kept.lat, kept.lng, coalesce(kept."speedKmh", -1), coalesce(kept.heading, -1))`;
   }
 
   private async move(trip: TripRow, fixes: Fix[]): Promise<object> {
     const memory = trip.memory ?? freshMemory;
     const course = {
-      ...(await this.courses.getShape(trip)),
+      ...(await this.courses.getRun(trip)),
       id: trip.id,
       stretchS: trip.stretchS ?? [],
-      plannedStartMs: +trip.plannedStartAt,
       delayS: trip.delayS,
     };
     // Another vehicle is somewhere else, which is not a jump.

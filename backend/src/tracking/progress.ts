@@ -1,126 +1,147 @@
-import { stopRadiusM, straightM } from '@fleet/contracts';
-import type { Fix } from './clean-track';
-import type { RouteShape } from './route-shape';
+import { type LatLng, stopRadiusM, straightM } from '@fleet/contracts';
+import { type Fix, topSpeedMps } from './clean-track';
+import type { Itinerary } from './road';
 
-export interface Progress {
-  /** The last fix taken in. */
+/** One trip on its itinerary. */
+export interface Run extends Itinerary {
+  /** When it is due at the first stop, an announced delay included. */
+  dueMs: number;
+}
+
+export interface Mark extends LatLng {
   atMs: number;
   alongM: number;
+}
+
+export interface Progress {
+  /** The last point on the route. Null on the way to the first stop. */
+  reached: Mark | null;
+  /** Where it set off along the route, or seems to be doing so. */
+  setOff: Mark | null;
   /** The first stop that the vehicle has not left. */
   nextOrder: number;
   atStop: boolean;
-  /** Fixes in a row that were away from the road. */
-  offFixes: number;
-  /** Before the first stop: where on the road the vehicle began to move forward along it. */
-  joinedAtM: number | null;
+  /** Whether the last point was away from the route. */
+  isAway: boolean;
 }
 
-export interface StopVisit {
+/** What a point showed about one stop. */
+export interface Visit {
   order: number;
-  arrivedAt?: Date;
-  departedAt?: Date;
+  arrivedMs?: number;
+  departedMs?: number;
   skipped?: boolean;
 }
 
-export const noProgress: Progress = {
-  atMs: 0,
-  alongM: 0,
+export const notUnderWay: Progress = {
+  reached: null,
+  setOff: null,
   nextOrder: 0,
   atStop: false,
-  offFixes: 0,
-  joinedAtM: null,
+  isAway: false,
 };
 
-const offRouteM = 250;
-const leftStopM = 120;
+const onRouteM = 150;
 
-/** Forward travel that shows a vehicle has begun its route, though it never came to the first stop. */
-const begunM = 400;
+/** Across a longer silence, the time at a stop would be a guess. The backlog fills it in. */
+const longestGapMs = 150_000;
 
-const reachMPerS = 45;
+const joinsAfterM = 150;
+const mostEarlyMs = 600_000;
 
-export const isOffRoute = ({ offFixes, nextOrder }: Progress): boolean =>
-  offFixes >= 3 && nextOrder > 0;
+const markOf = ({ lat, lng, atMs }: Fix, alongM: number): Mark => ({ lat, lng, atMs, alongM });
 
-/** A driver on the way to the first stop may cross the route, or drive it backwards. */
-function approach(
-  shape: RouteShape,
-  before: Progress,
-  fix: Fix,
-): { progress: Progress; hasBegun: boolean } {
-  const { alongM, offM } = shape.place(fix, 0, Infinity);
-  const joinedAtM = offM > offRouteM ? null : Math.min(before.joinedAtM ?? alongM, alongM);
-  const hasBegun = joinedAtM !== null && alongM - joinedAtM >= begunM;
-  return {
-    progress: { ...before, atMs: fix.atMs, joinedAtM, alongM: hasBegun ? alongM : 0 },
-    hasBegun,
-  };
+/**
+ * A bus on its way to the first stop often drives part of its own route. So away from that stop it
+ * joins only by moving forwards, at a place where it could be by now.
+ */
+function join({ road, stops, dueMs }: Run, progress: Progress, fix: Fix): Progress {
+  if (straightM(fix, stops[0]) <= stopRadiusM)
+    return { ...progress, reached: markOf(fix, stops[0].alongM) };
+  const { alongM, offM } = road.locate(fix);
+  const behind = stops.findLast((stop) => stop.alongM <= alongM) ?? stops[0];
+  const isTooEarly = behind !== stops[0] && dueMs + behind.offsetS * 1000 > fix.atMs + mostEarlyMs;
+  if (offM > onRouteM || isTooEarly) return notUnderWay;
+  const here = markOf(fix, alongM);
+  const setOff = progress.setOff && progress.setOff.alongM <= alongM ? progress.setOff : here;
+  if (alongM - setOff.alongM < joinsAfterM) return { ...notUnderWay, setOff };
+  const ahead = stops.findIndex((stop) => stop.alongM + stopRadiusM >= setOff.alongM);
+  return { ...notUnderWay, setOff, reached: setOff, nextOrder: Math.max(0, ahead) };
 }
 
-/** Takes one newer fix in. Progress never goes backwards. `isDue` is whether the trip's time has come. */
+/** How far along a point is, never less than before. Null when it is away from the route. */
+function measure({ road, stops }: Run, from: Mark, nextOrder: number, fix: Fix): number | null {
+  const furthestM = from.alongM + onRouteM + (topSpeedMps * (fix.atMs - from.atMs)) / 1000;
+  const spot = road.locate(fix, from.alongM, furthestM, from.alongM + straightM(from, fix));
+  if (spot.offM <= onRouteM) return spot.alongM;
+  // A stop inside a compound may lie further than that from the mapped road.
+  const stop = stops[nextOrder];
+  return straightM(fix, stop) <= stopRadiusM ? Math.max(from.alongM, stop.alongM) : null;
+}
+
+function crossingMs(from: Mark, to: Mark, alongM: number): number | undefined {
+  if (to.atMs - from.atMs > longestGapMs) return undefined;
+  const share = Math.max(0, alongM - from.alongM) / (to.alongM - from.alongM || 1);
+  return Math.round(from.atMs + Math.min(1, share) * (to.atMs - from.atMs));
+}
+
+/** Takes one point, later than all before it. */
 export function advance(
-  shape: RouteShape,
+  run: Run,
   before: Progress,
   fix: Fix,
-  isDue: boolean,
-): { progress: Progress; visits: StopVisit[] } {
-  const { stops, stopsAlongM } = shape;
-  const isAt = (order: number, radiusM: number): boolean => straightM(fix, stops[order]) <= radiusM;
-  const at = new Date(fix.atMs);
-  let progress: Progress;
+): { progress: Progress; visits: Visit[] } {
+  const progress = before.reached ? before : join(run, before, fix);
+  const { reached: from, isAway } = progress;
+  if (!from) return { progress, visits: [] };
+  const { stops } = run;
+  let { nextOrder: order, atStop, setOff } = progress;
+  const lastOrder = stops.length - 1;
+  const visits: Visit[] = [];
 
-  if (before.nextOrder === 0 && !before.atStop && !isAt(0, stopRadiusM)) {
-    const approaching = approach(shape, before, fix);
-    if (!approaching.hasBegun || !isDue)
-      return { progress: { ...approaching.progress, alongM: 0 }, visits: [] };
-    progress = approaching.progress;
-  } else {
-    const reachM = before.offFixes
-      ? Infinity
-      : 500 + (reachMPerS * (fix.atMs - before.atMs)) / 1000;
-    const { alongM, offM } = shape.place(fix, before.alongM, before.alongM + reachM);
-    const isOn = offM <= offRouteM;
-    progress = {
-      ...before,
-      atMs: fix.atMs,
-      alongM: isOn ? alongM : before.alongM,
-      offFixes: isOn ? 0 : before.offFixes + 1,
-    };
+  const alongM = measure(run, from, order, fix);
+  if (alongM === null) {
+    if (atStop && order < lastOrder) {
+      visits.push({ order, departedMs: from.atMs });
+      [order, atStop] = [order + 1, false];
+    }
+    return { progress: { ...progress, nextOrder: order, atStop, isAway: true }, visits };
   }
 
-  const visits: StopVisit[] = [];
-  const last = stops.length - 1;
-  while (progress.nextOrder < last) {
-    const order = progress.nextOrder;
-    const hasLeft =
-      (progress.atStop || progress.alongM > stopsAlongM[order] + stopRadiusM) &&
-      !isAt(order, leftStopM);
-    if (!hasLeft && !(progress.alongM >= stopsAlongM[order + 1] && isAt(order + 1, stopRadiusM)))
-      break;
-    // A stop passed between two fixes on the road was served. One that the bus drove round was not.
-    const skipped =
-      !progress.atStop &&
-      (before.offFixes > 0 || (before.joinedAtM ?? 0) > stopsAlongM[order] + begunM);
-    visits.push({
-      order,
-      departedAt: at,
-      skipped,
-      arrivedAt:
-        skipped || progress.atStop ? undefined : passingTime(before, progress, stopsAlongM[order]),
-    });
-    progress = { ...progress, nextOrder: order + 1, atStop: false };
+  const here = markOf(fix, alongM);
+  for (; alongM >= stops[order].alongM - stopRadiusM; order++, atStop = false) {
+    const stop = stops[order];
+    const isLeft = order < lastOrder && alongM > stop.alongM + stopRadiusM;
+    const visit: Visit = { order };
+    if (isAway && isLeft) visit.skipped = true;
+    else {
+      if (!atStop)
+        visit.arrivedMs = isAway ? fix.atMs : crossingMs(from, here, stop.alongM - stopRadiusM);
+      if (isLeft) visit.departedMs = crossingMs(from, here, stop.alongM + stopRadiusM);
+    }
+    if (visit.skipped || visit.arrivedMs || visit.departedMs) visits.push(visit);
+    atStop = true;
+    if (!isLeft) break;
   }
-  if (!progress.atStop && isAt(progress.nextOrder, stopRadiusM)) {
-    visits.push({ order: progress.nextOrder, arrivedAt: at });
-    progress = { ...progress, atStop: true };
-  }
-  return { progress: progress.nextOrder > 0 ? { ...progress, joinedAtM: null } : progress, visits };
+  // The wait at the first stop says nothing about the traffic.
+  if (order === 0 || !setOff) setOff = here;
+  return { progress: { reached: here, setOff, nextOrder: order, atStop, isAway: false }, visits };
 }
 
-function passingTime(before: Progress, after: Progress, alongM: number): Date {
-  const share = Math.min(
-    1,
-    Math.max(0, (alongM - before.alongM) / (after.alongM - before.alongM || 1)),
-  );
-  return new Date(before.atMs ? before.atMs + (after.atMs - before.atMs) * share : after.atMs);
+/** Every stop's visit, from a trip's points in time order. */
+export function listVisits(run: Run, points: Fix[]): Visit[] {
+  const byOrder = new Map<number, Visit>();
+  let progress = notUnderWay;
+  for (const point of points) {
+    const step = advance(run, progress, point);
+    progress = step.progress;
+    for (const { order, arrivedMs, departedMs, skipped } of step.visits)
+      byOrder.set(order, {
+        order,
+        arrivedMs: arrivedMs ?? byOrder.get(order)?.arrivedMs,
+        departedMs,
+        skipped,
+      });
+  }
+  return [...byOrder.values()];
 }

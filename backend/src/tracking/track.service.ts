@@ -6,7 +6,12 @@ import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { Settings } from '../settings/settings';
 import { tripEnded } from '../trips/trip-events';
+import { withStops } from '../trips/trip-rows';
+import { TripRunning } from '../trips/trip-running';
 import { type Fix, cleanTrack, summariseTrack } from './clean-track';
+import { listVisits } from './progress';
+import { TripCourses } from './trip-courses';
+import { toStopTimes } from './trip-tracker';
 
 const tripsPerPurge = 200;
 
@@ -19,6 +24,8 @@ export class TrackService implements OnModuleInit {
     private readonly events: Events,
     private readonly jobs: Jobs,
     private readonly settings: Settings,
+    private readonly courses: TripCourses,
+    private readonly running: TripRunning,
   ) {}
 
   onModuleInit(): void {
@@ -55,13 +62,22 @@ export class TrackService implements OnModuleInit {
     );
   }
 
-  /** Stores max speed and distance on the trip, where they outlive its points. */
+  /**
+   * Stores max speed and distance on the trip, where they outlive its points, and the times at
+   * stops that were passed while the phone was out of contact.
+   */
   async summarise(tripId: string): Promise<void> {
-    const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id: tripId } });
-    await this.prisma.db.trip.update({
-      where: { id: tripId },
-      data: summariseTrack(await this.read(trip)),
-    });
+    const where = { id: tripId };
+    const trip = await this.prisma.db.trip.findUniqueOrThrow({ where, include: withStops });
+    const points = await this.read(trip);
+    await this.prisma.db.trip.update({ where, data: summariseTrack(points) });
+    if (points.length === 0) return;
+    const missing = listVisits(await this.courses.getRun(trip), points).filter(
+      ({ order, arrivedMs, departedMs }) =>
+        (arrivedMs && !trip.stops[order].arrivedAt) ||
+        (departedMs && !trip.stops[order].departedAt),
+    );
+    await this.running.recordStops(trip, missing.map(toStopTimes));
   }
 
   /** A trip's progress row goes with its points, so each trip is visited once. */

@@ -6,7 +6,7 @@ import { InboxService } from '../inbox/inbox.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { TripNews } from '../trips/trip-news';
 import { TripRunning } from '../trips/trip-running';
-import type { Tracked } from './trip-tracker';
+import { type Tracked, toStopTimes } from './trip-tracker';
 
 /** What has been announced for a trip, so that a point with no news costs no query. */
 export interface Announced {
@@ -43,7 +43,7 @@ export class TripAlerts {
     before: Announced,
   ): Promise<Announced> {
     const announced = { ...before };
-    await this.running.recordStops(trip, visits);
+    await this.running.recordStops(trip, visits.map(toStopTimes));
     for (const { order } of visits.filter(({ skipped }) => skipped)) {
       await this.news.raise(trip, {
         kind: 'skippedStop',

@@ -1,98 +1,90 @@
-import { type LocationUpdate, straightM } from '@fleet/contracts';
-import { type Fix, cleanTrack } from './clean-track';
-import { predictEtas, shareLeft } from './eta';
-import { type Progress, type StopVisit, advance, isOffRoute, noProgress } from './progress';
-import type { RouteShape } from './route-shape';
+import type { LocationUpdate } from '@fleet/contracts';
+import { type Fix, cleanTrack, inTimeOrder } from './clean-track';
+import { forecast } from './eta';
+import { type Progress, type Run, type Visit, advance, notUnderWay } from './progress';
 
 /** What the tracker keeps about a trip between batches. */
 export interface TrackerState {
+  /** The time of the point that the marker shows. */
+  markerMs: number;
   progress: Progress;
-  /** The latest fixes as they came, for judging the next ones. */
+  /** The latest fixes, doubtful ones included: those after them may yet bear them out. */
   recent: Fix[];
 }
 
-export const freshState: TrackerState = { progress: noProgress, recent: [] };
+export const freshState: TrackerState = { markerMs: 0, progress: notUnderWay, recent: [] };
 
-export interface TrackedTrip {
+export interface TrackedTrip extends Run {
   id: string;
-  shape: RouteShape;
-  /** Each stop's planned seconds after the first. */
-  offsetsS: number[];
   stretchS: number[];
-  plannedStartMs: number;
   delayS: number;
 }
 
 export interface Tracked {
   state: TrackerState;
-  visits: StopVisit[];
-  /** Null when no fix was both possible and newer than the last. */
+  visits: Visit[];
+  /** Null when no fix was both possible and newer than the marker. */
   update: LocationUpdate | null;
-  /** The speed that two fixes in a row reached. */
+  /** The speed that two points in a row reached. */
   sustainedKmh: number;
 }
 
 const recentFixes = 6;
 
-/** Town driving, as the crow flies. */
-const approachMPerS = 6;
+/** A shorter spell away from the road is a poor signal or a way round a blockage. */
+const offRouteAfterMs = 30_000;
 
-function describe(trip: TrackedTrip, progress: Progress, fix: Fix): Tracked['update'] {
-  const { shape, offsetsS, stretchS } = trip;
-  const { nextOrder, atStop, alongM } = progress;
-  const untilDueS = (trip.plannedStartMs - fix.atMs) / 1000 + trip.delayS;
-  const approachS = atStop ? 0 : straightM(fix, shape.stops[0]) / approachMPerS;
-  const waitS = nextOrder === 0 ? Math.max(0, untilDueS, approachS) : 0;
-  const whereabouts = {
-    stopsAlongM: shape.stopsAlongM,
-    stretchS,
-    alongM,
-    nextOrder,
-    atStop,
-    waitS,
-  };
-  const plannedS =
-    offsetsS[nextOrder] -
-    shareLeft(whereabouts) * (offsetsS[nextOrder] - (offsetsS[nextOrder - 1] ?? 0));
-  const offRoute = isOffRoute(progress);
-  const { lat, lng, speedKmh, heading } = fix;
+export function toStopTimes({ order, arrivedMs, departedMs, skipped }: Visit): {
+  order: number;
+  arrivedAt: Date | null;
+  departedAt: Date | null;
+  skipped?: boolean;
+} {
+  const toDate = (atMs?: number): Date | null => (atMs ? new Date(atMs) : null);
+  return { order, skipped, arrivedAt: toDate(arrivedMs), departedAt: toDate(departedMs) };
+}
+
+function describe(trip: TrackedTrip, progress: Progress, point: Fix): LocationUpdate {
+  const { atMs, ...position } = point;
+  const { nextOrder, atStop, isAway, reached } = progress;
+  const { etaS, lateS } = forecast(trip, trip.stretchS, progress, point);
+  const hasArrived = atStop && nextOrder === trip.stops.length - 1;
   return {
+    ...position,
     tripId: trip.id,
-    lat,
-    lng,
-    speedKmh,
-    heading,
+    at: new Date(atMs).toISOString(),
     nextOrder,
     atStop,
-    offRoute,
-    at: new Date(fix.atMs).toISOString(),
-    lateS: Math.round((fix.atMs - trip.plannedStartMs) / 1000 + waitS - plannedS),
-    // Off its road, any number would be a guess.
-    etaS: offRoute ? stretchS.map(() => null) : predictEtas(whereabouts),
+    offRoute: isAway && !hasArrived && atMs - (reached?.atMs ?? atMs) >= offRouteAfterMs,
+    etaS,
+    lateS: lateS + trip.delayS,
   };
 }
 
 /** Takes a batch of fixes in, in any order. Those older than the marker never move it. */
 export function track(trip: TrackedTrip, before: TrackerState, fixes: Fix[]): Tracked {
-  const all = [...before.recent, ...fixes.filter(({ atMs }) => atMs > before.progress.atMs)].sort(
-    (a, b) => a.atMs - b.atMs,
-  );
-  const clean = cleanTrack(all);
-  const newer = clean.filter(({ atMs }) => atMs > before.progress.atMs);
+  const known = inTimeOrder([...before.recent, ...fixes]);
+  const points = cleanTrack(known);
+  const newer = points.filter(({ atMs }) => atMs > before.markerMs);
   let { progress } = before;
-  const visits: StopVisit[] = [];
-  for (const fix of newer) {
-    const step = advance(trip.shape, progress, fix, fix.atMs >= trip.plannedStartMs - 300_000);
+  const visits = newer.flatMap((point) => {
+    const step = advance(trip, progress, point);
     progress = step.progress;
-    visits.push(...step.visits);
-  }
-  const speeds = clean.map((fix, index) =>
-    Math.min(fix.speedKmh ?? 0, clean[index - 1]?.speedKmh ?? 0),
-  );
+    return step.visits;
+  });
+  const marker = newer.at(-1);
   return {
-    state: { progress, recent: all.slice(-recentFixes) },
+    state: {
+      markerMs: marker?.atMs ?? before.markerMs,
+      progress,
+      recent: known.slice(-recentFixes),
+    },
     visits,
-    update: newer.length ? describe(trip, progress, newer[newer.length - 1]) : null,
-    sustainedKmh: Math.max(0, ...speeds),
+    update: marker ? describe(trip, progress, marker) : null,
+    sustainedKmh: points.reduce(
+      (most, { speedKmh }, index) =>
+        Math.max(most, Math.min(speedKmh ?? 0, points[index - 1]?.speedKmh ?? 0)),
+      0,
+    ),
   };
 }
