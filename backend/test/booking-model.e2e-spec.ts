@@ -93,7 +93,7 @@ async function toggleSkip({ riders, model, memberIds }: World, rider: number) {
   if (seat.state === 'skipped') {
     const [{ skips }] = await riders[rider].call(membersApi.mine);
     await riders[rider].call(membersApi.unskip, { params: { ...params, skipId: skips[0].id } });
-    if (model.fits(seat)) seat.state = 'held';
+    seat.state = model.fits(seat) ? 'held' : 'waiting';
   } else if (seat.state !== 'gone') {
     await riders[rider].call(membersApi.skip, { params, body: { fromDate: today, toDate: today } });
     model.free(seat, 'skipped');
@@ -107,7 +107,7 @@ async function play(world: World, { kind, pick, trip, span: [from, to], size }: 
   const journey = await lines[trip].journey(today, { from, to });
   const rows = await world.listRows();
   const rowOf = (seat: ModelSeat) => rows[model.seats.indexOf(seat)];
-  const own = model.liveOf(rider);
+  const [own] = model.liveOf(rider);
 
   if (kind === 'book' || kind === 'wait') {
     expect(await answerOf(book(riders[rider], journey, kind === 'wait'))).toBe(

@@ -258,10 +258,6 @@ describe('the ledger', () => {
     });
     expect((await view(rider, seat)).state).toBe('held');
 
-    const [{ skips }] = await member.call(membersApi.mine);
-    expect(await member.call(membersApi.unskip, { params: { id, skipId: skips[0].id } })).toEqual({
-      fullDates: [monday],
-    });
     const [load] = await line.owner.call(seatReportsApi.load, {
       params: { id: line.id },
       query: { fromDate: monday, days: 1 },
@@ -273,6 +269,12 @@ describe('the ledger', () => {
       refilled: 1,
       cashDuePiastres: 2500,
     });
+
+    const [{ skips }] = await member.call(membersApi.mine);
+    expect(await member.call(membersApi.unskip, { params: { id, skipId: skips[0].id } })).toEqual({
+      fullDates: [monday],
+    });
+    expect((await view(rider, seat)).state).toBe('held');
   });
 
   it('puts the latest booking at the head of the waitlist in a smaller vehicle', async () => {

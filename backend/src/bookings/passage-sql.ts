@@ -32,7 +32,8 @@ export const passageJson = Prisma.sql`json_build_object(
   'direction', t.direction, 'serviceDate', t."serviceDate", 'tripState', t.state,
   'plannedStartAt', t."plannedStartAt", 'delayS', t."delayS", 'board', board, 'alight', alight,
   'progress', CASE WHEN t.state <> 'scheduled' THEN (
-    SELECT json_build_object('at', at, 'nextOrder', "nextOrder", 'lateS', "lateS")
+    SELECT json_build_object('at', at, 'nextOrder', "nextOrder", 'lateS', "lateS",
+      'etaS', "etaS" -> board."order")
     FROM "TripProgress" WHERE "tripId" = t.id) END,
   'seatsLeft', (SELECT seats_left(load, board."order", alight."order") FROM "TripLoad" load WHERE "tripId" = t.id),
   'rules', json_build_object(

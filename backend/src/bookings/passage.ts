@@ -43,8 +43,8 @@ export interface Passage {
   tripState: TripState;
   plannedStartAt: string;
   delayS: number;
-  /** Null until the trip starts. `at` is its last position's time. */
-  progress: { at: string | null; nextOrder: number; lateS: number } | null;
+  /** Null until the trip starts. `etaS` counts from `at`, its last position, to the boarding stop. */
+  progress: { at: string | null; nextOrder: number; lateS: number; etaS: number | null } | null;
   board: PassageStop;
   alight: PassageStop;
   seatsLeft: number;
@@ -53,7 +53,10 @@ export interface Passage {
 
 export function latenessS(passage: Passage, now: Date): number {
   const { tripState, progress, delayS, plannedStartAt } = passage;
-  if (tripState === 'started' && progress?.at) return progress.lateS;
+  if (tripState === 'started' && progress?.at) {
+    if (progress.etaS === null) return progress.lateS;
+    return progress.etaS + (Date.parse(progress.at) - Date.parse(passage.board.plannedAt)) / 1000;
+  }
   const overdueS = (now.getTime() - Date.parse(plannedStartAt)) / 1000;
   return tripState === 'scheduled' ? Math.max(delayS, Math.floor(overdueS)) : delayS;
 }

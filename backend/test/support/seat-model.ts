@@ -16,7 +16,7 @@ export class SeatModel {
   constructor(readonly sizes: number[]) {}
 
   liveOf(rider: number) {
-    return this.seats.find(
+    return this.seats.filter(
       (seat) => seat.rider === rider && (seat.state === 'held' || seat.state === 'waiting'),
     );
   }
@@ -42,7 +42,8 @@ export class SeatModel {
   }
 
   book(wish: Pick<ModelSeat, 'rider' | 'trip' | 'from' | 'to'>, waitlist: boolean, member = false) {
-    if (this.liveOf(wish.rider)) return 'seatClash';
+    if (this.liveOf(wish.rider).some(({ from, to }) => from < wish.to && wish.from < to))
+      return 'seatClash';
     const state = this.fits(wish) ? 'held' : 'waiting';
     if (state === 'waiting' && !waitlist) return 'noSeatLeft';
     this.seats.push({ ...wish, state, member, bumped: false });
