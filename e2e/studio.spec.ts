@@ -31,11 +31,15 @@ describeInBrowser('the planning studio', (stage) => {
         name: 'Nile Software',
         kind: 'company',
         city: 'cairo',
-        admin: { contact: admin.contact },
+        admin: { name: 'Mona Adel', contact: admin.contact },
       },
     });
     await operator.call(partnersApi.create, {
-      body: { name: 'Delta Coaches', city: 'cairo', admin: { contact: 'delta@example.com' } },
+      body: {
+        name: 'Delta Coaches',
+        city: 'cairo',
+        admin: { name: 'Hany Samir', contact: 'delta@example.com' },
+      },
     });
     const place = { lat: 30.0735, lng: 31.0175, label: 'Smart Village' };
     siteId = (await admin.call(sitesApi.create, { body: { name: 'Smart Village', place } })).id;

@@ -1,21 +1,7 @@
-import { longestRideS, planFigures, savingShare } from '@fleet/contracts';
+import { longestRideS, notPlacedTexts, planFigures, savingShare } from '@fleet/contracts';
 import type { PlanInputs, PlannedRun, RowProblem } from '@fleet/contracts';
 import { byId } from '../common/collections';
 import type { PlanOutcome } from '../plans/pipeline/plan-job';
-
-export const rowProblemTexts: Record<RowProblem['cause'], string> = {
-  noName: 'no name',
-  noAddress: 'no address or pin',
-  noShift: 'no shift',
-  badShift: 'the shift is neither a name nor hours such as 08:00-16:00',
-  shiftIsDate: 'the spreadsheet turned the shift into a date; write it as 08:00-16:00',
-  tooLong: 'a value is too long',
-  extraCells: 'more cells than headings; put quotes round a value that holds a comma',
-  badPhone: 'not an Egyptian mobile, so it is ignored',
-  badEmail: 'not an email address, so it is ignored',
-  badPin: 'not a latitude and longitude, so the address is used',
-  pinOutsideArea: 'the pin is outside service area, so the address is used',
-};
 
 export function planAsJson(
   { people, shifts }: PlanInputs,
@@ -74,7 +60,8 @@ export function planAsText({ people, shifts }: PlanInputs, outcome: PlanOutcome)
       `  ${line.toSite.siteTime}  At the site. Leaves for home at ${line.toHome.siteTime}.\n`,
     ]),
     ...outcome.unplaced.map(
-      ({ id, reason }) => `Not placed: ${personById.get(id)?.name} (row ${id}): ${reason}`,
+      ({ id, reason }) =>
+        `Not placed: ${personById.get(id)?.name} (row ${id}): ${notPlacedTexts[reason].en}`,
     ),
     `${figures.placed} of ${people.length} people on ${figures.lineCount} lines, ${pounds(figures.dayPiastres)} a day` +
       (saving === null ? '.' : `, ${(saving * 100).toFixed(1)} % under nearest-home clustering.`),

@@ -7,6 +7,7 @@ import {
   isServed,
   latinDigits,
   officeWeek,
+  rowProblemTexts,
 } from '@fleet/contracts';
 import type { CityName, LatLng, PlanInputs, PlanSettings } from '@fleet/contracts';
 import { Command, InvalidArgumentError } from 'commander';
@@ -18,7 +19,7 @@ import { readRoster } from '../roster/import/read-roster';
 import { homeOf, isApproximate, locateHome } from '../roster/locate-homes';
 import { cityOption, numberBetween } from './options';
 import { tell } from './output';
-import { planAsJson, planAsText, rowProblemTexts } from './plan-report';
+import { planAsJson, planAsText } from './plan-report';
 import { openCityOrOutline, readRosterFile } from './roster-file';
 
 interface PlanOptions {
@@ -70,7 +71,7 @@ async function planRoster(path: string, options: PlanOptions): Promise<void> {
     throw new Error(`${path} has no column headed ${roster.unmapped.join(' or ')}.`);
   const { added: rows, duplicates } = matchPeople(roster.rows, []);
   for (const { row, cause, value, skipped } of roster.problems) {
-    tell(`Row ${row}${skipped ? ' is left out' : ''}: ${rowProblemTexts[cause]} (${value}).`);
+    tell(`Row ${row}${skipped ? ' is left out' : ''}: ${rowProblemTexts[cause].en} (${value})`);
   }
   for (const { row, sameAs } of duplicates)
     tell(`Row ${row.row} is left out: it repeats row ${sameAs.row}.`);

@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
-import { openCity, type City } from '@fleet/city';
+import type { City } from '@fleet/city';
 import { ROSTER_MAX_BYTES, describeError, type CityName } from '@fleet/contracts';
+import { openConfiguredCity } from '../cities/open-city';
 import { ApiError } from '../common/api-error';
 import { readSettings } from '../settings/settings';
 import { tell } from './output';
@@ -22,7 +23,7 @@ export async function readRosterFile<Result>(
 }
 
 export function openCityOrOutline(name: CityName): City {
-  const city = openCity(name, { packDir: readSettings('demo').packDir });
+  const city = openConfiguredCity(name, readSettings('demo'));
   if (city.info.source === 'outline') {
     tell(
       `There is no street pack for ${name}, so places and distances are estimates. See "fleet city build".`,

@@ -1,12 +1,18 @@
 import { isSearching, useEndpoint, useFormat, usePlan, useText } from '@fleet/client';
-import { plansApi, type PlanDetail, type PlanFigures, type PlanSummary } from '@fleet/contracts';
+import {
+  plansApi,
+  type PlanDetail,
+  type PlanFigures,
+  type PlanSummary,
+  wholePounds,
+} from '@fleet/contracts';
 import { Button, Select, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
 import { DataTable, Loaded, Page, Section, useUrlState } from '../../kit';
 import { toneColors } from '../../theme';
 import { planMessages } from './plan/messages';
-import { useLimitsText, wholePounds } from './plan/parts';
+import { useLimitsText } from './plan/parts';
 import { PlanMap } from './plan/PlanMap';
 import { SearchProgress } from './plan/SearchProgress';
 

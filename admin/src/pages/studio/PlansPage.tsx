@@ -1,12 +1,12 @@
 import { isSearching, useAction, useEndpoint, useFormat, useText } from '@fleet/client';
-import { plansApi, rosterApi, savingShare, type PlanSummary } from '@fleet/contracts';
+import { plansApi, rosterApi, savingShare, type PlanSummary, wholePounds } from '@fleet/contracts';
 import { Alert, Anchor, Button } from '@mantine/core';
 import { IconAdjustments, IconRoute } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { Page, QueryTable, RowMenu, Section, TwoLines, useConfirm, usePaging } from '../../kit';
 import { planMessages } from './plan/messages';
-import { PlanStatePill, useLimitsText, useStartPlan, wholePounds } from './plan/parts';
+import { PlanStatePill, useLimitsText, useStartPlan } from './plan/parts';
 import { SitePage, type StudioSite } from './SitePage';
 
 export function PlansPage(): ReactNode {

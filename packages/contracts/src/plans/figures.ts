@@ -63,3 +63,6 @@ export function savingShare(
   if (!clustering?.dayPiastres || figures.placed === 0) return null;
   return 1 - figures.dayPiastres / figures.placed / (clustering.dayPiastres / clustering.placed);
 }
+
+/** Piastres would claim a precision that a plan does not have. */
+export const wholePounds = (piastres: number): number => Math.round(piastres / 100) * 100;

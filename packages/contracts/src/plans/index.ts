@@ -8,3 +8,4 @@ export * from './differences';
 export * from './paths';
 export * from './dtos';
 export * from './api';
+export * from './not-placed';

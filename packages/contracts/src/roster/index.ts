@@ -3,3 +3,4 @@ export * from './roster.types';
 export * from './dtos';
 export * from './api';
 export * from './errors';
+export * from './row-problems';

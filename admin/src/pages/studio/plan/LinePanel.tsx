@@ -1,4 +1,5 @@
 import { useFormat, useText, words } from '@fleet/client';
+import { wholePounds } from '@fleet/contracts';
 import type { BusChain, Direction, PlanDetail, PlannedLine, PlannedStop } from '@fleet/contracts';
 import {
   Button,
@@ -21,7 +22,7 @@ import { toneColors } from '../../../theme';
 import { isUnderFilled, LineFlags } from './LineFlags';
 import { planMessages } from './messages';
 import type { Move } from './MoveDialog';
-import { colorOf, wholePounds } from './parts';
+import { colorOf } from './parts';
 import type { PlanEdits } from './usePlanEdits';
 
 interface Props {

@@ -6,13 +6,14 @@ import {
   type BusChain,
   type PlanDetail,
   type PlannedLine,
+  wholePounds,
 } from '@fleet/contracts';
 import { Checkbox, ColorSwatch, Group, Progress, UnstyledButton } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DataTable, Ltr, Section, StatusPill, TwoLines, usePaging } from '../../../kit';
 import { isUnderFilled, LineFlags } from './LineFlags';
 import { planMessages } from './messages';
-import { colorOf, wholePounds } from './parts';
+import { colorOf } from './parts';
 
 interface Props {
   plan: PlanDetail;

@@ -1,5 +1,5 @@
 import { useFormat, useText } from '@fleet/client';
-import type { NotPlaced, PlanDetail } from '@fleet/contracts';
+import { notPlacedTexts, type NotPlaced, type PlanDetail } from '@fleet/contracts';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -25,7 +25,7 @@ export function NotPlacedTable({
       : '';
     return (
       <TwoLines
-        main={t(`why_${reason}`)}
+        main={format.name(notPlacedTexts[reason])}
         detail={nearest + t(`fix_${reason}`, { ride: format.duration(neededRideMin * 60) })}
       />
     );

@@ -1,10 +1,9 @@
 import { useFormat, useText } from '@fleet/client';
-import { savingShare, type ClusteringCost, type PlanFigures } from '@fleet/contracts';
+import { savingShare, type ClusteringCost, type PlanFigures, wholePounds } from '@fleet/contracts';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { StatCards, type Stat } from '../../../kit';
 import { planMessages } from './messages';
-import { wholePounds } from './parts';
 
 export function PlanStats({
   figures,

@@ -1,11 +1,10 @@
 import { useAction, useFormat, useText } from '@fleet/client';
-import { plansApi, type CostPoint, type PlanSummary } from '@fleet/contracts';
+import { plansApi, type CostPoint, type PlanSummary, wholePounds } from '@fleet/contracts';
 import { Box, Button, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Section, useShowError } from '../../../kit';
 import { colors, toneColors } from '../../../theme';
 import { planMessages } from './messages';
-import { wholePounds } from './parts';
 
 export function SearchProgress({
   plan: { id, number, curve, searchS, stopping },

@@ -8,9 +8,6 @@ import { StatusPill, useShowError } from '../../../kit';
 import { lineColor } from '../../../theme';
 import { planMessages } from './messages';
 
-/** Piastres would claim a precision that a plan does not have. */
-export const wholePounds = (piastres: number): number => Math.round(piastres / 100) * 100;
-
 export const colorOf = ({ number }: PlannedLine): string => lineColor(number - 1);
 
 export function PlanStatePill({ plan: { state, figures } }: { plan: PlanSummary }): ReactNode {

@@ -1,5 +1,5 @@
-import { useText } from '@fleet/client';
-import type { ImportPreview, PreviewPerson } from '@fleet/contracts';
+import { useFormat, useText } from '@fleet/client';
+import { rowProblemTexts, type ImportPreview, type PreviewPerson } from '@fleet/contracts';
 import { Checkbox, Group, Tabs, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { DataTable, Section, StatusPill, TwoLines, usePaging, type Column } from '../../../kit';
@@ -16,6 +16,7 @@ interface Props {
 /** The file's rows by what saving would do to them, the most pressing kind first. */
 export function ImportLists({ preview, removeIds, onRemove }: Props): ReactNode {
   const t = useText(importMessages);
+  const format = useFormat();
   const paging = usePaging(8, 'rows');
   const [chosen, setChosen] = useState<string | null>(null);
   const filled = lists.filter((name) => preview[name].length > 0);
@@ -53,7 +54,9 @@ export function ImportLists({ preview, removeIds, onRemove }: Props): ReactNode 
         row,
         {
           title: t('details'),
-          cell: ({ cause, value }) => <TwoLines main={t(cause)} detail={<bdi>{value}</bdi>} />,
+          cell: ({ cause, value }) => (
+            <TwoLines main={format.name(rowProblemTexts[cause])} detail={<bdi>{value}</bdi>} />
+          ),
         },
         {
           title: '',

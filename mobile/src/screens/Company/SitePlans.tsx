@@ -1,0 +1,63 @@
+import { isSearching, useAction, useEndpoint, useFormat, useText } from '@fleet/client';
+import { plansApi, wholePounds, type PlanSummary } from '@fleet/contracts';
+import type { ReactElement } from 'react';
+import { Badge, Button, ErrorNote, ListRow, Loaded, SectionTitle } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { messages } from './messages';
+
+export function SitePlans({ siteId }: { siteId: string }): ReactElement {
+  const t = useText(messages);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const params = { siteId };
+  const open = ({ id }: PlanSummary): void => navigation.navigate('CompanyPlan', { planId: id });
+  const plans = useEndpoint(
+    plansApi.list,
+    { params, query: { limit: 5 } },
+    {
+      refetchInterval: ({ state }) => (state.data?.items.some(isSearching) ? 2000 : false),
+    },
+  );
+  const fewestChanges = Boolean(
+    useEndpoint(plansApi.joiners, { params, query: { limit: 1 } }).data?.runningLines,
+  );
+  const create = useAction(plansApi.create, { onSuccess: open });
+
+  function row(plan: PlanSummary): ReactElement {
+    const { id, number, state, figures } = plan;
+    const isApproved = Boolean(figures?.approvedCount);
+    return (
+      <ListRow
+        key={id}
+        title={t('plan', { number })}
+        detail={
+          figures
+            ? t('planFigures', {
+                lines: figures.lineCount,
+                cost: format.money(wholePounds(figures.dayPiastres)),
+              })
+            : undefined
+        }
+        end={
+          <Badge
+            label={t(isApproved ? 'approved' : state)}
+            color={isApproved ? 'success' : state === 'failed' ? 'danger' : 'lines'}
+          />
+        }
+        onPress={() => open(plan)}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionTitle>{t('proposedLines')}</SectionTitle>
+      <Loaded query={plans}>{({ items }) => items.map(row)}</Loaded>
+      <ErrorNote error={create.error} />
+      <Button
+        label={t(fewestChanges ? 'replan' : 'planLines')}
+        busy={create.isPending}
+        onPress={() => create.mutate({ params, body: { fewestChanges } })}
+      />
+    </>
+  );
+}
