@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { LinesModule } from '../lines/lines.module';
+import { RentalsController } from './rentals.controller';
+import { RentalsService } from './rentals.service';
 
-@Module({})
+@Module({ imports: [LinesModule], controllers: [RentalsController], providers: [RentalsService] })
 export class RentalsModule {}
