@@ -50,6 +50,7 @@ export async function solveAlone(problem: Problem, options: SoloOptions): Promis
   }
 
   optimiser.finish();
+  if (best.value < reportedValue) report();
   search.load(best.lines);
   dissolveSpareLines(search);
   if (search.draft.waiting.size > 0) repair(search);

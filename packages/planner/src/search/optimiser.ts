@@ -154,7 +154,11 @@ export class Optimiser {
   private setFines(heat: Heat, progress: number): void {
     const { objective } = this.search;
     const strictness = (progress + 2 * progress ** 3) / 3;
-    objective.seatFine = between(heat.seatFine, this.perLine, strictness);
+    this.search.model.seats.forEach((seats, type) => {
+      const mildest =
+        heat.seatFine * (this.perLine / this.perRider / seats) ** TUNING.smallVehicleBias;
+      objective.seatFine[type] = between(mildest, this.perLine, strictness);
+    });
     objective.lateFine = between(heat.lateFinePerMinute, this.perLine, strictness) / 60;
   }
 
