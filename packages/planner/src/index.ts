@@ -1,6 +1,7 @@
 export { planByClustering } from './baseline';
 export { checkPlan, type PlanCheck } from './check-plan';
 export { explainLowFill, type LowFill, type LowFillReason, WANTED_FILL } from './low-fill';
+export { suggestMoveCost } from './move-cost';
 export { orderStops } from './order-stops';
 export { listPlacements, type Placement } from './placements';
 export { type BrokenLimit, type LinePrice, priceLine } from './price-line';

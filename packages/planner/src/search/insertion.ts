@@ -14,8 +14,6 @@ export class Insertion {
   position = NONE;
   /** The chance of overlooking a place, which varies the result of a greedy rebuild. */
   blinkRate = 0;
-  /** Steers towards quick detours, as time left over is room for another stop. */
-  costPerS = 0;
   /** Tries every stop at every position, where the search trusts the anchor. */
   thorough = true;
   /** By number of riders served: what the cost is divided by. */
@@ -163,10 +161,9 @@ export class Insertion {
       if (cost >= this.score * share) continue;
       let addedS = durationS[stop * stopCount + next] - draft.legS[cell];
       if (position > 0) addedS += durationS[fromRow + stop];
-      cost += (addedS + model.dwellS) * this.costPerS;
       if (addedS > slackS) cost += (addedS - slackS) * lateFine;
       const stranded = model.oneLinePerStop ? model.reach.captives[stop] - room : 0;
-      if (stranded > 0) cost += stranded * this.objective.seatFine[type];
+      if (stranded > 0) cost += stranded * this.objective.seatFine;
       if (!(cost < this.score * share) || draft.callsAt(line, stop)) continue;
       if (!this.random.chance(this.blinkRate)) this.keep(cost / share, line, type, stop, position);
     }
@@ -202,7 +199,7 @@ export class Insertion {
     const { model } = draft;
     let bestType = draft.type[line];
     if (draft.freeSeats(line) > 0 || this.objective.fleetPinned) return bestType;
-    let best = this.objective.seatFine[bestType];
+    let best = this.objective.seatFine;
     for (let type = 0; type < model.typeCount; type++) {
       if (model.seats[type] <= draft.load[line] || draft.idle[type] < 1) continue;
       const cost = this.seatCost(line, type);
@@ -217,11 +214,11 @@ export class Insertion {
   private seatCost(line: number, type: number): number {
     const { draft } = this;
     const standing = -draft.freeSeats(line);
-    if (type === draft.type[line]) return standing < 0 ? 0 : this.objective.seatFine[type];
+    if (type === draft.type[line]) return standing < 0 ? 0 : this.objective.seatFine;
     const lengthM = draft.lengthM[line];
     const upgrade =
       draft.model.vehicleCost(type, lengthM) - draft.model.vehicleCost(draft.type[line], lengthM);
-    return standing > 0 ? upgrade - standing * this.objective.seatFine[draft.type[line]] : upgrade;
+    return standing > 0 ? upgrade - standing * this.objective.seatFine : upgrade;
   }
 
   private keep(score: number, line: number, type: number, stop: number, position: number): void {

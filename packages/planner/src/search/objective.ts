@@ -9,7 +9,7 @@ const TIE_BREAK = 1e-10;
 /** What the search minimises: the plan's cost, plus preferences, plus fines for broken limits. */
 export class Objective {
   /** For each rider over a vehicle's seats. Infinite makes the limit hard. */
-  readonly seatFine: Float64Array;
+  seatFine = Infinity;
   /** For each second over the longest ride. Infinite makes the limit hard. */
   lateFine = Infinity;
   /** While set, lines keep their vehicles and none is opened. */
@@ -35,7 +35,6 @@ export class Objective {
     const dearestStop = model.stopCost.reduce((most, cost) => Math.max(most, cost), 0);
     this.waitingFine = 100 * (1 + dearest + dearestStop + model.moveCost);
     this.tieBreak = TIE_BREAK * (1 + dearest);
-    this.seatFine = new Float64Array(model.typeCount).fill(Infinity);
     this.values = new Float64Array(model.maxLines);
     this.pending = new Float64Array(model.maxLines);
   }
@@ -81,8 +80,7 @@ export class Objective {
 
   /** Makes the limits hard, and frees the fleet. */
   harden(): void {
-    this.seatFine.fill(Infinity);
-    this.lateFine = Infinity;
+    this.seatFine = this.lateFine = Infinity;
     this.fleetPinned = false;
   }
 
@@ -103,7 +101,7 @@ export class Objective {
     for (let type = 0; type < model.typeCount; type++) {
       if (type !== draft.type[line] && (draft.idle[type] < 1 || this.fleetPinned)) continue;
       const standing = draft.load[line] - model.seats[type];
-      const fine = standing > 0 ? standing * this.seatFine[type] : 0;
+      const fine = standing > 0 ? standing * this.seatFine : 0;
       const value = model.vehicleCost(type, draft.lengthM[line]) + fine;
       if (value < best) {
         best = value;

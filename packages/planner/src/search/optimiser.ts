@@ -5,8 +5,8 @@ import type { Search } from './search';
 import { TUNING } from './tuning';
 
 const STEPS_PER_ROUND = 25;
-/** A trial is not given up before this share of its steps. */
-const TRIAL_GRACE = 0.25;
+/** For this share of its steps a run is not judged: it is still leaving where it began. */
+const GRACE = 0.25;
 
 /** Where an annealing run starts. Every run ends cold, with a whole line's cost as the fine. */
 interface Heat {
@@ -74,7 +74,7 @@ export class Optimiser {
     search.load(this.best.lines);
     search.focusOn(search.model.reach.riders);
     for (let progress = 0; progress < 1;) {
-      this.round(heat, progress, progress > TRIAL_GRACE ? record : new BestLines());
+      this.round(heat, progress, progress > GRACE ? record : new BestLines());
       yield;
       progress = Math.max(
         (spent() - spentBefore) / (1 - spentBefore) / TUNING.annealShare,
@@ -112,7 +112,7 @@ export class Optimiser {
       this.round(heat, progress, result);
       yield;
       const hopeless = objective.total() > target + TUNING.giveUp * perVisit * (1 - progress);
-      if (hopeless && progress > TRIAL_GRACE) return;
+      if (hopeless && progress > GRACE) return;
     }
     this.finish(result);
   }
@@ -142,7 +142,7 @@ export class Optimiser {
 
   /** No one setting suits every neighbourhood, so each trial draws its own. */
   private drawTrialHeat(): Heat {
-    const vary = (): number => TUNING.trialVariety ** (1.5 * this.search.random.next() - 0.5);
+    const vary = (): number => 2 ** (1.5 * this.search.random.next() - 0.5);
     return {
       temperature: TUNING.trialHot * this.perVisit * vary(),
       seatFine: TUNING.trialSeatFine * this.perRider * vary(),
@@ -154,11 +154,7 @@ export class Optimiser {
   private setFines(heat: Heat, progress: number): void {
     const { objective } = this.search;
     const strictness = (progress + 2 * progress ** 3) / 3;
-    this.search.model.seats.forEach((seats, type) => {
-      const mildest =
-        heat.seatFine * (this.perLine / this.perRider / seats) ** TUNING.smallVehicleBias;
-      objective.seatFine[type] = between(mildest, this.perLine, strictness);
-    });
+    objective.seatFine = between(heat.seatFine, this.perLine, strictness);
     objective.lateFine = between(heat.lateFinePerMinute, this.perLine, strictness) / 60;
   }
 

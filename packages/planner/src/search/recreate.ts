@@ -124,6 +124,7 @@ export class Recreate {
       const line = formerLine[rider];
       const stop = formerStop[rider];
       if (line === NONE || draft.type[line] === NONE || draft.freeSeats(line) <= 0) continue;
+      // A hash of the stop, so that those who share one are all returned or all set free.
       if ((phase * stop * stop) % 1 < movingShare) continue;
       if (draft.callsAt(line, stop)) draft.board(rider, line, stop);
       else {

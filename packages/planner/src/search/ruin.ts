@@ -28,11 +28,10 @@ export class Ruin {
 
   run(centre: number): void {
     const { random, near, objective } = this;
-    const strings = 1 + random.below((4 * TUNING.removedStops) / (1 + TUNING.longestString) - 1);
-    const wanted = Math.max(strings, TUNING.nearLines);
-    this.findNear(centre, wanted);
+    const strings = 1 + random.below(TUNING.mostStrings);
+    this.findNear(centre, TUNING.nearLines);
     if (near.size === 0) return;
-    if (random.chance(TUNING.alongRate)) this.moveAlong(wanted);
+    if (random.chance(TUNING.alongRate)) this.moveAlong();
 
     if (random.chance(TUNING.tailSwapRate)) this.swapTails();
     else if (!objective.fleetPinned) {
@@ -45,12 +44,13 @@ export class Ruin {
   }
 
   /** Frees seats at the centre, and moves on to another stop of that line, where they may be used. */
-  private moveAlong(wanted: number): void {
+  private moveAlong(): void {
     const { draft, near } = this;
     const line = near.items[0];
     if (draft.size[line] <= SHORT_STRING) return;
     this.removeString(line, SHORT_STRING);
-    this.findNear(draft.stops[line * draft.width + this.random.below(draft.size[line])], wanted);
+    const position = this.random.below(draft.size[line]);
+    this.findNear(draft.stops[line * draft.width + position], TUNING.nearLines);
   }
 
   findNear(centre: number, wanted: number): void {
@@ -90,12 +90,13 @@ export class Ruin {
     if (spares) draft.removeStops(line, from + before + kept, count - before);
     draft.removeStops(line, from, before);
     draft.measure(line);
-    if (draft.size[line] === 0 && !this.objective.fleetPinned && random.chance(0.5))
-      draft.setType(line, NONE);
+    // An emptied line that keeps its vehicle looks free to the rebuild, and tends to be refilled.
+    const mayRetire = draft.size[line] === 0 && !this.objective.fleetPinned;
+    if (mayRetire && random.chance(0.5)) draft.setType(line, NONE);
   }
 
   private swapTails(): void {
-    const { draft, random, near } = this;
+    const { random, near } = this;
     if (near.size < 2) return;
     const line = near.items[0];
     const other = near.items[1 + random.below(Math.min(3, near.size - 1))];

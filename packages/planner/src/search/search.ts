@@ -80,11 +80,7 @@ export class Search {
 
     recreate.insertion.blinkRate = TUNING.blinkRate;
     recreate.insertion.thorough = random.chance(THOROUGH_RATE);
-    recreate.insertion.costPerS =
-      TUNING.timeWeight > 0 && objective.lateFine < Infinity
-        ? random.next() * TUNING.timeWeight * Math.min(objective.lateFine, 0.5)
-        : 0;
-    recreate.setSharing(random.next() * TUNING.sharing);
+    recreate.setSharing(random.next());
     if (model.moveCost > 0) recreate.returnRiders();
     recreate.run(ORDERS[random.below(ORDERS.length)]);
 
