@@ -7,6 +7,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testRegex: '\\.spec\\.tsx?$',
   testTimeout: 60_000,
+  setupFiles: ['./test/load-sqlite.js'],
   setupFilesAfterEnv: ['./test/setup.tsx'],
   moduleNameMapper: { '^@fleet/contracts$': '<rootDir>/../packages/contracts/src' },
   transformIgnorePatterns: [

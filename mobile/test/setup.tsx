@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { loadSqlite } from './sqlite';
 
 // Only what needs a phone is replaced: SQLite is real, and so are the client and every screen.
 jest.mock('expo-sqlite', () => require('./sqlite'));
@@ -29,4 +28,3 @@ jest.mock('axios', () => ({ create: () => require('./fake-server').server }));
 require('react-native-gesture-handler/jestSetup');
 
 configure({ asyncUtilTimeout: 15_000 });
-beforeAll(loadSqlite);

@@ -1,12 +1,6 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+const database = new globalThis.sqlite.Database();
 
-let database;
-
-export async function loadSqlite() {
-  database = new (await initSqlJs()).Database();
-}
-
-/** The part of expo-sqlite that the app calls, on SQLite compiled to JavaScript. */
+/** The part of expo-sqlite that the app calls, on SQLite compiled to WebAssembly. */
 export const openDatabaseSync = () => ({
   execSync: (sql) => database.exec(sql),
   runSync: (sql, params) => database.run(sql, params),

@@ -1,5 +1,5 @@
 import type { DriverTrip, Passenger, TripStopView } from '@fleet/contracts';
-import { type ActionKind, type Entry, isAction } from '../outbox/entries';
+import { type DriverEntry, type Entry, isAction, isOnTrip } from '../outbox/entries';
 
 function passStop(stop: TripStopView, { event, at }: Entry<'passStop'>['body']): TripStopView {
   return {
@@ -20,12 +20,14 @@ function walkOn(trip: DriverTrip, body: Entry<'walkOn'>['body']): Passenger {
     statusAt: body.at,
     farePiastres: 0,
     payer: null,
+    cashTaken: false,
   };
 }
 
 /** The trip as it will be once the server has this action. Applying it twice changes nothing. */
-export function applyAction(trip: DriverTrip, { kind, body }: Entry<ActionKind>): DriverTrip {
-  if (body.tripId !== trip.id) return trip;
+export function applyAction(trip: DriverTrip, entry: DriverEntry): DriverTrip {
+  if (!isOnTrip(entry, trip)) return trip;
+  const { kind, body } = entry;
   const { passengers, stops } = trip;
   switch (kind) {
     case 'start':
@@ -47,6 +49,13 @@ export function applyAction(trip: DriverTrip, { kind, body }: Entry<ActionKind>)
       return {
         ...trip,
         stops: stops.map((stop) => (stop.stopId === body.stopId ? passStop(stop, body) : stop)),
+      };
+    case 'fare':
+      return {
+        ...trip,
+        passengers: passengers.map((one) =>
+          one.memberRef === body.seatId ? { ...one, cashTaken: true } : one,
+        ),
       };
     case 'breakdown':
       return trip;

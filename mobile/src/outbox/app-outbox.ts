@@ -1,10 +1,10 @@
 import { queryKeyOf } from '@fleet/client';
 import { type MessageView, type ResultOf, chatApi, drivingApi } from '@fleet/contracts';
-import { randomUUID } from '../platform/ids';
 import { create } from 'zustand';
 import { client } from '../api/client';
 import { serverNowMs } from '../api/server-clock';
 import { applyAction } from '../driving/apply-action';
+import { randomUUID } from '../platform/ids';
 import { deviceStore } from '../storage/device-store';
 import { type ActionKind, type Entry, type EntryBody, isAction } from './entries';
 import { Outbox } from './outbox';
@@ -58,6 +58,10 @@ export function queueAction<Kind extends ActionKind>(
 ): void {
   const stamp = { clientId: randomUUID(), at: new Date(serverNowMs()).toISOString() };
   getOutbox().add(kind, (seq) => ({ ...details, ...stamp, seq }) as EntryBody<Kind>);
+}
+
+export function queueFare(seatId: string): void {
+  getOutbox().add('fare', () => ({ seatId, at: new Date(serverNowMs()).toISOString() }));
 }
 
 export function queueMessage(threadId: string, text: string): void {

@@ -1,4 +1,11 @@
-import { type BodyOf, type TextValues, chatApi, drivingApi } from '@fleet/contracts';
+import {
+  type BodyOf,
+  type DriverTrip,
+  type TextValues,
+  chatApi,
+  drivingApi,
+  paymentsApi,
+} from '@fleet/contracts';
 
 /** What can wait in the outbox, and the route that each goes out by. */
 export const queuedRoutes = {
@@ -8,6 +15,7 @@ export const queuedRoutes = {
   passStop: drivingApi.passStop,
   breakdown: drivingApi.reportBreakdown,
   end: drivingApi.end,
+  fare: paymentsApi.collectFare,
   message: chatApi.send,
 };
 
@@ -26,6 +34,14 @@ export type Entry<Kinds extends EntryKind = EntryKind> = {
   };
 }[Kinds];
 
-export type ActionKind = Exclude<EntryKind, 'message'>;
+/** The kinds that name their trip and are stamped with a time and an order. */
+export type ActionKind = Exclude<EntryKind, 'message' | 'fare'>;
 
-export const isAction = (entry: Entry): entry is Entry<ActionKind> => entry.kind !== 'message';
+export type DriverEntry = Entry<ActionKind | 'fare'>;
+
+export const isAction = (entry: Entry): entry is DriverEntry => entry.kind !== 'message';
+
+export function isOnTrip(entry: DriverEntry, trip: DriverTrip): boolean {
+  if (entry.kind !== 'fare') return entry.body.tripId === trip.id;
+  return trip.passengers.some(({ memberRef }) => memberRef === entry.body.seatId);
+}

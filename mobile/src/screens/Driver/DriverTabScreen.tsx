@@ -48,7 +48,7 @@ function TripCard({ trip }: { trip: DriverTrip }): ReactElement {
       <Row wrap gap={6}>
         <TripStateBadge trip={trip} />
         <TripBadges trip={trip} />
-        <QueuedBadge tripId={trip.id} />
+        <QueuedBadge trip={trip} />
         <Text variant="detail">{counts.join(' · ')}</Text>
       </Row>
     </Card>

@@ -29,7 +29,7 @@ function TripRow({ trip }: { trip: RiderTrip }): ReactElement {
   // Without a seat there is no live view, but the line or booking can bring the seat back.
   function open(): void {
     if (seated || !lineId) navigation.navigate('LiveTrip', { tripId: trip.id, childId });
-    else if (ride.isBooking) navigation.navigate('MyBookings');
+    else if (ride.isBooking) navigation.navigate('Booking', { bookingId: ride.memberRef });
     else navigation.navigate('LineDetail', { lineId, childId });
   }
 

@@ -17,10 +17,12 @@ import { currentStop, listAboard, listBoarding } from '../../../driving/stop-wor
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useSharing } from '../../../location/sharing';
 import { useAppNavigation } from '../../../navigation/types';
+import { queueAction, queueFare } from '../../../outbox/app-outbox';
 import { openDirections } from '../../../platform/links';
 import { TripBadges, useTripTitle } from '../../../trips/parts';
 import { dueMs } from '../../../trips/ride-progress';
 import { tripMap } from '../../../trips/trip-map';
+import { ScanPassButton } from '../../Booking/ScanPassButton';
 import { ChatButton } from '../../Chat/ChatButton';
 import { messages } from '../messages';
 import { MoreActions } from './MoreActions';
@@ -86,6 +88,15 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
       .join(' · ');
   }
 
+  function board(memberRef: string): void {
+    queueAction('mark', {
+      tripId: trip.id,
+      stopId: current.stopId,
+      memberRefs: [memberRef],
+      status: 'picked_up',
+    });
+  }
+
   function footer(): ReactElement {
     if (over) return <Button label={t('backToTrips')} onPress={() => navigation.goBack()} />;
     if (!running) return <StartButton trip={trip} />;
@@ -102,7 +113,7 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
       scrollKey={`${stop.stopId} ${trip.state} ${block}`}
     >
       {!over && <LocationBlocked />}
-      <FailedActions tripId={trip.id} />
+      <FailedActions trip={trip} />
       {over ? (
         <Text role="heading" variant="headline">
           {t(trip.state === 'completed' ? 'ended' : 'cancelled')}
@@ -117,11 +128,14 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
             label={t(hasFix ? 'sharing' : 'finding')}
           />
         )}
-        <QueuedBadge tripId={trip.id} />
+        <QueuedBadge trip={trip} />
         <TripBadges trip={trip} />
       </Row>
       {trip.note ? <Callout icon="megaphone" text={trip.note} /> : null}
       {(!over || looking) && <StopPassengers trip={trip} stop={stop} />}
+      {running && trip.passengers.some(({ kind }) => kind === 'booking') && (
+        <ScanPassButton trip={trip} onBoard={board} onCash={queueFare} />
+      )}
       <MoreActions trip={trip} />
       <Column gap={4}>
         <SectionTitle>{titleOf(trip)}</SectionTitle>

@@ -2,7 +2,8 @@ import { useFormat, useText } from '@fleet/client';
 import { type DriverTrip, type Passenger, type PickupStatus, noShowFromMs } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Button, Column, Row, Text } from '../../../components';
-import { queueAction } from '../../../outbox/app-outbox';
+import { queueAction, queueFare } from '../../../outbox/app-outbox';
+import { paysCash } from '../../Booking/parts/useJourneyText';
 import { messages } from '../messages';
 import { useQueuedActions } from './sync';
 
@@ -48,13 +49,16 @@ export function PassengerRow({
   const { status, memberRef, kind } = passenger;
   const name = passenger.name ?? t('walkOn');
   const boardAt = trip.stops[passenger.fromOrder];
-  const queued = useQueuedActions(trip.id).some(({ kind, body }) =>
-    kind === 'mark' ? body.memberRefs.includes(memberRef) : body.clientId === memberRef,
-  );
-  const owes = passenger.payer === 'rider' && passenger.farePiastres > 0 && !alighting;
+  const queued = useQueuedActions(trip).some(({ kind, body }) => {
+    if (kind === 'mark') return body.memberRefs.includes(memberRef);
+    return (kind === 'fare' ? body.seatId : body.clientId) === memberRef;
+  });
+  const fare = format.money(passenger.farePiastres);
+  const owes = paysCash(passenger) && !passenger.cashTaken;
   const notes = [
     kind !== 'member' && passenger.name && t(kind),
-    owes && t('cash', { fare: format.money(passenger.farePiastres) }),
+    owes && status === 'pending' && t('cash', { fare }),
+    passenger.cashTaken && t('cashTaken', { fare }),
   ].filter(Boolean);
 
   const button = (
@@ -101,6 +105,16 @@ export function PassengerRow({
           )}
         </Row>
       </Column>
+      {owes && status === (alighting ? 'dropped' : 'picked_up') && (
+        <Button
+          small
+          kind="finish"
+          icon="cash"
+          label={fare}
+          name={`${t('takeCash', { fare })}: ${name}`}
+          onPress={() => queueFare(memberRef)}
+        />
+      )}
       {trip.state === 'started' && buttons()}
     </Row>
   );

@@ -1,31 +1,31 @@
 import { useLanguage, useText } from '@fleet/client';
-import { describeError } from '@fleet/contracts';
+import { type DriverTrip, describeError } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Badge, Button, Callout, Row, ask } from '../../../components';
 import { checkLocation, useSharing } from '../../../location/sharing';
 import { getOutbox, useOutboxEntries } from '../../../outbox/app-outbox';
-import { type ActionKind, type Entry, isAction } from '../../../outbox/entries';
+import { type DriverEntry, isAction, isOnTrip } from '../../../outbox/entries';
 import { openSettings } from '../../../platform/settings';
 import { messages } from '../messages';
 
-export function useQueuedActions(tripId: string): Entry<ActionKind>[] {
+export function useQueuedActions(trip: DriverTrip): DriverEntry[] {
   const actions = useOutboxEntries().entries.filter(isAction);
-  return actions.filter(({ body, failure }) => body.tripId === tripId && !failure);
+  return actions.filter((entry) => isOnTrip(entry, trip) && !entry.failure);
 }
 
-export function QueuedBadge({ tripId }: { tripId: string }): ReactElement | null {
+export function QueuedBadge({ trip }: { trip: DriverTrip }): ReactElement | null {
   const t = useText(messages);
-  const count = useQueuedActions(tripId).length;
+  const count = useQueuedActions(trip).length;
   return count ? <Badge color="warning" icon="time" label={t('queuedCount', { count })} /> : null;
 }
 
 /** What the server refused, with its reason, until the driver has seen it. */
-export function FailedActions({ tripId }: { tripId?: string }): ReactElement[] {
+export function FailedActions({ trip }: { trip?: DriverTrip }): ReactElement[] {
   const t = useText(messages);
   const language = useLanguage();
   const actions = useOutboxEntries().entries.filter(isAction);
   return actions.flatMap((entry) =>
-    entry.failure && (tripId ?? entry.body.tripId) === entry.body.tripId ? (
+    entry.failure && (!trip || isOnTrip(entry, trip)) ? (
       <Callout
         key={entry.seq}
         color="danger"

@@ -88,13 +88,20 @@ export function LiveTripView({
         )}
       </Column>
       {trip.note ? <Callout icon="megaphone" text={trip.note} /> : null}
-      {lostTheBus && lineId && !ride?.childId ? (
+      {ride && lostTheBus && lineId && !ride.childId ? (
         <Button
           icon="search"
           label={t('nextBus')}
-          onPress={() => navigation.navigate('BookingSearch')}
+          onPress={() => navigation.navigate('OtherTrips', { seatId: ride.memberRef })}
         />
       ) : null}
+      {ride?.isBooking && (
+        <ListRow
+          icon="qr-code"
+          title={t('pass')}
+          onPress={() => navigation.navigate('Booking', { bookingId: ride.memberRef })}
+        />
+      )}
       <Card compact>
         <CrewRow crew={trip} />
       </Card>

@@ -14,6 +14,7 @@ export const messages = defineMessages({
     walkThere: 'Directions to your stop',
     nextBus: 'Find the next bus',
     lineDetails: 'Line details',
+    pass: 'Boarding pass',
     rate: 'Rate this trip',
     rateTitle: 'How was your trip?',
     stars: { one: '1 star', other: '%{count} stars' },
@@ -43,6 +44,7 @@ export const messages = defineMessages({
     walkThere: 'الطريق إلى محطتك',
     nextBus: 'ابحث عن الأتوبيس التالي',
     lineDetails: 'تفاصيل الخط',
+    pass: 'تذكرة الركوب',
     rate: 'قيّم الرحلة',
     rateTitle: 'كيف كانت رحلتك؟',
     stars: {
