@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { client } from './src/api/client';
 import { AppFrame } from './src/AppFrame';
 import { Prompts } from './src/components';
+import { CrashGuard } from './src/CrashGuard';
 import { fontFiles } from './src/fonts';
 import { EntryGate } from './src/navigation/EntryGate';
 
@@ -14,7 +15,7 @@ export function App(): ReactElement {
     <FleetProvider client={client}>
       <SafeAreaProvider>
         <AppFrame>
-          {(fontsLoaded || fontError) && <EntryGate />}
+          <CrashGuard>{(fontsLoaded || fontError) && <EntryGate />}</CrashGuard>
           <Prompts />
         </AppFrame>
       </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { type LocationUpdate, type TripView, isSignalLost } from '@fleet/contracts';
+import { type LatLng, type TripView, isSignalLost } from '@fleet/contracts';
 import type { MapContent } from '../components';
 import type { ColorName } from '../theme';
 import { hasLeft } from './ride-progress';
@@ -8,6 +8,20 @@ export function accentOf(trip: { school: boolean; requestId: string | null }): C
   return trip.school ? 'school' : 'lines';
 }
 
+const cellsPerDegree = 200;
+
+/**
+ * What lies between a vehicle and a stop. The vehicle counts as the 500 m square that it is in,
+ * so that the camera holds still while the marker moves.
+ */
+export function fitAhead(vehicle: LatLng, stops: LatLng[]): LatLng[] {
+  const corners = [Math.floor, Math.ceil].map((round) => ({
+    lat: round(vehicle.lat * cellsPerDegree) / cellsPerDegree,
+    lng: round(vehicle.lng * cellsPerDegree) / cellsPerDegree,
+  }));
+  return [...corners, ...stops];
+}
+
 /** A trip's route, stops and vehicle, with one stop picked out. */
 export function tripMap(
   trip: TripView,
@@ -15,8 +29,13 @@ export function tripMap(
   nowMs: number,
 ): MapContent {
   const color = accentOf(trip);
-  const position: LocationUpdate | null = trip.position;
+  const { position } = trip;
+  const ahead =
+    position && markedOrder !== undefined
+      ? trip.stops.slice(position.nextOrder, markedOrder + 1)
+      : [];
   return {
+    fit: position && ahead.length ? fitAhead(position, ahead) : undefined,
     routes: [{ id: trip.id, path: trip.path, color }],
     stops: trip.stops.map((stop) => ({
       id: stop.stopId,

@@ -58,6 +58,7 @@ export function Canvas(props: CanvasProps): ReactElement {
       pitchEnabled={false}
       scrollEnabled={!still}
       zoomEnabled={!still}
+      onPanDrag={props.onGesture}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={(at) => onCentreChange?.({ lat: at.latitude, lng: at.longitude })}
     >

@@ -60,6 +60,13 @@ export function Canvas(props: CanvasProps): ReactElement {
     bounds: camera.bounds,
     fitBoundsOptions: { padding: camera.padding },
   }));
+  const shownCamera = useRef<CanvasProps['camera']>(null);
+  const refit = useEffectEvent((shown: LibreMap) => {
+    if (shownCamera.current === camera || !container.current?.clientHeight) return;
+    shownCamera.current = camera;
+    shown.fitBounds(camera.bounds, { padding: camera.padding, duration: 500 });
+  });
+  const onMoveStart = useEffectEvent((byHand: boolean) => byHand && props.onGesture());
   const reportCentre = useEffectEvent((moved: LibreMap) => {
     const { lat, lng } = moved.getCenter();
     props.onCentreChange?.({ lat, lng });
@@ -80,6 +87,9 @@ export function Canvas(props: CanvasProps): ReactElement {
     });
     created.touchZoomRotate.disableRotation();
     created.on('moveend', () => reportCentre(created));
+    created.on('movestart', ({ originalEvent }) => onMoveStart(!!originalEvent));
+    // A screen that is covered by another has no size, and cannot be fitted until it shows again.
+    created.on('resize', () => requestAnimationFrame(() => refit(created)));
     created.once('style.load', () => {
       addRouteLayers(created);
       setMap(created);
@@ -91,7 +101,7 @@ export function Canvas(props: CanvasProps): ReactElement {
   }, [city, language, label, still]);
 
   useEffect(() => {
-    map?.fitBounds(camera.bounds, { padding: camera.padding, duration: 500 });
+    if (map) refit(map);
   }, [map, camera]);
 
   // As text, so that a fresh array of the same routes is not tiled again.

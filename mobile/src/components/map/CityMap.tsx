@@ -1,5 +1,5 @@
 import { type LatLng, cityCentres } from '@fleet/contracts';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCity } from '../../hooks/useCity';
 import { colors, mapColors, radii } from '../../theme';
@@ -36,7 +36,11 @@ export function CityMap(props: CityMapProps): ReactElement {
   const city = useCity();
   const points = props.fit ?? [...routes.flatMap((route) => route.path), ...stops, ...pins];
   // As text, so that equal bounds from a fresh array leave the camera where the person put it.
-  const boundsText = JSON.stringify(boundsOf(points.length ? points : around(cityCentres[city])));
+  const wanted = JSON.stringify(boundsOf(points.length ? points : around(cityCentres[city])));
+  // Once the person has moved the map it stays theirs, until they ask for it to be centred.
+  const [held, setHeld] = useState<{ boundsText: string; recentreCount?: number }>();
+  const isHeld = held && held.recentreCount === recentreCount;
+  const boundsText = isHeld ? held.boundsText : wanted;
   const camera = useMemo(
     () => ({
       bounds: JSON.parse(boundsText) as Bounds,
@@ -55,6 +59,7 @@ export function CityMap(props: CityMapProps): ReactElement {
         routes={routes}
         coveredBottom={bottom}
         still={!!height}
+        onGesture={() => isHeld || setHeld({ boundsText, recentreCount })}
         onCentreChange={props.onCentreChange}
       >
         {stops.map((stop) => (

@@ -41,6 +41,8 @@ export interface CanvasProps {
   /** The height that a sheet covers, which the map's credit has to clear. */
   coveredBottom: number;
   still?: boolean;
+  /** The person has started to move the map. */
+  onGesture: () => void;
   onCentreChange?: (centre: LatLng) => void;
   /** `CanvasMarker`s. */
   children: (ReactElement | ReactElement[] | undefined | null)[];

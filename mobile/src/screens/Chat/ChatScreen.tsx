@@ -19,7 +19,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const list = useRef<FlashListRef<ThreadItem>>(null);
   const lastKey = items.map(keyOf).at(-1);
 
-  useEffect(() => list.current?.scrollToEnd(), [lastKey]);
+  useEffect(() => void list.current?.scrollToEnd(), [lastKey]);
 
   return (
     <PageFrame

@@ -21,7 +21,7 @@ import { queueAction, queueFare } from '../../../outbox/app-outbox';
 import { openDirections } from '../../../platform/links';
 import { TripBadges, useTripTitle } from '../../../trips/parts';
 import { dueMs } from '../../../trips/ride-progress';
-import { tripMap } from '../../../trips/trip-map';
+import { fitAhead, tripMap } from '../../../trips/trip-map';
 import { ScanPassButton } from '../../Booking/ScanPassButton';
 import { ChatButton } from '../../Chat/ChatButton';
 import { messages } from '../messages';
@@ -107,7 +107,7 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
   return (
     <MapPage
       rest={0.64}
-      map={{ ...map, vehicle: running && fix ? fix : map.vehicle }}
+      map={running && fix ? { ...map, vehicle: fix, fit: fitAhead(fix, [stop]) } : map}
       actions={<ChatButton round threadId={trip.requestId ?? trip.id} title={titleOf(trip)} />}
       footer={footer()}
       scrollKey={`${stop.stopId} ${trip.state} ${block}`}
