@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ProfileController } from './profile.controller';
 
-@Module({})
+@Module({ controllers: [ProfileController] })
 export class ProfileModule {}

@@ -117,6 +117,20 @@ export class SeatLedger {
     this.realtime.recheck(tripIds.flatMap((id) => [tripRoom(id), threadRoom(id)]));
   }
 
+  /** Frees the coming seats of a person or a child, and leaves their past ones anonymous. */
+  async erase(who: { userId: string } | { childId: string }): Promise<void> {
+    const { seat } = this.prisma.db;
+    const coming = await seat.findMany({
+      where: { ...who, state: { in: ['held', 'waiting'] }, load: { open: true } },
+    });
+    const tripIds = coming.map(({ tripId }) => tripId);
+    await this.lock(tripIds);
+    await this.write(idsOf(coming), { state: 'cancelled' });
+    await seat.updateMany({ where: who, data: { userId: null, childId: null, name: '' } });
+    await this.settle(tripIds);
+    await this.announce(tripIds);
+  }
+
   private async write(ids: string[], data: Prisma.SeatUpdateManyMutationInput): Promise<void> {
     if (ids.length) await this.prisma.db.seat.updateMany({ where: { id: { in: ids } }, data });
   }

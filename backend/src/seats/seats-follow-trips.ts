@@ -34,7 +34,7 @@ export class SeatsFollowTrips implements OnModuleInit {
     events.on(tripsCancelled, ({ tripIds }) => this.close(tripIds, ['held', 'waiting']));
     events.on(tripEnded, ({ tripId }) => this.close([tripId], ['waiting']));
     events.on(tripMarked, ({ tripId, marks }) => this.followMarks(tripId, marks));
-    events.on(accountDeleted, ({ userId }) => this.anonymise(userId));
+    events.on(accountDeleted, ({ userId }) => this.ledger.erase({ userId }));
   }
 
   private async open(tripIds: string[]): Promise<void> {
@@ -126,20 +126,5 @@ export class SeatsFollowTrips implements OnModuleInit {
       });
     }
     if (marks.some(({ status }) => status === 'no_show')) await this.ledger.settle([tripId]);
-  }
-
-  private async anonymise(userId: string): Promise<void> {
-    const { seat } = this.prisma.db;
-    const coming = {
-      userId,
-      state: { in: ['held' as const, 'waiting' as const] },
-      load: { open: true },
-    };
-    const tripIds = (await seat.findMany({ where: coming })).map(({ tripId }) => tripId);
-    await this.ledger.lock(tripIds);
-    await seat.updateMany({ where: coming, data: { state: 'cancelled' } });
-    await seat.updateMany({ where: { userId }, data: { userId: null, childId: null, name: '' } });
-    await this.ledger.settle(tripIds);
-    await this.ledger.announce(tripIds);
   }
 }

@@ -14,6 +14,7 @@ export function toMe(user: User): Me {
     companyId: user.companyId,
     managedCompanyId: user.managedCompanyId,
     partnerId: user.partnerId,
+    mutedSubjects: user.mutedSubjects,
     isSample: user.isSample,
   };
 }

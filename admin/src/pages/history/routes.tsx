@@ -1,3 +1,14 @@
-import type { ConsoleRoute } from '../../kit/console-route';
+import { IconHistory } from '@tabler/icons-react';
+import { lazyPage, type ConsoleRoute } from '../../kit/console-route';
 
-export const historyRoutes: ConsoleRoute[] = [];
+const roles: ConsoleRoute['roles'] = ['partner', 'companyAdmin', 'operator'];
+
+export const historyRoutes: ConsoleRoute[] = [
+  {
+    path: '/history',
+    roles,
+    page: lazyPage(() => import('./HistoryPage'), 'HistoryPage'),
+    nav: { group: 'review', icon: IconHistory, label: { en: 'Trip history', ar: 'سجل الرحلات' } },
+  },
+  { path: '/history/:id', roles, page: lazyPage(() => import('./ReplayPage'), 'ReplayPage') },
+];

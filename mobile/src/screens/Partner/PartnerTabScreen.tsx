@@ -1,6 +1,30 @@
+import { historyMessages, useText, words } from '@fleet/client';
+import { type VehicleListing, vehiclesApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Page } from '../../components';
+import { EmptyState, ListPage, ListRow, PlateBadge } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { usePagedList } from './usePagedList';
 
 export function PartnerTabScreen(): ReactElement {
-  return <Page title="Partner" />;
+  const t = useText(historyMessages);
+  const word = useText(words);
+  const navigation = useAppNavigation();
+  return (
+    <ListPage
+      {...usePagedList<VehicleListing>(vehiclesApi.list)}
+      title={t('vehicles')}
+      subtitle={t('historyHint')}
+      badge={word('partner')}
+      keyOf={({ id }) => id}
+      renderItem={({ id, plate, category, seats, lines }) => (
+        <ListRow
+          title={word(category)}
+          detail={[word('seats', { count: seats }), ...lines].join(' · ')}
+          end={<PlateBadge plate={plate} />}
+          onPress={() => navigation.navigate('VehicleTrips', { vehicleId: id, plate })}
+        />
+      )}
+      empty={<EmptyState icon="bus-outline" title={t('noVehicles')} body={t('noVehiclesHint')} />}
+    />
+  );
 }

@@ -33,6 +33,8 @@ export interface Me {
   managedCompanyId: string | null;
   /** The partner that they manage or drive for. */
   partnerId: string | null;
+  /** Kinds of push alert that they have turned off. */
+  mutedSubjects: string[];
   isSample: boolean;
 }
 

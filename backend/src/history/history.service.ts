@@ -1,0 +1,173 @@
+import {
+  type CrewView,
+  type FileReply,
+  type HistoryQuery,
+  type Language,
+  type Page,
+  type PastTrip,
+  type TripReplay,
+  cairoClock,
+  maxHistoryDays,
+  pageWindow,
+  serviceDaysBetween,
+} from '@fleet/contracts';
+import { Injectable } from '@nestjs/common';
+import { type Actor, isOperator, managesPartner } from '../common/actor';
+import { ApiError } from '../common/api-error';
+import { Clock } from '../common/clock';
+import type { Prisma, Trip } from '../generated/prisma/client';
+import { requireOrdered } from '../lines/departures.service';
+import { LineParties } from '../lines/line-parties';
+import { toDbDate } from '../prisma/db-dates';
+import { PrismaService } from '../prisma/prisma.service';
+import { exportTable } from '../spreadsheets/export-table';
+import { summariseTrack } from '../tracking/clean-track';
+import { TrackService } from '../tracking/track.service';
+import { TripReader } from '../trips/trip-reader';
+import { toSummary } from '../trips/trip-rows';
+
+const maxExported = 100_000;
+
+const headers: Record<Language, string[]> = {
+  en: [
+    'Date',
+    'Trip',
+    'Plate',
+    'Driver',
+    'State',
+    'Planned start',
+    'Started',
+    'Ended',
+    'km',
+    'Max km/h',
+  ],
+  ar: [
+    'التاريخ',
+    'الرحلة',
+    'اللوحة',
+    'السائق',
+    'الحالة',
+    'الموعد',
+    'البداية',
+    'النهاية',
+    'كم',
+    'أقصى سرعة',
+  ],
+};
+
+const arabicStates = {
+  scheduled: 'لم تبدأ',
+  started: 'جارية',
+  completed: 'مكتملة',
+  cancelled: 'ملغاة',
+};
+
+function toPastTrip(trip: Trip, crew: CrewView): PastTrip {
+  const { maxSpeedKmh, distanceM } = trip;
+  return {
+    ...toSummary(trip, crew),
+    maxSpeedKmh,
+    distanceM,
+    startedAt: trip.startedAt?.toISOString() ?? null,
+    endedAt: trip.endedAt?.toISOString() ?? null,
+  };
+}
+
+function tripsSeenBy(actor: Actor): Prisma.TripWhereInput {
+  if (isOperator(actor)) return {};
+  const { managedCompanyId: companyId, partnerId } = actor;
+  return {
+    OR: [
+      ...(companyId ? [{ companyId }] : []),
+      ...(partnerId && managesPartner(actor, partnerId) ? [{ partnerId }] : []),
+    ],
+  };
+}
+
+@Injectable()
+export class HistoryService {
+  constructor(
+    private readonly prisma: PrismaService,
+    private readonly clock: Clock,
+    private readonly parties: LineParties,
+    private readonly reader: TripReader,
+    private readonly tracks: TrackService,
+  ) {}
+
+  async list(actor: Actor, query: HistoryQuery): Promise<Page<PastTrip>> {
+    const where = this.toFilter(actor, query);
+    const [items, total] = await Promise.all([
+      this.read(where, pageWindow(query)),
+      this.prisma.db.trip.count({ where }),
+    ]);
+    return { items, total };
+  }
+
+  async export(actor: Actor, query: HistoryQuery): Promise<FileReply> {
+    const where = this.toFilter(actor, query);
+    if ((await this.prisma.db.trip.count({ where })) > maxExported)
+      throw new ApiError('tooManyTrips', { max: maxExported });
+    const rows = (await this.read(where)).map((trip) => [
+      trip.serviceDate,
+      trip.name,
+      trip.plate,
+      trip.driverName,
+      actor.language === 'ar' ? arabicStates[trip.state] : trip.state,
+      ...[trip.plannedStartAt, trip.startedAt, trip.endedAt].map((at) => at && cairoClock(at)),
+      Math.round(trip.distanceM / 100) / 10,
+      Math.round(trip.maxSpeedKmh),
+    ]);
+    return exportTable({
+      name: `trips-${query.fromDate}-${query.toDate}`,
+      format: 'csv',
+      header: headers[actor.language],
+      rows,
+    });
+  }
+
+  async replay(actor: Actor, id: string): Promise<TripReplay> {
+    const view = await this.reader.inspect(actor, id);
+    const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id } });
+    const fixes = await this.tracks.read(trip);
+    const points = fixes.map(({ atMs, lat, lng, speedKmh, heading }) => ({
+      lat,
+      lng,
+      speedKmh,
+      heading,
+      at: new Date(atMs).toISOString(),
+    }));
+    // A running trip's figures are not stored until it ends.
+    const soFar = trip.state === 'started' && summariseTrack(fixes);
+    return { ...view, ...toPastTrip(trip, view), ...soFar, points };
+  }
+
+  private toFilter(
+    actor: Actor,
+    { fromDate, toDate, vehicleId }: HistoryQuery,
+  ): Prisma.TripWhereInput {
+    requireOrdered(fromDate, toDate);
+    if (serviceDaysBetween(fromDate, toDate) >= maxHistoryDays)
+      throw new ApiError('rangeTooLong', { days: maxHistoryDays });
+    return {
+      serviceDate: { gte: toDbDate(fromDate), lte: toDbDate(toDate) },
+      vehicleId: vehicleId ?? undefined,
+      AND: [
+        tripsSeenBy(actor),
+        { OR: [{ startedAt: { not: null } }, { plannedStartAt: { lte: this.clock.now() } }] },
+      ],
+    };
+  }
+
+  private async read(
+    where: Prisma.TripWhereInput,
+    window?: { skip: number; take: number },
+  ): Promise<PastTrip[]> {
+    const trips = await this.prisma.db.trip.findMany({
+      where,
+      orderBy: [{ serviceDate: 'desc' }, { plannedStartAt: 'desc' }, { id: 'asc' }],
+      ...window,
+    });
+    const names = await this.parties.name(trips);
+    return trips.map((trip) => toPastTrip(trip, names.crew(trip)));
+  }
+}

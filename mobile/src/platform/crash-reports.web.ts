@@ -1,0 +1,2 @@
+/** Crash reports are for the phones: the web build calls no other host. */
+export function reportCrashes(): void {}
