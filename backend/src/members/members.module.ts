@@ -13,6 +13,6 @@ import { RosterSeats } from './roster-seats.service';
   imports: [LinesModule, SeatsModule],
   controllers: [MembersController],
   providers: [JoiningService, MemberAdmin, MembersFollowLines, MembersService, Places, RosterSeats],
-  exports: [JoiningService, MembersService, RosterSeats],
+  exports: [JoiningService, MemberAdmin, MembersService, RosterSeats],
 })
 export class MembersModule {}

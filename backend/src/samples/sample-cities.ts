@@ -17,6 +17,8 @@ export interface SampleCity {
   companyLines: [SampleLine, SampleLine];
   publicLine: SampleLine;
   schoolLine: SampleLine;
+  /** Where the people on the company's unplanned roster live. */
+  homeAreas: string[];
 }
 
 const line = (
@@ -32,6 +34,18 @@ export const sampleCities: Record<CityName, SampleCity> = {
     company: 'Sample Company Cairo',
     school: 'Sample School Cairo',
     partner: 'Sample Transport Cairo',
+    homeAreas: [
+      'Mohandessin',
+      'Dokki',
+      'Haram',
+      'Faisal',
+      'Shubra',
+      'Imbaba',
+      'Agouza',
+      'Hyper One',
+      'Giza Square',
+      'Manial',
+    ],
     companyLines: [
       line(
         'Heliopolis 1',
@@ -83,6 +97,16 @@ export const sampleCities: Record<CityName, SampleCity> = {
     company: 'Sample Company Alexandria',
     school: 'Sample School Alexandria',
     partner: 'Sample Transport Alexandria',
+    homeAreas: [
+      'Mandara',
+      'Miami',
+      'Sidi Bishr',
+      'Victoria',
+      'El Raml',
+      'Agami',
+      'El Dekheila',
+      'El Wardian',
+    ],
     companyLines: [
       line(
         'Mandara 1',

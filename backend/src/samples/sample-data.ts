@@ -12,7 +12,9 @@ import {
   officeWeek,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
+import { ChildrenService } from '../children/children.service';
 import { CitiesService } from '../cities/cities.service';
+import type { Actor } from '../common/actor';
 import { Clock } from '../common/clock';
 import { newJoinCode } from '../common/codes';
 import type { CompanyKind } from '../generated/prisma/client';
@@ -20,11 +22,14 @@ import type { CreatedLine, DepartureDraft, LineDraft, StopDraft } from '../lines
 import { LineRouter } from '../lines/line-router';
 import { LinesService } from '../lines/lines.service';
 import { JoiningService } from '../members/joining.service';
+import { MemberAdmin } from '../members/member-admin.service';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
+import { RosterImports } from '../roster/imports.service';
 import { type Grant, UsersService } from '../users/users.service';
 import { loopDriverContact, sampleContact, simulatedDriverDomain } from './sample-accounts';
 import { type SampleLine, sampleCities, sampleName } from './sample-cities';
+import { writeSampleRoster } from './sample-roster';
 
 type Ways = Record<Direction, StopDraft[]>;
 
@@ -66,6 +71,9 @@ export class SampleData {
     private readonly router: LineRouter,
     private readonly lines: LinesService,
     private readonly joining: JoiningService,
+    private readonly memberAdmin: MemberAdmin,
+    private readonly children: ChildrenService,
+    private readonly imports: RosterImports,
   ) {}
 
   async addOperator(): Promise<void> {
@@ -97,10 +105,11 @@ export class SampleData {
     });
 
     const company = await this.addCompany(sample.company, 'company', city, sample.companyLines[0]);
-    await this.addAccount('companyAdmin', city, {
+    const adminId = await this.addAccount('companyAdmin', city, {
       role: 'companyAdmin',
       companyId: company.companyId,
     });
+    await this.addRoster(await this.actAs(adminId), city, company.siteId);
     await this.users.update(riderId, { companyId: company.companyId });
     for (const [index, line] of sample.companyLines.entries()) {
       const ways = this.route(city, line);
@@ -128,18 +137,46 @@ export class SampleData {
       booking,
     });
 
-    const school = await this.addCompany(sample.school, 'school', city, sample.schoolLine);
-    const ways = this.route(city, sample.schoolLine);
-    await this.addLine(sample.schoolLine, {
+    await this.addSchool(city, partnerId);
+  }
+
+  private async addRoster(admin: Actor, city: CityName, siteId: string): Promise<void> {
+    const csv = writeSampleRoster(
+      this.cities.get(city),
+      this.locate(city, sampleCities[city].homeAreas),
+    );
+    const { id } = await this.imports.upload(admin, siteId, Buffer.from(csv));
+    await this.imports.commit(admin, id, {});
+  }
+
+  private async addSchool(city: CityName, partnerId: string): Promise<void> {
+    const { school: name, schoolLine } = sampleCities[city];
+    const school = await this.addCompany(name, 'school', city, schoolLine);
+    const stops = this.route(city, schoolLine);
+    const departures = commuteTimes(stops, '08:00', '14:00');
+    const line = await this.addLine(schoolLine, {
       ...school,
       city,
       partnerId,
       kind: 'school',
-      stops: ways,
-      departures: commuteTimes(ways, '08:00', '14:00'),
+      stops,
+      departures,
       ratePiastres: 30_000,
     });
-    await this.addAccount('parent', city, { role: 'parent' });
+
+    const parentId = await this.addAccount('parent', city, { role: 'parent' });
+    const [code, stopId] = [line.code, line.stopIds.toSite[1]];
+    await this.children.add(parentId, { name: 'Farida Sample', school: name, code, stopId });
+    const member = await this.prisma.db.lineMember.findFirstOrThrow({ where: { lineId: line.id } });
+    const adminId = await this.addPerson(`school@${city}.example`, city, {
+      role: 'companyAdmin',
+      companyId: school.companyId,
+    });
+    await this.memberAdmin.decide(await this.actAs(adminId), line.id, member.id, true);
+  }
+
+  private async actAs(userId: string): Promise<Actor> {
+    return { ...(await this.users.get(userId)), sessionId: userId };
   }
 
   private async addCompany(

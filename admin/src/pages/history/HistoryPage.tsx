@@ -102,7 +102,7 @@ export function HistoryPage(): ReactNode {
               title: t('start'),
               cell: (trip) => format.dateTime(trip.startedAt ?? trip.plannedStartAt),
             },
-            { title: t('vehicle'), cell: ({ plate }) => <Plate>{plate}</Plate> },
+            { title: t('vehicle'), cell: ({ plate }) => plate && <Plate>{plate}</Plate> },
             { title: t('driver'), cell: ({ driverName }) => driverName ?? '—' },
             {
               title: t('distance'),

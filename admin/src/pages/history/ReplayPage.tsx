@@ -77,13 +77,10 @@ function Details({ trip }: { trip: TripReplay }): ReactNode {
         ]}
       />
       <ReplayMap trip={trip} />
-      <Section
-        flush
-        title={t('pickups')}
-        hint={trip.passengers.length ? undefined : t('noPassengers')}
-      >
+      <Section flush title={t('pickups')}>
         <DataTable
           rows={trip.passengers}
+          empty={{ title: t('noPassengers') }}
           rowKey={({ memberRef }) => memberRef}
           columns={[
             { title: t('passenger'), cell: ({ name }) => name ?? t('unnamed') },
