@@ -111,8 +111,14 @@ export function DataTable<Row>({
                 key={rowKey(row)}
                 bg={rowKey(row) === selectedKey ? 'dark.5' : undefined}
                 style={onRowClick && { cursor: 'pointer' }}
-                onClick={({ target }) => {
-                  if (!(target as Element).closest('a, button, input, label')) onRowClick?.(row);
+                onClick={({ target, currentTarget }) => {
+                  const clicked = target as Element;
+                  // Clicks in a row's dialog bubble here too, although it is drawn elsewhere.
+                  if (
+                    currentTarget.contains(clicked) &&
+                    !clicked.closest('a, button, input, label')
+                  )
+                    onRowClick?.(row);
                 }}
               >
                 {columns.map(({ cell, align }, index) => (
@@ -199,6 +205,8 @@ export function SearchBox({
       placeholder={t('search')}
       leftSection={<IconSearch size={16} />}
       defaultValue={value}
+      // Inside a form, Enter would otherwise submit it.
+      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       onChange={(event) => report(event.currentTarget.value.trim())}
     />
   );

@@ -6,6 +6,7 @@ import {
   type CompanyRequestView,
 } from '@fleet/contracts';
 import { Button, Group, SegmentedControl } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { IconUserPlus } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import {
@@ -19,19 +20,18 @@ import {
   useShowError,
   useUrlState,
 } from '../../kit';
+import { AcceptRequestDialog } from './AcceptRequestDialog';
 import { messages } from './company-messages';
 import { PersonCell } from './organisation-parts';
 
-function RequestButtons({
-  request: { id, state, person },
-}: {
-  request: CompanyRequestView;
-}): ReactNode {
+function RequestButtons({ request }: { request: CompanyRequestView }): ReactNode {
   const t = useText(messages);
   const kit = useText(kitMessages);
   const confirm = useConfirm();
   const answer = useAction(companyRequestsApi.answer, { onError: useShowError() });
   const remove = useAction(companyRequestsApi.remove);
+  const [accepting, dialog] = useDisclosure();
+  const { id, state, person } = request;
   const askToRemove = (): void =>
     confirm({
       title: t('removeAsk', { name: person.name }),
@@ -57,14 +57,11 @@ function RequestButtons({
           {kit('remove')}
         </Button>
       ) : (
-        <Button
-          size="xs"
-          disabled={answer.isPending}
-          onClick={() => answer.mutate({ params: { id }, body: { accept: true } })}
-        >
+        <Button size="xs" disabled={answer.isPending} onClick={dialog.open}>
           {t('accept')}
         </Button>
       )}
+      {accepting && <AcceptRequestDialog request={request} onClose={dialog.close} />}
     </Group>
   );
 }
