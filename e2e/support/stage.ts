@@ -70,7 +70,7 @@ export class Stage {
       ).json();
       const saved = JSON.stringify({ deviceId, refreshToken: null, user });
       await context.addInitScript((value) => {
-        if (sessionStorage.getItem('seeded')) return;
+        if (location.protocol === 'about:' || sessionStorage.getItem('seeded')) return;
         sessionStorage.setItem('seeded', 'yes');
         for (const key of ['fleet-app', 'fleet-console']) localStorage.setItem(key, value);
       }, saved);

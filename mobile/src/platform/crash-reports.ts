@@ -36,3 +36,8 @@ export function reportCrashes(client: FleetClient, dsn = process.env.EXPO_PUBLIC
   });
   client.session.state.subscribe(({ user }) => Sentry.setUser(user && { id: user.id }));
 }
+
+/** For an error that the app has caught. Does nothing while reports are off. */
+export function reportCrash(error: unknown): void {
+  Sentry.captureException(error);
+}
