@@ -102,6 +102,46 @@ it('counts a backlog that arrives after the end, and keeps the figures when poin
   expect(await trip(sunday)).toMatchObject({ maxSpeedKmh: 62, distanceM: expect.any(Number) });
 });
 
+it('keeps the same of two fixes in one second, whichever came first', async () => {
+  for (const speeds of [
+    [50, 55],
+    [55, 50],
+  ]) {
+    const { pointsBetween, send, tripId } = await underWay();
+    for (const speedKmh of speeds) await send([{ ...pointsBetween(0, 0)[0], speedKmh }]);
+    expect(await app.db.locationFix.findMany({ where: { tripId } })).toMatchObject([
+      { speedKmh: 50 },
+    ]);
+  }
+});
+
+it('alerts nobody from a backlog, and takes stop times from it', async () => {
+  const { pointsBetween, send, driver, rider, action, tripId, live, script } = await underWay();
+  const endS = Math.floor((script.steps.at(-1).atMs - startMs) / 10_000) * 10;
+  const points = pointsBetween(0, endS);
+  app.clock.advance(endS + 120);
+  await send(points.slice(0, 1));
+  await send(points.slice(-1));
+  await send(points.slice(1, 500));
+  await driver.call(drivingApi.end, { body: action(tripId) });
+
+  expect((await live()).stops.slice(0, 3).map(({ departedAt }) => departedAt)).not.toContain(null);
+  expect((await rider.call(inboxApi.list)).items.map(({ kind }) => kind)).toEqual(['tripStarted']);
+});
+
+it('says once that a trip which nobody has started is late', async () => {
+  app.clock.set(new Date(startMs));
+  const rider = await (await addCommute(app)).join();
+  const listAfter = async (minutes) => {
+    app.clock.advance(minutes * 60);
+    await app.runJob('tell-of-late-starts');
+    return (await rider.call(inboxApi.list)).items;
+  };
+  expect(await listAfter(9)).toEqual([]);
+  await listAfter(2);
+  expect(await listAfter(1)).toMatchObject([{ kind: 'tripLate', values: { minutes: 11 } }]);
+});
+
 it("keeps a trip's position and chat from everyone else", async () => {
   const { tripId, pointsBetween, addCrew } = await underWay();
   const { driver: other } = await addCrew();

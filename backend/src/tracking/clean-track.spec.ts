@@ -34,3 +34,33 @@ it('gives the same track for any shuffling or repeating', () => {
     { seed: 1 },
   );
 });
+
+it('drops minutes of false fixes that agree with each other', () => {
+  const isFalse = (index) => index >= 40 && index < 70;
+  const fixes = drive(60, 100).map((fix, index) => (isFalse(index) ? { ...fix, lat: 33.8 } : fix));
+  expect(cleanTrack(fixes)).toEqual(fixes.filter((_, index) => !isFalse(index)));
+});
+
+it('drops two 190 km/h readings in a row that the positions do not bear out', () => {
+  const fixes = spoil(spoil(drive(60), 4, { speedKmh: 190 }), 5, { speedKmh: 190 });
+  expect(summariseTrack(cleanTrack(fixes)).maxSpeedKmh).toBe(60);
+});
+
+it('never keeps a step that no vehicle could make, and ignores order, for any fixes', () => {
+  const anyFix = fc.record({
+    atMs: fc.nat(30).map((step) => step * 5000),
+    lat: fc.nat(20).map((step) => 30 + step / 1000),
+    lng: fc.constant(31),
+    speedKmh: fc.option(fc.nat(250)),
+    heading: fc.option(fc.nat(1)),
+  });
+  const check = (fixes) => {
+    const points = cleanTrack(fixes);
+    expect(cleanTrack([...fixes.toReversed(), ...fixes])).toEqual(points);
+    points.slice(1).forEach((point, before) => {
+      const hours = (point.atMs - points[before].atMs) / 3_600_000;
+      expect((Math.abs(point.lat - points[before].lat) * 111.195) / hours).toBeLessThan(240);
+    });
+  };
+  fc.assert(fc.property(fc.array(anyFix, { maxLength: 40 }), check), { seed: 2 });
+});

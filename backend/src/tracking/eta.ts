@@ -3,21 +3,29 @@ import type { Progress, Run } from './progress';
 import type { Waypoint } from './road';
 
 /** How many of the latest runs of a stretch are remembered. */
-export const runsRemembered = 10;
+export const runsRemembered = 20;
 
-/** The pace so far counts for half once the trip has driven this long. */
-const paceHalfTrustS = 1800;
+/** A bus that set off this recently met much the same traffic. */
+export const sameTrafficMs = 4 * 3_600_000;
 
-/** An ETA is this share of the likely time, less a margin: a missed bus is worse than a wait. */
-const earlyShare = 0.9;
-const earlyMarginS = 5;
+/** An ETA is this share of the likely time: a missed bus is worse than a wait. */
+const earlyShare = 0.86;
+
+/** Stretches end where a stop's radius begins. This covers the rest of the way to the kerb. */
+const pullInS = 8;
 
 /** For the part of a journey that is not on the route. */
 const crowFlightMps = 6;
 
-export function median(values: number[]): number {
-  const sorted = values.toSorted((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+/** The plan weighs as much as this much driving. */
+const planTrustS = 1800;
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+/** The mean, without the fastest and the slowest once there are enough. */
+function usualOf(values: number[]): number {
+  const kept = values.length < 4 ? values : values.toSorted((a, b) => a - b).slice(1, -1);
+  return sum(kept) / kept.length;
 }
 
 /** When one run came to and left a stop, where that is known. */
@@ -26,22 +34,34 @@ export interface StopTimes {
   departedMs?: number;
 }
 
+function listTookS(runs: StopTimes[][], order: number): number[] {
+  return runs.flatMap((run) => {
+    // A bus waits at its first stop for its time, which is no part of the stretch.
+    const fromMs = order === 1 ? run[0]?.departedMs : run[order - 1]?.arrivedMs;
+    const toMs = run[order]?.arrivedMs;
+    return fromMs && toMs && toMs >= fromMs ? (toMs - fromMs) / 1000 : [];
+  });
+}
+
 /**
- * The seconds to expect to each stop from the one before, given past runs, newest first. The
- * plan counts as one more run, so that a single odd day does not decide.
+ * The seconds to expect to each stop from the one before. The plan counts as one more run, so that
+ * a single odd day does not decide. It is first corrected by how wrong it has proved elsewhere.
  */
 export function learnStretches(stops: Pick<Waypoint, 'offsetS'>[], runs: StopTimes[][]): number[] {
-  return stops.map(({ offsetS }, order) => {
-    if (order === 0) return 0;
-    const tookS = runs.flatMap((run) => {
-      // A bus waits at its first stop for its time, which is no part of the stretch.
-      const fromMs = order === 1 ? run[0]?.departedMs : run[order - 1]?.arrivedMs;
-      const toMs = run[order]?.arrivedMs;
-      return fromMs && toMs && toMs >= fromMs ? (toMs - fromMs) / 1000 : [];
-    });
-    const plannedS = offsetS - stops[order - 1].offsetS;
-    return Math.round(median([plannedS, ...tookS.slice(0, runsRemembered)]));
-  });
+  const stretches = stops.slice(1).map(({ offsetS }, before) => ({
+    plannedS: offsetS - stops[before].offsetS,
+    tookS: listTookS(runs, before + 1),
+  }));
+  const driven = stretches.filter(({ tookS }) => tookS.length);
+  const planError =
+    (planTrustS + sum(driven.map(({ tookS }) => usualOf(tookS)))) /
+    (planTrustS + sum(driven.map(({ plannedS }) => plannedS)));
+  return [
+    0,
+    ...stretches.map(({ plannedS, tookS }) =>
+      Math.round(usualOf([plannedS * planError, ...tookS])),
+    ),
+  ];
 }
 
 /** The expected seconds from the first stop to a spot on the route. */
@@ -55,15 +75,6 @@ function secondsTo(alongM: number, stops: Waypoint[], stretchS: number[]): numbe
     totalS += stretchS[order];
   }
   return totalS;
-}
-
-/** Above 1 when today's trip is slower than expected. */
-function paceOf({ stops }: Run, stretchS: number[], { setOff, reached }: Progress): number {
-  if (!setOff || !reached) return 1;
-  const expectedS =
-    secondsTo(reached.alongM, stops, stretchS) - secondsTo(setOff.alongM, stops, stretchS);
-  const tookS = (reached.atMs - setOff.atMs) / 1000;
-  return Math.min(1.3, (tookS + paceHalfTrustS) / (expectedS + paceHalfTrustS));
 }
 
 export interface Forecast {
@@ -81,13 +92,12 @@ export function forecast(
 ): Forecast {
   const { stops, dueMs } = run;
   const { reached, nextOrder, atStop, isAway } = progress;
-  const pace = paceOf(run, stretchS, progress);
   const untilDueS = (dueMs - point.atMs) / 1000;
-  const nextS = stretchS.slice(0, nextOrder + 1).reduce((sum, each) => sum + each, 0);
+  const nextS = sum(stretchS.slice(0, nextOrder + 1));
   // Negative at a stop: part of the stretch after it is already done.
   const toNextS =
     reached && !isAway
-      ? pace * (nextS - secondsTo(reached.alongM, stops, stretchS))
+      ? nextS - secondsTo(reached.alongM, stops, stretchS)
       : straightM(point, stops[nextOrder]) / crowFlightMps;
   // It does not leave the first stop before its time, and that wait is certain.
   const waitS = nextOrder === 0 ? Math.max(0, untilDueS - toNextS) : 0;
@@ -96,8 +106,8 @@ export function forecast(
   const etaS = stops.map((_, order) => {
     if (order < nextOrder) return null;
     if (order === nextOrder && atStop) return 0;
-    if (order > nextOrder) driveS += pace * stretchS[order];
-    return Math.max(0, Math.round(waitS + earlyShare * driveS - earlyMarginS));
+    if (order > nextOrder) driveS += stretchS[order];
+    return Math.max(0, Math.round(waitS + earlyShare * driveS + pullInS));
   });
   const lateS = Math.round(waitS + Math.max(0, toNextS) - untilDueS - stops[nextOrder].offsetS);
   return { etaS, lateS };

@@ -20,7 +20,7 @@ export interface Report {
   fixes: Fix[];
 }
 
-type Memory = TrackerState & { announced: Announced; driverId?: string };
+type Memory = TrackerState & { announced: Announced; driverId?: string; canLearnMore?: boolean };
 
 type TripRow = AlertedTrip &
   Pick<
@@ -48,11 +48,9 @@ export class PointWriter implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(tripStarted, async ({ tripId }) => {
-      const row = {
-        tripId,
-        stretchS: await this.courses.learnStretches(tripId),
-        state: JSON.parse(JSON.stringify(freshMemory)),
-      };
+      const { stretchS, canLearnMore } = await this.courses.learn(tripId);
+      const state = JSON.parse(JSON.stringify({ ...freshMemory, canLearnMore }));
+      const row = { tripId, stretchS, state };
       await this.prisma.db.tripProgress.upsert({ where: { tripId }, create: row, update: row });
     });
   }
@@ -133,13 +131,19 @@ export class PointWriter implements OnModuleInit {
     // Another vehicle is somewhere else, which is not a jump.
     const recent = memory.driverId === trip.driverId ? memory.recent : [];
     const tracked = track(course, { ...memory, recent }, fixes);
+    // Only a new line, or a bus that follows another, learns on the way and pays for the query.
+    const { stretchS, canLearnMore } =
+      memory.canLearnMore && tracked.state.progress.nextOrder > memory.progress.nextOrder
+        ? await this.courses.learn(trip.id)
+        : { stretchS: course.stretchS, canLearnMore: memory.canLearnMore };
     const state: Memory = {
       ...tracked.state,
+      canLearnMore,
       driverId: trip.driverId,
       announced: await this.alerts.announce(trip, tracked, memory.announced),
     };
     if (tracked.update) this.realtime.emit(locationEvent, watchersOf(trip), tracked.update);
-    return { ...tracked.update, tripId: trip.id, state };
+    return { ...tracked.update, tripId: trip.id, state, stretchS };
   }
 
   private async storeProgress(moved: object[]): Promise<void> {
@@ -149,8 +153,8 @@ export class PointWriter implements OnModuleInit {
       unmoved AS (
         UPDATE "TripProgress" progress SET state = moved.state FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NULL
       )
-      UPDATE "TripProgress" progress SET (state, at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "lateS", "offRoute", "etaS") =
-        (moved.state, moved.at, moved.lat, moved.lng, moved."speedKmh", moved.heading, moved."nextOrder", moved."atStop", moved."lateS", moved."offRoute", moved."etaS")
+      UPDATE "TripProgress" progress SET (state, at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "lateS", "offRoute", "etaS", "stretchS") =
+        (moved.state, moved.at, moved.lat, moved.lng, moved."speedKmh", moved.heading, moved."nextOrder", moved."atStop", moved."lateS", moved."offRoute", moved."etaS", moved."stretchS")
       FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NOT NULL`;
   }
 }

@@ -16,7 +16,7 @@ export interface Mark extends LatLng {
 export interface Progress {
   /** The last point on the route. Null on the way to the first stop. */
   reached: Mark | null;
-  /** Where it set off along the route, or seems to be doing so. */
+  /** Before that: where it began to move forwards along the route. */
   setOff: Mark | null;
   /** The first stop that the vehicle has not left. */
   nextOrder: number;
@@ -66,7 +66,7 @@ function join({ road, stops, dueMs }: Run, progress: Progress, fix: Fix): Progre
   const setOff = progress.setOff && progress.setOff.alongM <= alongM ? progress.setOff : here;
   if (alongM - setOff.alongM < joinsAfterM) return { ...notUnderWay, setOff };
   const ahead = stops.findIndex((stop) => stop.alongM + stopRadiusM >= setOff.alongM);
-  return { ...notUnderWay, setOff, reached: setOff, nextOrder: Math.max(0, ahead) };
+  return { ...notUnderWay, reached: setOff, nextOrder: Math.max(0, ahead) };
 }
 
 /** How far along a point is, never less than before. Null when it is away from the route. */
@@ -95,7 +95,7 @@ export function advance(
   const { reached: from, isAway } = progress;
   if (!from) return { progress, visits: [] };
   const { stops } = run;
-  let { nextOrder: order, atStop, setOff } = progress;
+  let { nextOrder: order, atStop } = progress;
   const lastOrder = stops.length - 1;
   const visits: Visit[] = [];
 
@@ -123,9 +123,7 @@ export function advance(
     atStop = true;
     if (!isLeft) break;
   }
-  // The wait at the first stop says nothing about the traffic.
-  if (order === 0 || !setOff) setOff = here;
-  return { progress: { reached: here, setOff, nextOrder: order, atStop, isAway: false }, visits };
+  return { progress: { ...notUnderWay, reached: here, nextOrder: order, atStop }, visits };
 }
 
 /** Every stop's visit, from a trip's points in time order. */

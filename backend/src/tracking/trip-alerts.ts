@@ -1,8 +1,9 @@
 import { type NoticeKind, signalLostAfterS } from '@fleet/contracts';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import type { Prisma, Trip } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
+import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { TripNews } from '../trips/trip-news';
 import { TripRunning } from '../trips/trip-running';
@@ -24,18 +25,28 @@ export type AlertedTrip = Pick<
 
 const nearS = 300;
 const lateAfterS = 600;
+const lateIsNewsForS = 600;
 const speedLimitKmh = 110;
 
 /** Turns a trip's progress into stop times, alerts for riders and issues for the dispatcher. */
 @Injectable()
-export class TripAlerts {
+export class TripAlerts implements OnModuleInit {
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
     private readonly inbox: InboxService,
     private readonly news: TripNews,
     private readonly running: TripRunning,
+    private readonly jobs: Jobs,
   ) {}
+
+  onModuleInit(): void {
+    this.jobs.define({
+      name: 'tell-of-late-starts',
+      everyS: 60,
+      run: () => this.tellOfLateStarts(),
+    });
+  }
 
   async announce(
     trip: AlertedTrip,
@@ -75,6 +86,20 @@ export class TripAlerts {
       await this.tell(trip, 'tripLate', { gte: update.nextOrder }, Math.round(update.lateS / 60));
     }
     return announced;
+  }
+
+  /** A trip that has not started sends no points, so its lateness is found by the clock. */
+  private async tellOfLateStarts(): Promise<void> {
+    const now = this.clock.now();
+    const trips = await this.prisma.db.trip.findMany({
+      where: { state: 'scheduled', plannedStartAt: { lt: this.clock.inSeconds(-lateAfterS) } },
+    });
+    for (const trip of trips) {
+      const lateS = (+now - +trip.plannedStartAt) / 1000;
+      const overdueS = lateS - trip.delayS - lateAfterS;
+      if (overdueS > 0 && overdueS < lateIsNewsForS)
+        await this.tell(trip, 'tripLate', { gte: 0 }, Math.round(lateS / 60));
+    }
   }
 
   /** Tells those who are still to board at these stops. */

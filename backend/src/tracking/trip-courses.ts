@@ -4,9 +4,12 @@ import type { Trip } from '../generated/prisma/client';
 import { pathFromJson } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
 import { withStops } from '../trips/trip-rows';
-import { learnStretches, runsRemembered } from './eta';
+import { learnStretches, runsRemembered, sameTrafficMs } from './eta';
 import type { Run } from './progress';
 import { type Itinerary, placeStops } from './road';
+
+/** With this many earlier runs, a trip's own first stretches say little more about the rest. */
+const enoughRuns = 3;
 
 /** What the tracker needs to know of a trip's road. A stored route never changes, so it is cached. */
 @Injectable()
@@ -20,16 +23,25 @@ export class TripCourses {
     return { ...itinerary, dueMs: +trip.plannedStartAt + trip.delayS * 1000 };
   }
 
-  /** Each stretch's usual time, from the latest runs of the same departure on the same road. */
-  async learnStretches(tripId: string): Promise<number[]> {
+  /** Each stretch's usual time: from this departure's earlier days, the buses ahead, and itself. */
+  async learn(tripId: string): Promise<{ stretchS: number[]; canLearnMore: boolean }> {
     const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id: tripId } });
-    const { lineId, departureId, routeId } = trip;
+    const { lineId, departureId, routeId, plannedStartAt } = trip;
     const past = !lineId
       ? []
       : await this.prisma.db.trip.findMany({
-          where: { lineId, departureId, routeId, state: 'completed' },
-          select: withStops,
-          orderBy: { serviceDate: 'desc' },
+          where: {
+            lineId,
+            routeId,
+            state: { in: ['started', 'completed'] },
+            plannedStartAt: { lte: plannedStartAt },
+            OR: [
+              { departureId },
+              { plannedStartAt: { gt: new Date(+plannedStartAt - sameTrafficMs) } },
+            ],
+          },
+          select: { id: true, state: true, ...withStops },
+          orderBy: { plannedStartAt: 'desc' },
           take: runsRemembered,
         });
     const runs = past.map(({ stops }) =>
@@ -38,7 +50,12 @@ export class TripCourses {
         departedMs: departedAt?.getTime(),
       })),
     );
-    return learnStretches((await this.getRun(trip)).stops, runs);
+    return {
+      stretchS: learnStretches((await this.getRun(trip)).stops, runs),
+      canLearnMore:
+        (lineId !== null && past.length <= enoughRuns) ||
+        past.some(({ id, state }) => state === 'started' && id !== tripId),
+    };
   }
 
   private async loadItinerary(tripId: string): Promise<Itinerary> {
