@@ -57,14 +57,12 @@ body {
 }
 
 /* Digits keep their order in Arabic, but line up with the rest of the form. */
-[dir='rtl'] input[dir='ltr'] {
+[dir='rtl'] [dir='ltr'] > input {
   text-align: right;
 }
 
-.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-group,
-.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-group {
   background-color: var(--console-card);
-  color: var(--console-muted);
 }
 
 .maplibregl-ctrl-group .maplibregl-ctrl-icon {

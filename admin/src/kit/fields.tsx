@@ -109,7 +109,13 @@ export function DaysField({ name, label }: { name: string; label: string }): Rea
       >
         <Group gap={6} mb={4}>
           {weekOrder.map((day) => (
-            <Chip key={day} value={String(day)} size="xs">
+            <Chip
+              key={day}
+              value={String(day)}
+              size="sm"
+              icon={null}
+              styles={{ label: { paddingInline: 10, fontSize: 13 } }}
+            >
               {format.weekday(day)}
             </Chip>
           ))}

@@ -6,7 +6,6 @@ import { historyRoutes } from '../pages/history/routes';
 import { linesRoutes } from '../pages/lines/routes';
 import { reportsRoutes } from '../pages/reports/routes';
 import { requestsRoutes } from '../pages/requests/routes';
-import { schoolsRoutes } from '../pages/schools/routes';
 import { setupRoutes } from '../pages/setup/routes';
 import { studioRoutes } from '../pages/studio/routes';
 
@@ -19,7 +18,6 @@ const routes = [
   ...linesRoutes,
   ...studioRoutes,
   ...bookingsRoutes,
-  ...schoolsRoutes,
   ...requestsRoutes,
   ...reportsRoutes,
   ...historyRoutes,

@@ -72,7 +72,7 @@ export function MapCanvas(props: MapViewProps): ReactNode {
       maxZoom: 18,
       maxPitch: 0,
       dragRotate: false,
-      attributionControl: { compact: false },
+      attributionControl: false,
       locale: controlNames(),
     });
     created.touchZoomRotate.disableRotation();

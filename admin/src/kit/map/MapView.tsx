@@ -1,5 +1,6 @@
-import { useText } from '@fleet/client';
-import { Box } from '@mantine/core';
+import { useEndpoint, useText } from '@fleet/client';
+import { citiesApi } from '@fleet/contracts';
+import { Box, Text } from '@mantine/core';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { colors, mapColors } from '../../theme';
 import { Boundary } from '../Boundary';
@@ -12,12 +13,15 @@ const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).Map
 /** MapLibre loads when the first map is shown. A browser without WebGL keeps the rest of the page. */
 export function MapView({ height = 420, ...props }: MapViewProps): ReactNode {
   const t = useText(kitMessages);
+  const cities = useEndpoint(citiesApi.list, {}, { staleTime: Infinity }).data;
+  const credit = cities?.find(({ city }) => city === props.city)?.attribution;
   return (
     <Box
       h={height}
       bg={mapColors.land}
       bd={`1px solid ${colors.border}`}
       bdrs="lg"
+      pos="relative"
       style={{ overflow: 'hidden', isolation: 'isolate' }}
     >
       <Boundary fallback={<EmptyState title={t('mapFailed')} hint={t('mapFailedHint')} />}>
@@ -25,6 +29,20 @@ export function MapView({ height = 420, ...props }: MapViewProps): ReactNode {
           <MapCanvas {...props} />
         </Suspense>
       </Boundary>
+      {credit && (
+        <Text
+          dir="ltr"
+          pos="absolute"
+          bottom={0}
+          right={0}
+          px="sm"
+          fz={11}
+          c="dimmed"
+          bg={mapColors.land}
+        >
+          {credit}
+        </Text>
+      )}
     </Box>
   );
 }

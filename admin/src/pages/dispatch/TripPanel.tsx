@@ -22,6 +22,8 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
   const word = useText(words);
   const format = useFormat();
   const { position, driverPhone, controllable } = trip;
+  // Issues get a box of their own below.
+  const unlisted = trip.alerts.filter((alert) => !trip.issues.some(({ kind }) => kind === alert));
   const times = format.ltr(`${format.time(trip.plannedStartAt)}–${format.time(trip.plannedEndAt)}`);
   const facts = [
     {
@@ -81,7 +83,7 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
         <CloseButton autoFocus aria-label={t('back')} onClick={onClose} />
       </Group>
       <Group gap={6}>
-        <TripPills trip={trip} />
+        <TripPills trip={{ ...trip, alerts: unlisted }} />
       </Group>
       {trip.note && (
         <Text size="sm">

@@ -41,7 +41,7 @@ export function TripPills({ trip }: { trip: LiveTrip }): ReactNode {
         )[state]
       }
     >
-      {t(state === 'started' && !position ? 'running' : state)}
+      {t(state === 'started' && (!position || trip.issues.length > 0) ? 'running' : state)}
     </StatusPill>
   );
 }

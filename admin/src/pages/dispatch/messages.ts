@@ -62,7 +62,7 @@ export const messages = defineMessages({
       'Leave it empty if the trip reached its last stop. One that was cut short is not charged.',
     stops: 'Stops and passengers',
     skipped: 'Skipped',
-    actual: 'there %{time}',
+    actual: 'arrived %{time}',
     walkOn: 'Walk-on',
     pending: 'Waiting',
     picked_up: 'Picked up',

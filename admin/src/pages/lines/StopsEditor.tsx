@@ -36,7 +36,7 @@ export function StopsEditor({
   });
   const stops = useWatch<RouteStopsDto, 'stops'>({ name: 'stops' });
   const { errors } = useFormState<RouteStopsDto>();
-  const [searches, setSearches] = useState(0);
+  const [found, setFound] = useState<LatLng>();
   const [refusal, setRefusal] = useState<string>();
   const points = stops.map(({ lat, lng }) => ({ lat, lng }));
   const preview = useEndpoint(
@@ -133,7 +133,7 @@ export function StopsEditor({
                 disabled={stops.length >= maxStops}
                 onPick={(place) => {
                   add(place, format.name(place.label));
-                  setSearches(searches + 1);
+                  setFound(place);
                 }}
               />
               {stops.length < 2 && (
@@ -155,8 +155,8 @@ export function StopsEditor({
         <MapView
           city={city}
           height="max(420px, 100dvh - 220px)"
-          fitTo={points}
-          fitKey={searches}
+          fitTo={found ? [...points, found] : points}
+          fitKey={found?.lat}
           routes={route && [{ id: 'preview', path: route.path, dashed: true }]}
           pins={stops.map(({ lat, lng, label }, index) => ({
             id: String(index),

@@ -111,7 +111,6 @@ export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
         tiles: [`${apiUrl}/cities/${city}/tiles/{z}/{x}/{y}`],
         minzoom: 6,
         maxzoom: 14,
-        attribution: '© OpenStreetMap contributors',
       },
     },
     layers: [

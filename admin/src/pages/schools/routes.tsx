@@ -1,3 +1,0 @@
-import type { ConsoleRoute } from '../../kit/console-route';
-
-export const schoolsRoutes: ConsoleRoute[] = [];
