@@ -8,6 +8,7 @@ import { NONE } from './model';
  */
 export class FreeSeatFinder {
   private readonly reached: IntSet;
+  private readonly triedGroups: IntSet;
   /** For each line reached: who would board it, and where. */
   private readonly boarder: Int32Array;
   private readonly boardsAt: Int32Array;
@@ -16,6 +17,7 @@ export class FreeSeatFinder {
   constructor(private readonly draft: Draft) {
     const { maxLines } = draft.model;
     this.reached = new IntSet(maxLines);
+    this.triedGroups = new IntSet(draft.model.riderCount);
     this.boarder = new Int32Array(maxLines);
     this.boardsAt = new Int32Array(maxLines);
     this.chain = new Int32Array(maxLines);
@@ -25,7 +27,9 @@ export class FreeSeatFinder {
   seat(rider: number, maxLines: number): boolean {
     const { draft, reached } = this;
     reached.clear();
+    this.triedGroups.clear();
     let found = this.reachFrom(rider);
+    if (found === NONE && !this.anyFreeSeat()) return false;
     for (let next = 0; found === NONE && next < reached.size && next < maxLines; next++) {
       const line = reached.items[next];
       const end = line * draft.width + draft.load[line];
@@ -37,11 +41,20 @@ export class FreeSeatFinder {
     return found !== NONE;
   }
 
+  private anyFreeSeat(): boolean {
+    const { draft } = this;
+    for (let line = draft.lineLimit - 1; line >= 0; line--) {
+      if (draft.size[line] > 0 && draft.freeSeats(line) > 0) return true;
+    }
+    return false;
+  }
+
   /** Notes the lines that a rider can walk to, and returns the first with a free seat. */
   private reachFrom(rider: number): number {
     const { draft, reached } = this;
     const { callers, callerStart, callerCount } = draft;
-    const { optionStart, optionStop } = draft.model.reach;
+    const { optionStart, optionStop, groupOf } = draft.model.reach;
+    if (!this.triedGroups.add(groupOf[rider])) return NONE;
     const end = optionStart[rider + 1];
     for (let option = optionStart[rider]; option < end; option++) {
       const stop = optionStop[option];

@@ -144,7 +144,7 @@ export class Optimiser {
   private drawTrialHeat(): Heat {
     const vary = (): number => 2 ** (1.5 * this.search.random.next() - 0.5);
     return {
-      temperature: TUNING.trialHot * this.perVisit * vary(),
+      temperature: (TUNING.trialHot * this.perVisit * vary() ** 2) / 1.5,
       seatFine: TUNING.trialSeatFine * this.perRider * vary(),
       lateFinePerMinute: TUNING.trialLateFine * this.perVisit * vary(),
     };

@@ -9,6 +9,8 @@ export class Reach {
   /** A stop's walkers are `walkerStart[stop]` up to `walkerStart[stop + 1]`, least choice first. */
   readonly walkerStart: Int32Array;
   readonly walkers: Int32Array;
+  /** Riders with the same stops to choose from share a group. */
+  readonly groupOf: Int32Array;
   /** By stop: how many riders have no other. */
   readonly captives: Int32Array;
   /** The longest round trip from a rider's nearest option to another of theirs. */
@@ -26,6 +28,16 @@ export class Reach {
     this.optionStart = rowStarts(options);
     this.optionStop = new Int32Array(all.map(({ stop }) => stop));
     this.optionWalkM = new Float64Array(all.map(({ walkM }) => walkM));
+
+    const groups = new Map<string, number>();
+    this.groupOf = Int32Array.from(options, (own, rider) => {
+      const key = own
+        .map(({ stop }) => stop)
+        .sort()
+        .join();
+      if (!groups.has(key)) groups.set(key, rider);
+      return groups.get(key) ?? rider;
+    });
 
     const riders = [...options.keys()].filter((rider) => options[rider].length > 0);
     this.riders = new Int32Array(riders);

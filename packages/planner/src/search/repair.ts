@@ -1,3 +1,4 @@
+import { NONE } from './model';
 import type { Search } from './search';
 import { shortenWalks } from './walks';
 
@@ -57,16 +58,18 @@ function trimAll({ draft, ruin }: Search): void {
  * detours cost more than it does. A vehicle with no fixed price is not a hire.
  */
 export function dissolveSpareLines(search: Search): void {
-  const { draft, objective, model } = search;
-  for (let dissolved = true; dissolved;) {
+  const { draft, model } = search;
+  for (let again = true; again;) {
+    again = false;
     const lines = draft.copyLines().sort((a, b) => a.riders.length - b.riders.length);
-    const freeSeats = lines.reduce((sum, { line }) => sum + draft.freeSeats(line), 0);
-    dissolved = lines.some(
-      ({ line, type }) =>
-        model.fixedCost[type] > 0 && model.seats[type] <= freeSeats && dissolve(search, line),
-    );
+    const countFreeSeats = (): number =>
+      lines.reduce((sum, { line }) => sum + (draft.size[line] > 0 ? draft.freeSeats(line) : 0), 0);
+    for (const { line } of lines) {
+      const type = draft.type[line];
+      if (type === NONE || model.fixedCost[type] === 0) continue;
+      if (model.seats[type] <= countFreeSeats() && dissolve(search, line)) again = true;
+    }
   }
-  objective.revalue();
 }
 
 function dissolve(search: Search, line: number): boolean {

@@ -7,7 +7,7 @@ export const TUNING = {
   annealShare: 0.75,
   annealStepsPerVisit: 200,
   hot: 0.35,
-  cold: 0.02,
+  cold: 0.012,
   seatFine: 1,
   lateFine: 0.35,
   /** Added to any lateness, so that a few seconds of it are still worth removing. */
