@@ -72,7 +72,6 @@ describeInBrowser('setting up in the console', (stage) => {
     const rider = await stage.person({ name: 'Salma Adel' });
     const { line } = await rider.call(membersApi.lookUp, { body: { code } });
     await rider.call(membersApi.join, { body: { code, stopId: line.ways.toSite.stops[0].id } });
-    await company.reload();
     await company.getByRole('row', { name: /Salma.*Member/ }).waitFor();
     expect((await rider.call(tripsApi.mine))[0]).toMatchObject({
       name: 'Heliopolis 1',

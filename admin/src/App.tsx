@@ -1,8 +1,8 @@
 import { useFormat, useSession } from '@fleet/client';
-import { DirectionProvider, MantineProvider } from '@mantine/core';
+import { DirectionContext, MantineProvider } from '@mantine/core';
 import { ModalsProvider } from '@mantine/modals';
 import { Notifications } from '@mantine/notifications';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactNode } from 'react';
 import { ConsoleLayout } from './shell/ConsoleLayout';
 import { SignInPage } from './shell/SignInPage';
 import { cssVariables, theme } from './theme';
@@ -14,12 +14,12 @@ export function App(): ReactNode {
 
   useLayoutEffect(() => {
     document.documentElement.lang = language;
-    // On <html>, it would reverse the brackets in MapLibre's labels.
+    // On <html>, where Mantine's own provider puts it, it would reverse the brackets in MapLibre's labels.
     document.body.dir = dir;
   }, [language, dir]);
 
   return (
-    <DirectionProvider key={dir} initialDirection={dir} detectDirection={false}>
+    <DirectionContext value={{ ...use(DirectionContext), dir }}>
       <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="dark">
         <ModalsProvider>
           <Notifications position="bottom-center" />
@@ -27,6 +27,6 @@ export function App(): ReactNode {
           {status === 'signedOut' && <SignInPage />}
         </ModalsProvider>
       </MantineProvider>
-    </DirectionProvider>
+    </DirectionContext>
   );
 }

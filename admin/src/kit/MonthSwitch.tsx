@@ -1,9 +1,14 @@
 import { useFormat, useText } from '@fleet/client';
-import { addServiceDays, type ServiceDate } from '@fleet/contracts';
+import { addServiceDays, serviceDates, type ServiceDate } from '@fleet/contracts';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { IconChevronLeft, IconChevronRight } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { kitMessages } from './messages';
+
+export function datesOfMonth(month: string): ServiceDate[] {
+  const first = `${month}-01`;
+  return serviceDates(first, addServiceDays(first, 30)).filter((date) => date.startsWith(month));
+}
 
 interface Props {
   /** `YYYY-MM`. */

@@ -91,6 +91,14 @@ export function SwitchField({ name, ...props }: FieldProps<SwitchProps>): ReactN
 /** The Egyptian week starts on Saturday. */
 export const weekOrder = [6, 0, 1, 2, 3, 4, 5];
 
+const dayChip = {
+  width: '100%',
+  height: 34,
+  paddingInline: 0,
+  justifyContent: 'center',
+  fontSize: 12,
+};
+
 export function DaysField({ name, label }: { name: string; label: string }): ReactNode {
   const { field, fieldState } = useController({ name });
   const format = useFormat();
@@ -107,14 +115,16 @@ export function DaysField({ name, label }: { name: string; label: string }): Rea
         value={(field.value ?? []).map(String)}
         onChange={(days) => field.onChange(days.map(Number).sort())}
       >
-        <Group gap={6} mb={4}>
+        <Group gap={4} mb={4} wrap="nowrap">
           {weekOrder.map((day) => (
             <Chip
               key={day}
               value={String(day)}
               size="sm"
               icon={null}
-              styles={{ label: { paddingInline: 10, fontSize: 13 } }}
+              flex={1}
+              radius="sm"
+              styles={{ label: dayChip }}
             >
               {format.weekday(day)}
             </Chip>

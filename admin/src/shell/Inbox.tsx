@@ -1,5 +1,14 @@
-import { useAction, useEndpoint, useFormat, useMe, useText, words } from '@fleet/client';
-import { describeNotice, inboxApi, type NoticeView } from '@fleet/contracts';
+import {
+  useAction,
+  useClient,
+  useServerEvent,
+  useEndpoint,
+  useFormat,
+  useMe,
+  useText,
+  words,
+} from '@fleet/client';
+import { describeNotice, inboxApi, linesApi, noticeEvent, type NoticeView } from '@fleet/contracts';
 import {
   ActionIcon,
   Button,
@@ -37,6 +46,9 @@ export function Inbox(): ReactNode {
     refreshes: [inboxApi.list.path],
     onError: useShowError(),
   });
+  const client = useClient();
+  // An offer, an answer or a new member also changes what the Lines pages show.
+  useServerEvent(noticeEvent, () => client.refetch([linesApi.list.path]));
   const unread = inbox.data?.unread ?? 0;
 
   function open({ id, kind, subject }: NoticeView): void {

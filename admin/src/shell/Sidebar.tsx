@@ -3,7 +3,7 @@ import { companyApi, partnerApi } from '@fleet/contracts';
 import { AppShell, Box, Button, Group, Text } from '@mantine/core';
 import { IconLogout } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { NavLink } from 'react-router';
+import { NavLink, useNavigate } from 'react-router';
 import { navGroups, type ConsoleRoute } from '../kit/console-route';
 import { joinDetails, TwoLines } from '../kit/labels';
 import { Brand, LanguageSwitch } from './Brand';
@@ -21,6 +21,7 @@ export function Sidebar({
   const word = useText(words);
   const format = useFormat();
   const me = useMe();
+  const navigate = useNavigate();
   const { session } = useClient();
   const company = useEndpoint(companyApi.get, me.roles.includes('companyAdmin') ? {} : null).data;
   const partner = useEndpoint(partnerApi.get, me.roles.includes('partner') ? {} : null).data;
@@ -72,7 +73,7 @@ export function Sidebar({
             size="xs"
             px="xs"
             leftSection={<IconLogout size={16} className="mantine-rotate-rtl" />}
-            onClick={() => session.signOut()}
+            onClick={() => session.signOut().then(() => navigate('/'))}
           >
             {t('signOut')}
           </Button>

@@ -106,10 +106,11 @@ function SampleAccounts(): ReactNode {
   const format = useFormat();
   const { session } = useClient();
   const showError = useShowError();
-  const accounts = useEndpoint(samplesApi.list).data?.filter(({ role }) =>
-    ['companyAdmin', 'partner', 'operator'].includes(role),
+  const offered = useEndpoint(samplesApi.list).data ?? [];
+  const accounts = ['companyAdmin', 'partner', 'operator'].flatMap((wanted) =>
+    offered.filter(({ role }) => role === wanted),
   );
-  if (!accounts?.length) return null;
+  if (accounts.length === 0) return null;
   return (
     <>
       <Divider label={t('samples')} />
@@ -122,7 +123,8 @@ function SampleAccounts(): ReactNode {
             fz={13}
             onClick={() => session.enterAsSample(role, city).catch(showError)}
           >
-            {word(role)} · {format.name(cityLabels[city])}
+            {word(role)}
+            {role !== 'operator' && ` · ${format.name(cityLabels[city])}`}
           </Button>
         ))}
       </SimpleGrid>

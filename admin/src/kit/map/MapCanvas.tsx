@@ -39,7 +39,11 @@ export function MapCanvas(props: MapViewProps): ReactNode {
     ];
     if (shown.length === 0) return;
     const bounds = shown.reduce((all, point) => all.extend(toLngLat(point)), new LngLatBounds());
-    target.fitBounds(bounds, { padding: 56, maxZoom: 14.5, duration });
+    target.fitBounds(bounds, {
+      padding: Math.min(56, target.getContainer().clientHeight / 8),
+      maxZoom: 14.5,
+      duration,
+    });
   });
   const clicked = useEffectEvent(
     ({ lngLat: { lat, lng }, point, target, originalEvent }: MapMouseEvent) => {

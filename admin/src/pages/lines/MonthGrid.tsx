@@ -1,8 +1,6 @@
 import { useFormat } from '@fleet/client';
 import {
-  addServiceDays,
   cairoDate,
-  serviceDates,
   weekdayOf,
   type CalendarEntry,
   type CalendarKind,
@@ -10,7 +8,7 @@ import {
 } from '@fleet/contracts';
 import { alpha, Box, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { weekOrder } from '../../kit';
+import { datesOfMonth, weekOrder } from '../../kit';
 import { colors, toneColors, type Tone } from '../../theme';
 
 export const kindTones: Record<CalendarKind, Tone> = {
@@ -27,10 +25,7 @@ interface Props {
 
 export function MonthGrid({ month, entries, onPick }: Props): ReactNode {
   const format = useFormat();
-  const first = `${month}-01`;
-  const dates = serviceDates(first, addServiceDays(first, 30)).filter((date) =>
-    date.startsWith(month),
-  );
+  const dates = datesOfMonth(month);
   const today = cairoDate(new Date());
   return (
     <SimpleGrid cols={7} spacing={4}>

@@ -1,8 +1,8 @@
 import { useFormat, useText } from '@fleet/client';
-import { addServiceDays, serviceDates, type Figures, type MonthReport } from '@fleet/contracts';
+import type { Figures, MonthReport } from '@fleet/contracts';
 import { Box, ColorSwatch, Flex, Group, Text, Tooltip } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { joinDetails, Section } from '../../kit';
+import { datesOfMonth, joinDetails, Section } from '../../kit';
 import { colors } from '../../theme';
 import { messages } from './messages';
 
@@ -27,9 +27,7 @@ export function DayChart({
 }): ReactNode {
   const t = useText(messages);
   const format = useFormat();
-  const dates = serviceDates(`${month}-01`, addServiceDays(`${month}-01`, 30)).filter((date) =>
-    date.startsWith(month),
-  );
+  const dates = datesOfMonth(month);
   const tallest = Math.max(...days.map(({ planned, extra }) => planned + extra));
   const used = bands.filter(({ count }) => count(total) > 0);
   const legend = used.map(({ key, color }) => (

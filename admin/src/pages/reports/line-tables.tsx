@@ -28,6 +28,7 @@ function LineCell({ line }: { line: LineFigures }): ReactNode {
   );
 }
 
+/** `goodFrom` is a percentage, compared with the figure as it is shown. */
 function ShareBar({ share, goodFrom }: { share: number | null; goodFrom: number }): ReactNode {
   const format = useFormat();
   if (share === null) return '—';
@@ -41,7 +42,7 @@ function ShareBar({ share, goodFrom }: { share: number | null; goodFrom: number 
         w={80}
         size="sm"
         value={share * 100}
-        color={share >= goodFrom ? 'green.5' : 'yellow.5'}
+        color={Math.round(share * 100) >= goodFrom ? 'green.5' : 'yellow.5'}
       />
     </Group>
   );
@@ -95,11 +96,11 @@ export function PerformanceTable({ lines }: { lines: LineFigures[] }): ReactNode
           { title: t('line'), cell: (line) => <LineCell line={line} /> },
           {
             title: t('punctuality'),
-            cell: ({ punctuality }) => <ShareBar share={punctuality} goodFrom={0.9} />,
+            cell: ({ punctuality }) => <ShareBar share={punctuality} goodFrom={90} />,
           },
           {
             title: t('occupancy'),
-            cell: ({ occupancy }) => <ShareBar share={occupancy} goodFrom={0.7} />,
+            cell: ({ occupancy }) => <ShareBar share={occupancy} goodFrom={70} />,
           },
           { title: t('noShows'), align: 'end', cell: ({ noShows }) => noShows },
           { title: t('tripsRun'), align: 'end', cell: ({ run }) => run },
