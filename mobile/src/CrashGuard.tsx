@@ -1,6 +1,7 @@
 import { defineMessages, useText, words } from '@fleet/client';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Button, Page } from './components';
+import { reportCrash } from './platform/crash-reports';
 
 const messages = defineMessages({
   en: { title: 'Something went wrong', body: 'Your marks and messages are safe on this phone.' },
@@ -25,6 +26,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {

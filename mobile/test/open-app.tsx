@@ -5,6 +5,8 @@ import { client } from '../src/api/client';
 import { server } from './fake-server';
 import { phone } from './phone';
 
+jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
+
 beforeEach(() => {
   Object.assign(phone, { locationAllowed: true, locationOn: true });
   client.language.setState('en');

@@ -11,6 +11,8 @@ interface CardProps {
   /** The smaller corners of a card in a list. */
   compact?: boolean;
   chosen?: boolean;
+  /** Outlined in the accent, for something that is happening now. */
+  live?: boolean;
   /** Makes the whole card one button, so put no other control inside. */
   onPress?: () => void;
   name?: string;
@@ -23,6 +25,7 @@ export function Card(props: CardProps): ReactElement {
     styles.card,
     props.compact && styles.compact,
     props.chosen && styles.chosen,
+    props.live && styles.live,
     props.style,
   ];
   const content = (
@@ -137,7 +140,8 @@ const styles = StyleSheet.create({
   card: { ...surface, borderRadius: radii.card, padding: space.card, gap: space.gap },
   compact: { borderRadius: radii.list },
   chosen: { backgroundColor: colors.chosen, borderColor: colors.lines },
-  label: { flexShrink: 0, maxWidth: '55%' },
+  live: { borderColor: colors.lines },
+  label: { flexShrink: 0, maxWidth: '72%' },
   value: { flexShrink: 1 },
   listRow: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: sizes.touch },
   listCard: { padding: space.gap },

@@ -66,7 +66,8 @@ function MonthGrid({ value, onChange, min, max }: DateChooserProps): ReactElemen
             numberOfLines={1}
             style={styles.column}
           >
-            {format.weekday(day)}
+            {/* Arabic calendars drop the article to fit. */}
+            {format.weekday(day).replace(/^ال/, '')}
           </Text>
         ))}
         {week.slice(0, week.indexOf(weekdayOf(first))).map((day) => (

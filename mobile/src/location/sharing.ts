@@ -56,16 +56,17 @@ client.session.state.subscribe(({ status }) => {
   if (status === 'signedOut') void stopSharing();
 });
 
-/** Whether the position can be shared. It asks the person only when `mayAsk` is set. */
-export async function checkLocation({ mayAsk }: { mayAsk: boolean }): Promise<boolean> {
-  const { granted } = await (mayAsk
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
-  const block = !granted
-    ? 'denied'
-    : (await Location.hasServicesEnabledAsync())
-      ? undefined
-      : 'off';
+async function findBlock(
+  permission: Promise<{ granted: boolean }>,
+): Promise<LocationBlock | undefined> {
+  if (!(await permission).granted) return 'denied';
+  return (await Location.hasServicesEnabledAsync()) ? undefined : 'off';
+}
+
+/** Asks for the permission if need be, and says whether the position can be shared. */
+export async function askForLocation(): Promise<boolean> {
+  const asked = findBlock(Location.requestForegroundPermissionsAsync());
+  const block = await asked.catch(() => 'off' as const);
   useSharing.setState({ block });
   return !block;
 }
@@ -73,7 +74,9 @@ export async function checkLocation({ mayAsk }: { mayAsk: boolean }): Promise<bo
 /** A failure shows on the driver's panel, with the way to mend it. */
 export async function startSharing(notice: SharingNotice): Promise<void> {
   try {
-    if (await checkLocation({ mayAsk: false })) await tracker.start(notice);
+    const block = await findBlock(Location.getForegroundPermissionsAsync());
+    if (!block) await tracker.start(notice);
+    useSharing.setState({ block });
   } catch {
     useSharing.setState({ block: 'off' });
   }

@@ -27,6 +27,9 @@ export function keepMessage(message: MessageView): void {
       (a, b) => a.number - b.number,
     ),
   );
+  // A fetch that is under way may have left before this message, and would replace it.
+  if (client.queries.isFetching({ queryKey: key }))
+    void client.queries.invalidateQueries({ queryKey: key });
 }
 
 function onDelivered(entry: Entry, result: unknown): void {

@@ -148,6 +148,14 @@ it("never sends one person's queue under another's sign-in", async () => {
   expect(texts()).toEqual(['theirs', 'mine']);
 });
 
+it('leaves nothing on the phone once erased', () => {
+  server.socket.cut();
+  say('one');
+  locate(5);
+  outbox.erase();
+  expect(deviceStore.list(`fleet/outbox/${userId}/`)).toEqual([]);
+});
+
 it('keeps its order when the clock is set back', async () => {
   server.socket.cut();
   say('one');

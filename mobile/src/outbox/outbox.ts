@@ -73,6 +73,13 @@ export class Outbox {
     this.unsubscribe();
   }
 
+  /** When the account is deleted, nothing of it stays on the phone. */
+  erase(): void {
+    this.close();
+    for (const list of ['entries', 'points'] as const)
+      this.options.store.removeAll(this.keyOf(list));
+  }
+
   private wake(): void {
     if (this.isSending || !this.canSend) return;
     clearTimeout(this.retry);

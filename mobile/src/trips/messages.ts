@@ -1,5 +1,13 @@
 import { defineMessages } from '@fleet/client';
 
+const inMinutes = (lead: string): Record<'one' | 'two' | 'few' | 'many' | 'other', string> => ({
+  one: `${lead} خلال دقيقة`,
+  two: `${lead} خلال دقيقتين`,
+  few: `${lead} خلال %{count} دقائق`,
+  many: `${lead} خلال %{count} دقيقة`,
+  other: `${lead} خلال %{count} دقيقة`,
+});
+
 export const messages = defineMessages({
   en: {
     cancelled: 'Trip cancelled',
@@ -7,12 +15,12 @@ export const messages = defineMessages({
     waitlisted: 'On the waitlist',
     scheduled: 'Pickup at %{time}',
     coming: 'On the way',
-    comingIn: 'At your stop in %{wait}',
+    comingIn: { one: 'At your stop in 1 min', other: 'At your stop in %{count} min' },
     comingNow: 'Arriving now',
     atStop: 'At your stop now',
     passed: 'The bus has left your stop',
     aboard: 'On board',
-    aboardFor: 'Arriving in %{wait}',
+    aboardFor: { one: 'Arriving in 1 min', other: 'Arriving in %{count} min' },
     missed: 'Marked as no show',
     over: 'Trip complete',
     leaveBy: 'Leave by %{time} · %{walk} walk',
@@ -38,12 +46,12 @@ export const messages = defineMessages({
     waitlisted: 'في قائمة الانتظار',
     scheduled: 'الركوب الساعة %{time}',
     coming: 'في الطريق',
-    comingIn: 'يصل محطتك خلال %{wait}',
+    comingIn: inMinutes('يصل محطتك'),
     comingNow: 'على وصول',
     atStop: 'في محطتك الآن',
     passed: 'غادر الأتوبيس محطتك',
     aboard: 'تم الركوب',
-    aboardFor: 'الوصول خلال %{wait}',
+    aboardFor: inMinutes('الوصول'),
     missed: 'تم تسجيل عدم الحضور',
     over: 'انتهت الرحلة',
     leaveBy: 'انزل قبل %{time} · %{walk} مشيًا',

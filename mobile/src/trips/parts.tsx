@@ -33,8 +33,7 @@ export function RideHeadline({ trip, ride, position }: RideHeadlineProps): React
     if (etaS === null) return t(stage, { time: format.time(new Date(dueMs(stop, trip))) });
     if (etaS < 60) return t('comingNow');
     // Rounded down, because a missed bus is worse than a wait.
-    const wait = format.duration(etaS - (etaS % 60));
-    return t(stage === 'aboard' ? 'aboardFor' : 'comingIn', { wait });
+    return t(stage === 'aboard' ? 'aboardFor' : 'comingIn', { count: Math.floor(etaS / 60) });
   }
 
   return (

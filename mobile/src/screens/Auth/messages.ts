@@ -3,7 +3,7 @@ import { defineMessages } from '@fleet/client';
 export const messages = defineMessages({
   en: {
     title: 'Your daily ride, on time',
-    subtitle: 'Sign in to join your line, book a seat and see where the bus is.',
+    subtitle: 'Sign in to join your line, book a seat and follow your bus live.',
     contact: 'Mobile number or email',
     contactHint: 'We will send you a code. New here? The same code signs you up.',
     sendCode: 'Send code',

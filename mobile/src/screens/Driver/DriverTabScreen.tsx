@@ -32,7 +32,7 @@ function TripCard({ trip }: { trip: DriverTrip }): ReactElement {
   ];
   return (
     <Card
-      chosen={state === 'started'}
+      live={state === 'started'}
       onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}
     >
       <Row spread>
@@ -66,12 +66,19 @@ export function DriverTabScreen(): ReactElement {
     <ListPage
       title={t('title')}
       actions={
-        <IconButton
-          icon="notifications"
-          label={t('inbox')}
-          count={unread}
-          onPress={() => navigation.navigate('Inbox')}
-        />
+        <>
+          <IconButton
+            icon="notifications"
+            label={t('inbox')}
+            count={unread}
+            onPress={() => navigation.navigate('Inbox')}
+          />
+          <IconButton
+            icon="person"
+            label={t('profile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </>
       }
       query={query}
       items={trips}

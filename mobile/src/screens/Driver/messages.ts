@@ -4,10 +4,12 @@ export const messages = defineMessages({
   en: {
     title: 'Your trips',
     inbox: 'Inbox',
+    profile: 'Profile',
     noTrips: 'No trips today or tomorrow',
     noTripsBody: 'We will tell you when your dispatcher gives you one.',
-    gone: 'This trip is no longer yours',
-    goneBody: 'Your dispatcher has changed it. Anything that you marked is still sent.',
+    gone: 'This trip is no longer on your list',
+    goneBody:
+      'It has ended, or your dispatcher has changed it. Anything that you marked is still sent.',
     trip: 'Trip',
     start: 'Start trip',
     startsFrom: 'You can start from %{time}',
@@ -88,10 +90,11 @@ export const messages = defineMessages({
   ar: {
     title: 'رحلاتك',
     inbox: 'التنبيهات',
+    profile: 'حسابي',
     noTrips: 'لا توجد رحلات اليوم أو غدًا',
     noTripsBody: 'سنخبرك عندما يكلّفك مسؤول التشغيل برحلة.',
-    gone: 'هذه الرحلة لم تعد معك',
-    goneBody: 'غيّرها مسؤول التشغيل. كل ما سجّلته سيُرسل.',
+    gone: 'هذه الرحلة لم تعد في قائمتك',
+    goneBody: 'انتهت أو غيّرها مسؤول التشغيل. كل ما سجّلته سيُرسل.',
     trip: 'الرحلة',
     start: 'ابدأ الرحلة',
     startsFrom: 'يمكنك البدء من %{time}',

@@ -8,7 +8,7 @@ import { tripMap } from '../../trips/trip-map';
 import { useLiveTrip } from '../../trips/useLiveTrip';
 import { HomeBookingCard } from '../Booking/HomeBookingCard';
 import { HomeRequestCard } from '../Requests/HomeRequestCard';
-import { Invitations, UnconfirmedHomes } from './home/Invitations';
+import { Invitations, UnconfirmedHomes, WaitingRequests } from './home/Invitations';
 import { MyLines, NoLinesCard } from './home/lines';
 import { MenuDrawer } from './home/MenuDrawer';
 import { messages } from './home/messages';
@@ -53,6 +53,7 @@ export function HomeScreen(): ReactElement {
             {() => (places.length ? <MyLines places={places} /> : <NoLinesCard />)}
           </Loaded>
         )}
+        <WaitingRequests />
         <UnconfirmedHomes />
         <HomeBookingCard />
         <HomeRequestCard />

@@ -1,4 +1,4 @@
-import { useEndpoint, useText } from '@fleet/client';
+import { useEndpoint, useMe, useText } from '@fleet/client';
 import { membersApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, Loaded, Page } from '../../components';
@@ -13,12 +13,19 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   const places = query.data?.filter((each) => each.line.id === lineId) ?? [];
   // A notice about a child's line names only the line.
   const place = places.find((each) => each.childId === childId) ?? places.at(0);
+  const { roles } = useMe();
+  // The notices of a line's owners lead here too.
+  const manages = roles.includes('companyAdmin') || roles.includes('partner');
   if (place) return <MyLine place={place} />;
   return (
     <Page title={t('line')}>
       <Loaded query={query}>
         {() => (
-          <EmptyState icon="git-commit" title={t('notMember')} body={t('notMemberBody')}>
+          <EmptyState
+            icon="git-commit"
+            title={t('notMember')}
+            body={t(manages ? 'manageElsewhere' : 'notMemberBody')}
+          >
             <Button small label={t('joinTitle')} onPress={() => navigation.replace('JoinLine')} />
           </EmptyState>
         )}

@@ -12,7 +12,7 @@ import { Button, Row } from '../../../components';
 import { currentStop, nextStep } from '../../../driving/stop-work';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useSettled } from '../../../hooks/useSettled';
-import { checkLocation } from '../../../location/sharing';
+import { askForLocation } from '../../../location/sharing';
 import { queueAction } from '../../../outbox/app-outbox';
 import { messages } from '../messages';
 import { useDriverTrips } from '../useDriverTrips';
@@ -28,7 +28,8 @@ export function StartButton({ trip }: { trip: DriverTrip }): ReactElement {
 
   async function start(): Promise<void> {
     setChecking(true);
-    const allowed = await checkLocation({ mayAsk: true }).finally(() => setChecking(false));
+    const allowed = await askForLocation();
+    setChecking(false);
     if (allowed) queueAction('start', { tripId: trip.id });
   }
 

@@ -77,7 +77,7 @@ export function PassengerRow({
   );
 
   function buttons(): ReactElement {
-    if (alighting && status === 'picked_up') return button('dropped', t('dropped'), 'main');
+    if (alighting && status === 'picked_up') return button('dropped', t('dropped'), 'secondary');
     if (status !== 'pending') return button(statusBefore(status), t('undo'), 'quiet');
     return (
       <>

@@ -2,7 +2,7 @@ import { useLanguage, useText } from '@fleet/client';
 import { type DriverTrip, describeError } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Badge, Button, Callout, Row, ask } from '../../../components';
-import { checkLocation, useSharing } from '../../../location/sharing';
+import { askForLocation, useSharing } from '../../../location/sharing';
 import { getOutbox, useOutboxEntries } from '../../../outbox/app-outbox';
 import { type DriverEntry, isAction, isOnTrip } from '../../../outbox/entries';
 import { openSettings } from '../../../platform/settings';
@@ -57,13 +57,7 @@ export function LocationBlocked(): ReactElement | null {
     <Callout color="danger" icon="location" title={t('locationTitle')} text={t(block)}>
       <Row gap={8}>
         <Button small grow label={t('openSettings')} onPress={showSettings} />
-        <Button
-          small
-          grow
-          kind="secondary"
-          label={t('checkAgain')}
-          onPress={() => checkLocation({ mayAsk: true })}
-        />
+        <Button small grow kind="secondary" label={t('checkAgain')} onPress={askForLocation} />
       </Row>
     </Callout>
   );

@@ -1,5 +1,5 @@
 import { useAction, useEndpoint, useText } from '@fleet/client';
-import { type RosterInvitation, rosterApi } from '@fleet/contracts';
+import { type RosterInvitation, companyRequestsApi, rosterApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Button, Callout, ErrorNote, ListRow, Row, showToast } from '../../../components';
 import { useAppNavigation } from '../../../navigation/types';
@@ -61,6 +61,23 @@ export function UnconfirmedHomes(): ReactElement[] {
         title={t('confirmHome')}
         detail={t('confirmHomeAbout', { company: companyName })}
         onPress={() => navigation.navigate('HomePin', { staffId: id })}
+      />
+    ));
+}
+
+/** Requests made with a company's code that its admin has not answered yet. */
+export function WaitingRequests(): ReactElement[] {
+  const t = useText(messages);
+  const { data = [] } = useEndpoint(companyRequestsApi.mine);
+  return data
+    .filter((request) => request.state === 'pending')
+    .map(({ id, companyName }) => (
+      <ListRow
+        key={id}
+        icon="hourglass"
+        accent="warning"
+        title={companyName}
+        detail={t('requestWaiting')}
       />
     ));
 }

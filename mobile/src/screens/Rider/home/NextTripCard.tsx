@@ -24,7 +24,7 @@ export function NextTripCard({ trip, position }: NextTripCardProps): ReactElemen
       ? navigation.navigate('LiveTrip', { tripId: trip.id })
       : navigation.navigate('MyTrips');
   return (
-    <Card chosen={running} onPress={open}>
+    <Card live={running} onPress={open}>
       <Column gap={4}>
         <Row wrap gap={6}>
           <Text variant="strong" color="lines">
