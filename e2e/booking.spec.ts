@@ -4,6 +4,7 @@ import {
   cairoDate,
   drivingApi,
   languages,
+  linesApi,
   passCodeOf,
   paymentsApi,
 } from '@fleet/contracts';
@@ -40,6 +41,8 @@ const texts = {
     other: 'This pass is not for this trip',
     cash: /^Took EGP 25/,
     oneRider: '1 rider',
+    settings: 'Booking settings',
+    cutOff: /^Free cancelling/,
   },
   ar: {
     tile: /^حجز مقعد/,
@@ -68,6 +71,8 @@ const texts = {
     other: 'هذه التذكرة ليست لهذه الرحلة',
     cash: /^استلمت 25/,
     oneRider: 'راكب واحد',
+    settings: 'إعدادات الحجز',
+    cutOff: /^إلغاء مجاني/,
   },
 };
 
@@ -75,7 +80,7 @@ const inDays = (days: number) => addServiceDays(cairoDate(new Date()), days);
 const tap = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
 const see = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
+  page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
 
 describeInBrowser('seat booking', (stage) => {
   describe.each(languages)('in %s', (language) => {
@@ -115,7 +120,7 @@ describeInBrowser('seat booking', (stage) => {
       const page = await stage.open('/app/', { as: rider, language });
       await searchTomorrow(page);
       await tap(page, t.seats);
-      await see(page, t.confirm);
+      await see(page, t.repeat);
       await shoot(page, 'confirm');
       await page.getByRole('radio', { name: '17:00' }).click();
       await page.getByRole('switch', { name: t.repeat }).click();
@@ -143,6 +148,16 @@ describeInBrowser('seat booking', (stage) => {
       await shoot(desk, 'load');
       await tap(desk, t.oneRider);
       await see(desk, 'Mona');
+      await desk.keyboard.press('Escape');
+      await tap(desk, t.settings);
+      await desk.getByLabel(t.cutOff).fill('30');
+      await shoot(desk, 'settings');
+      await desk.keyboard.press('Enter');
+      const params = { id: line.id };
+      await waitFor(
+        async () => (await line.owner.call(linesApi.get, { params })).booking.freeCancelMin === 30,
+      );
+      await desk.close();
 
       const other = await stage.open('/app/', { as: holder, language });
       await tap(other, new RegExp(t.held));
@@ -230,6 +245,7 @@ describeInBrowser('seat booking', (stage) => {
         language,
       });
       await desk.getByRole('cell', { name: '05:00' }).waitFor();
+      await desk.waitForLoadState('networkidle');
       await shoot(desk, 'demand');
     });
   });

@@ -1,11 +1,12 @@
 import { useEndpoint, useText } from '@fleet/client';
 import { linesApi } from '@fleet/contracts';
-import { Group, Select } from '@mantine/core';
+import { Button, Group, Select } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { IconArmchair } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
-import { EmptyState, Loaded, Page, useUrlState } from '../../kit';
-import { BookingRulesCard } from '../lines/BookingRulesCard';
+import { EmptyState, Loaded, Page, StatusPill, useUrlState } from '../../kit';
+import { bookingMessages } from '../lines/messages';
+import { BookingSettings } from './BookingSettings';
 import { LineLoad } from './LineLoad';
 import { messages } from './messages';
 import { useDateFilter } from './useDateFilter';
@@ -14,6 +15,8 @@ const running = { status: 'active', limit: 100 } as const;
 
 export function BookingsPage(): ReactNode {
   const t = useText(messages);
+  const rule = useText(bookingMessages);
+  const [editing, setEditing] = useState(false);
   const lines = useEndpoint(linesApi.list, { query: running });
   const [lineId, setLineId] = useUrlState('line', lines.data?.items[0]?.id ?? '');
   const line = useEndpoint(linesApi.get, lineId ? { params: { id: lineId } } : null).data;
@@ -40,15 +43,27 @@ export function BookingsPage(): ReactNode {
         onSearchChange={setTyped}
       />
       {dateBox}
+      {line?.isOwner && <Button onClick={() => setEditing(true)}>{t('settings')}</Button>}
     </Group>
   );
+  const audience = line?.booking.audience;
+  const badge = audience && (
+    <StatusPill tone={audience === 'closed' ? 'neutral' : 'success'}>
+      {rule('audience')}: {rule(audience)}
+    </StatusPill>
+  );
   return (
-    <Page title={t('bookings')} subtitle={t('bookingsHint')} actions={lineId && filters}>
+    <Page
+      badge={badge}
+      title={t('bookings')}
+      subtitle={t('bookingsHint')}
+      actions={lineId && filters}
+    >
       <Loaded query={lines}>
         {() =>
           lineId ? (
             <>
-              {line && <BookingRulesCard line={line} />}
+              {line && editing && <BookingSettings line={line} onClose={() => setEditing(false)} />}
               <LineLoad lineId={lineId} fromDate={fromDate} />
             </>
           ) : (

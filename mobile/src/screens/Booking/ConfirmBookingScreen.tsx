@@ -65,7 +65,7 @@ export function ConfirmBookingScreen({
     <>
       <ErrorNote error={choices.days ? repeat.error : book.error} />
       <ValueRow
-        label={t('fare')}
+        label={t(choices.days ? 'dailyFare' : 'fare')}
         value={text.fare({ farePiastres, payer: offer.payer })}
         color="lines"
       />

@@ -24,7 +24,8 @@ export const searchMessages = defineMessages({
     findSeats: 'Find seats',
     myBookings: 'My bookings',
     offers: 'Choose a trip',
-    between: '%{from} → %{to}',
+    // Each end is isolated, or names in the other script would swap sides of the arrow.
+    between: '\u2068%{from}\u2069 → \u2068%{to}\u2069',
     noOffers: 'No line goes that way at that time',
     noOffersHint: 'We have noted your journey, so that new lines go where people need them.',
     changeSearch: 'Change the search',
@@ -62,6 +63,8 @@ export const searchMessages = defineMessages({
     bookAgain: 'Book again',
     bookUsual: 'Book %{time}?',
     booked: 'Your seat is booked',
+    dailyFare: 'Fare a day',
+    noWalk: 'At the door',
   },
   ar: {
     service: 'حجز مقعد',
@@ -86,7 +89,7 @@ export const searchMessages = defineMessages({
     findSeats: 'ابحث عن مقعد',
     myBookings: 'حجوزاتي',
     offers: 'اختر رحلة',
-    between: '%{from} ← %{to}',
+    between: '\u200F\u2068%{from}\u2069 ← \u2068%{to}\u2069',
     noOffers: 'لا يوجد خط في هذا الاتجاه في هذا الموعد',
     noOffersHint: 'سجّلنا مشوارك لتمرّ الخطوط الجديدة حيث يحتاجها الناس.',
     changeSearch: 'عدّل البحث',
@@ -129,5 +132,7 @@ export const searchMessages = defineMessages({
     bookAgain: 'احجز مرة أخرى',
     bookUsual: 'تحجز %{time}؟',
     booked: 'تم حجز مقعدك',
+    dailyFare: 'الأجرة في اليوم',
+    noWalk: 'على الباب',
   },
 });

@@ -5,6 +5,8 @@ import { Card, Column, Icon, Row, Text } from '../../../components';
 import { searchMessages } from '../search-messages';
 import { useJourneyText } from './useJourneyText';
 
+const doorstepM = 20;
+
 interface JourneyCardProps {
   journey: Journey & { walkToM?: number; walkFromM?: number };
   onPress?: () => void;
@@ -35,7 +37,7 @@ function StopRow({
       </Text>
       {walkM !== undefined && (
         <Text variant="detail" color="secondary">
-          {t('walk', { distance: format.distance(walkM) })}
+          {walkM < doorstepM ? t('noWalk') : t('walk', { distance: format.distance(walkM) })}
         </Text>
       )}
     </Row>
