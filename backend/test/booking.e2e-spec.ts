@@ -68,6 +68,9 @@ describe('search', () => {
     const found = await rider.call(bookingsApi.search, {
       query: { ...line.ends, mode: 'leaveAfter', date: monday, time: '10:00' },
     });
+    await rider.call(bookingsApi.search, {
+      query: { ...line.ends, mode: 'leaveAfter', date: monday, time: '11:00' },
+    });
     expect(found.offers).toEqual([]);
     expect(found.alternatives[0].board.at).toBe(`${monday}T05:20:00.000Z`);
     const demand = await operator.call(seatReportsApi.unmetDemand, {

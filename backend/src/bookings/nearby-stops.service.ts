@@ -1,9 +1,11 @@
 import { type CityName, type LatLng, straightM } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { CitiesService } from '../cities/cities.service';
+import { Clock } from '../common/clock';
 import { Prisma } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
 import { walkS } from './offer-ranking';
+import { type Rider, mayBook } from './passage-sql';
 import type { StopPair } from './passages.service';
 
 export interface WalkablePair extends StopPair {
@@ -36,16 +38,18 @@ function around(alias: string, { lat, lng }: LatLng, radiusM: number): Prisma.Sq
 export class NearbyStops {
   constructor(
     private readonly prisma: PrismaService,
+    private readonly clock: Clock,
     private readonly cities: CitiesService,
   ) {}
 
   /** Stops of one line, in riding order, within a walk along streets of each end. Quickest first. */
-  async listPairs({ city, from, to }: Ends, limitM: number): Promise<WalkablePair[]> {
+  async listPairs(rider: Rider, { city, from, to }: Ends, limitM: number): Promise<WalkablePair[]> {
     const inBoxes = await this.prisma.db.$queryRaw<PairRow[]>`
       SELECT a."lineId", a.id AS "fromStopId", b.id AS "toStopId", b."offsetS" - a."offsetS" AS "rideS",
         json_build_object('lat', a.lat, 'lng', a.lng) AS board, json_build_object('lat', b.lat, 'lng', b.lng) AS alight
       FROM "Stop" a JOIN "Stop" b ON b."lineId" = a."lineId" AND b.direction = a.direction AND b."order" > a."order"
       JOIN "Line" l ON l.id = a."lineId" AND l.status = 'active'
+        AND ${mayBook(rider, Prisma.sql`${this.clock.today()}::date`)}
       WHERE ${around('a', from, limitM)} AND ${around('b', to, limitM)}`;
     const rows = inBoxes.filter(
       ({ board, alight }) => straightM(from, board) <= limitM && straightM(to, alight) <= limitM,

@@ -61,15 +61,15 @@ export class OfferSearch {
 
     // The day before counts too: a night shift's trip home has its shift's service date.
     const fromDate = addServiceDays(date, -1);
-    const pairs = await this.stops.listPairs(ends, longestWalkM);
+    const pairs = await this.stops.listPairs(rider, ends, longestWalkM);
     const offers = pickMatches(
       await this.listOffers(rider, pairs, fromDate, addServiceDays(date, 1)),
       wish,
     );
     if (offers.some((offer) => offer.seatsLeft > 0)) return { offers, alternatives: [] };
 
-    await this.demand.record(ends, new Date(wish.atMs));
-    const wider = (await this.stops.listPairs(ends, longestAlternativeWalkM)).slice(
+    await this.demand.record(rider.userId, ends, new Date(wish.atMs));
+    const wider = (await this.stops.listPairs(rider, ends, longestAlternativeWalkM)).slice(
       0,
       mostAlternativePairs,
     );

@@ -6,13 +6,16 @@ export interface Rider {
   childId: string | null;
 }
 
-const isApproved = Prisma.sql`m.state = 'active' AND (m."validTo" IS NULL OR m."validTo" >= t."serviceDate")`;
-
 /**
- * Whether the rider may book trip `t` of line `l`. Members may always take another run of their
- * own line. School lines take only children, and only those whom that school has approved.
+ * Whether the rider may book line `l` on a date, by default that of trip `t`.
+ * Members may always take another run of their own line. School lines take only children, and
+ * only those whom that school has approved.
  */
-export function mayBook({ userId, childId }: Rider): Prisma.Sql {
+export function mayBook(
+  { userId, childId }: Rider,
+  date = Prisma.sql`t."serviceDate"`,
+): Prisma.Sql {
+  const isApproved = Prisma.sql`m.state = 'active' AND (m."validTo" IS NULL OR m."validTo" >= ${date})`;
   if (childId) {
     return Prisma.sql`(l.kind = 'school' AND EXISTS (
       SELECT FROM "LineMember" m JOIN "Line" own ON own.id = m."lineId"

@@ -31,6 +31,7 @@ export class Rebooking {
     const { passage, childId } = await this.reader.getRow(userId, seatId);
     const { city } = await this.prisma.db.trip.findUniqueOrThrow({ where: { id: passage.tripId } });
     const nearby = await this.stops.listPairs(
+      { userId, childId },
       { city, from: passage.board, to: passage.alight },
       longestWalkM,
     );

@@ -7,8 +7,10 @@ import {
   cairoMinute,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { CitiesService } from '../cities/cities.service';
 import { Clock } from '../common/clock';
+import { Prisma } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
 import type { Ends } from './nearby-stops.service';
 
@@ -24,17 +26,24 @@ interface DemandRow {
 
 @Injectable()
 export class UnmetDemand {
+  /** Someone who refreshes or tries other hours is one journey. Kept in memory, so no row names them. */
+  private readonly counted = new LRUCache<string, true>({ max: 50_000 });
+
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
     private readonly cities: CitiesService,
   ) {}
 
-  async record({ city, from, to }: Ends, wantedAt: Date): Promise<void> {
+  async record(userId: string, { city, from, to }: Ends, wantedAt: Date): Promise<void> {
+    const date = cairoDate(wantedAt);
+    const cells = [from.lat, from.lng, to.lat, to.lng].map(onGrid);
+    const key = [userId, date, ...cells].join();
+    if (this.counted.has(key)) return;
+    this.counted.set(key, true);
     await this.prisma.db.$executeRaw`
       INSERT INTO "UnmetDemand" (city, date, hour, "fromLat", "fromLng", "toLat", "toLng", searches)
-      VALUES (${city}::"City", ${cairoDate(wantedAt)}::date, ${Math.floor(cairoMinute(wantedAt) / 60)},
-        ${onGrid(from.lat)}, ${onGrid(from.lng)}, ${onGrid(to.lat)}, ${onGrid(to.lng)}, 1)
+      VALUES (${city}::"City", ${date}::date, ${Math.floor(cairoMinute(wantedAt) / 60)}, ${Prisma.join(cells)}, 1)
       ON CONFLICT ON CONSTRAINT "UnmetDemand_pkey" DO UPDATE SET searches = "UnmetDemand".searches + 1`;
   }
 
