@@ -19,6 +19,12 @@ export interface Ends {
   to: LatLng;
 }
 
+export interface Reach {
+  walkM: number;
+  /** Bounds the work where hundreds of lines meet. Those nearest to the two ends are kept. */
+  mostPairs: number;
+}
+
 type PairRow = StopPair & { board: LatLng; alight: LatLng; rideS: number };
 
 const metresPerDegree = 111_195;
@@ -43,14 +49,21 @@ export class NearbyStops {
   ) {}
 
   /** Stops of one line, in riding order, within a walk along streets of each end. Quickest first. */
-  async listPairs(rider: Rider, { city, from, to }: Ends, limitM: number): Promise<WalkablePair[]> {
+  async listPairs(
+    rider: Rider,
+    { city, from, to }: Ends,
+    { walkM: limitM, mostPairs }: Reach,
+  ): Promise<WalkablePair[]> {
     const inBoxes = await this.prisma.db.$queryRaw<PairRow[]>`
       SELECT a."lineId", a.id AS "fromStopId", b.id AS "toStopId", b."offsetS" - a."offsetS" AS "rideS",
         json_build_object('lat', a.lat, 'lng', a.lng) AS board, json_build_object('lat', b.lat, 'lng', b.lng) AS alight
       FROM "Stop" a JOIN "Stop" b ON b."lineId" = a."lineId" AND b.direction = a.direction AND b."order" > a."order"
       JOIN "Line" l ON l.id = a."lineId" AND l.status = 'active'
         AND ${mayBook(rider, Prisma.sql`${this.clock.today()}::date`)}
-      WHERE ${around('a', from, limitM)} AND ${around('b', to, limitM)}`;
+      WHERE ${around('a', from, limitM)} AND ${around('b', to, limitM)}
+      ORDER BY (point(a.lat, a.lng) <-> point(${from.lat}, ${from.lng}))
+        + (point(b.lat, b.lng) <-> point(${to.lat}, ${to.lng}))
+      LIMIT ${mostPairs}`;
     const rows = inBoxes.filter(
       ({ board, alight }) => straightM(from, board) <= limitM && straightM(to, alight) <= limitM,
     );

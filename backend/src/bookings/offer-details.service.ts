@@ -82,9 +82,13 @@ export class OfferDetails {
     const [from, to] = [nearest(stops, alight), nearest(stops, board)];
     if (!from || !to) return [];
     const pair = { lineId, fromStopId: from.id, toStopId: to.id };
-    const runs = await this.passages.listOpen(rider, [pair], serviceDate, serviceDate);
+    const runs = await this.passages.listOpen(rider, [pair], {
+      around: alight.plannedAt,
+      hoursBefore: 0,
+      hoursAfter: 24,
+    });
     return runs
-      .filter((run) => Date.parse(run.board.plannedAt) > Date.parse(alight.plannedAt))
+      .filter((run) => run.serviceDate === serviceDate)
       .map((run) => describeOffer(run, this.clock.now()));
   }
 }

@@ -2,8 +2,6 @@ import {
   type DoorToDoorOffer,
   type OfferResults,
   type OfferSearchQuery,
-  type ServiceDate,
-  addServiceDays,
   horizonDays,
   cairoDate,
   cairoInstant,
@@ -26,13 +24,19 @@ import {
 } from './offer-ranking';
 import { describeOffer } from './passage';
 import type { Rider } from './passage-sql';
-import { Passages } from './passages.service';
+import { type BoardingWindow, Passages } from './passages.service';
 import { UnmetDemand } from './unmet-demand.service';
 
-/** Alternatives look further, so they keep to the quickest pairs of stops. */
-const mostAlternativePairs = 30;
-/** Enough to reach across a weekend. */
-const alternativeDays = 3;
+/** Wide enough for a long ride or a late bus. The ranking applies the exact limits. */
+const matchHours = { hoursBefore: 6, hoursAfter: 3 };
+/** The same day first, then across a weekend. */
+const alternativeHours = [
+  { hoursBefore: 12, hoursAfter: 12 },
+  { hoursBefore: 24, hoursAfter: 96 },
+];
+
+const matchReach = { walkM: longestWalkM, mostPairs: 600 };
+const alternativeReach = { walkM: longestAlternativeWalkM, mostPairs: 60 };
 
 @Injectable()
 export class OfferSearch {
@@ -59,27 +63,24 @@ export class OfferSearch {
       nowMs: now.getTime(),
     };
 
-    // The day before counts too: a night shift's trip home has its shift's service date.
-    const fromDate = addServiceDays(date, -1);
-    const pairs = await this.stops.listPairs(rider, ends, longestWalkM);
+    const around = wish.atMs;
+    const pairs = await this.stops.listPairs(rider, ends, matchReach);
     const offers = pickMatches(
-      await this.listOffers(rider, pairs, fromDate, addServiceDays(date, 1)),
+      await this.listOffers(rider, pairs, { around, ...matchHours }),
       wish,
     );
     if (offers.some((offer) => offer.seatsLeft > 0)) return { offers, alternatives: [] };
 
-    await this.demand.record(rider.userId, ends, new Date(wish.atMs));
-    const wider = (await this.stops.listPairs(rider, ends, longestAlternativeWalkM)).slice(
-      0,
-      mostAlternativePairs,
-    );
-    const others = await this.listOffers(
-      rider,
-      wider,
-      fromDate,
-      addServiceDays(date, alternativeDays),
-    );
-    return { offers, alternatives: pickAlternatives(others, wish) };
+    await this.demand.record(rider.userId, ends, new Date(around));
+    const wider = await this.stops.listPairs(rider, ends, alternativeReach);
+    for (const hours of alternativeHours) {
+      const alternatives = pickAlternatives(
+        await this.listOffers(rider, wider, { around, ...hours }),
+        wish,
+      );
+      if (alternatives.length > 0) return { offers, alternatives };
+    }
+    return { offers, alternatives: [] };
   }
 
   private readEnds({ fromLat, fromLng, toLat, toLng }: OfferSearchQuery): Ends {
@@ -96,13 +97,12 @@ export class OfferSearch {
   private async listOffers(
     rider: Rider,
     pairs: WalkablePair[],
-    fromDate: ServiceDate,
-    toDate: ServiceDate,
+    window: BoardingWindow,
   ): Promise<DoorToDoorOffer[]> {
     const walksTo = new Map(pairs.map((pair) => [pair.fromStopId, pair.walkToM]));
     const walksFrom = new Map(pairs.map((pair) => [pair.toStopId, pair.walkFromM]));
     const now = this.clock.now();
-    const passages = await this.passages.listOpen(rider, pairs, fromDate, toDate);
+    const passages = await this.passages.listOpen(rider, pairs, window);
     return passages.map((passage) =>
       withWalks(
         describeOffer(passage, now),

@@ -1,5 +1,6 @@
-import type { JourneyDto, ServiceDate } from '@fleet/contracts';
+import { type JourneyDto, addServiceDays, cairoDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
+import { addHours, subHours } from 'date-fns';
 import { orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Prisma } from '../generated/prisma/client';
@@ -11,6 +12,13 @@ export interface StopPair {
   lineId: string;
   fromStopId: string;
   toStopId: string;
+}
+
+/** By the planned time at the boarding stop. */
+export interface BoardingWindow {
+  around: Date | string | number;
+  hoursBefore: number;
+  hoursAfter: number;
 }
 
 /** A passage with what the rules need to know about the person who wants it. */
@@ -59,14 +67,20 @@ export class Passages {
     return row ? { ...row, rider, strikes: row.strikes.map((at) => new Date(at)) } : null;
   }
 
-  /** Every bookable run between these stops on these dates, full ones included, earliest first. */
+  /** Every bookable run between these stops in that time, full ones included, earliest first. */
   async listOpen(
     rider: Rider,
     pairs: StopPair[],
-    fromDate: ServiceDate,
-    toDate: ServiceDate,
+    { around, hoursBefore, hoursAfter }: BoardingWindow,
   ): Promise<Passage[]> {
     if (pairs.length === 0) return [];
+    const [from, to] = [subHours(around, hoursBefore), addHours(around, hoursAfter)];
+    // A night shift's trip may leave on the day before or after its service date.
+    const [fromDate, toDate] = [
+      addServiceDays(cairoDate(from), -1),
+      addServiceDays(cairoDate(to), 1),
+    ];
+    // OFFSET 0 keeps the planner to one index look-up for each pair.
     const rows = await this.prisma.db.$queryRaw<{ passage: Passage }[]>`
       SELECT found.passage
       FROM json_to_recordset(${JSON.stringify(pairs)}::json) pair("lineId" uuid, "fromStopId" uuid, "toStopId" uuid),
@@ -74,6 +88,7 @@ export class Passages {
         SELECT ${passageJson} AS passage, board."plannedAt"
         FROM "Trip" t ${passageJoins(Prisma.sql`pair."fromStopId"`, Prisma.sql`pair."toStopId"`)}
         WHERE t."lineId" = pair."lineId" AND t."serviceDate" BETWEEN ${fromDate}::date AND ${toDate}::date
+          AND board."plannedAt" BETWEEN ${from.toISOString()}::timestamptz AND ${to.toISOString()}::timestamptz
           AND t.state IN ('scheduled', 'started') AND ${mayBook(rider)}
         OFFSET 0
       ) found ORDER BY found."plannedAt"`;

@@ -1,4 +1,4 @@
-import { type UsualCommute, type SeatOffer, addServiceDays, horizonDays } from '@fleet/contracts';
+import { type SeatOffer, type UsualCommute, horizonDays } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { Clock } from '../common/clock';
@@ -33,19 +33,17 @@ export class Rebooking {
     const nearby = await this.stops.listPairs(
       { userId, childId },
       { city, from: passage.board, to: passage.alight },
-      longestWalkM,
+      { walkM: longestWalkM, mostPairs: 60 },
     );
     const otherLines = new Map(
       nearby.reverse().map((pair): [string, StopPair] => [pair.lineId, pair]),
     );
     const pairs = [...otherLines.set(passage.lineId, pairOf(passage)).values()];
-    const { serviceDate } = passage;
-    const runs = await this.passages.listOpen(
-      { userId, childId },
-      pairs,
-      addServiceDays(serviceDate, -1),
-      addServiceDays(serviceDate, 3),
-    );
+    const runs = await this.passages.listOpen({ userId, childId }, pairs, {
+      around: passage.board.plannedAt,
+      hoursBefore: 24,
+      hoursAfter: 96,
+    });
     const apartMs = (run: Passage): number =>
       Math.abs(Date.parse(run.board.plannedAt) - Date.parse(passage.board.plannedAt));
     return runs
@@ -66,13 +64,11 @@ export class Rebooking {
     if (!habit) return null;
 
     const rider = { userId, childId: habit.childId };
-    const today = this.clock.today();
-    const runs = await this.passages.listOpen(
-      rider,
-      [habit],
-      today,
-      addServiceDays(today, horizonDays),
-    );
+    const runs = await this.passages.listOpen(rider, [habit], {
+      around: now,
+      hoursBefore: 0,
+      hoursAfter: (horizonDays + 1) * 24,
+    });
     const taken = await this.prisma.db.seat.findMany({
       where: { ...rider, state: { in: ['held', 'waiting'] }, alightAt: { gt: now } },
       select: { boardAt: true, alightAt: true },
