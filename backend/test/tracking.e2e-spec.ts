@@ -102,6 +102,22 @@ it('counts a backlog that arrives after the end, and keeps the figures when poin
   expect(await trip(sunday)).toMatchObject({ maxSpeedKmh: 62, distanceM: expect.any(Number) });
 });
 
+it('forgets the points of a trip that never started, and takes none after the end', async () => {
+  const { pointsBetween, send, driver, action, tripId, trip } = await underWay();
+  await driver.call(drivingApi.end, { body: action(tripId) });
+  const home = await trip(sunday, 'toHome');
+  app.clock.set(home.plannedStartAt);
+  const point = { ...pointsBetween(0, 0)[0], at: app.clock.now().toISOString() };
+  await send([point]);
+  await driver.call(trackingApi.send, { body: { tripId: home.id, ...point } });
+  const where = { tripId: { in: [tripId, home.id] } };
+  expect(await app.db.locationFix.findMany({ where })).toMatchObject([{ tripId: home.id }]);
+
+  app.clock.advance(181 * 86_400);
+  await app.runJob('forget-points');
+  expect(await app.db.locationFix.count({ where })).toBe(0);
+});
+
 it('keeps the same of two fixes in one second, whichever came first', async () => {
   for (const speeds of [
     [50, 55],

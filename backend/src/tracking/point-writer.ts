@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { distinct, groupBy } from '../common/collections';
 import { Events } from '../common/events';
-import type { Trip } from '../generated/prisma/client';
+import type { Prisma, Trip } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
 import { watchersOf } from '../trips/trip-access';
@@ -25,10 +25,18 @@ type Memory = TrackerState & { announced: Announced; driverId?: string; canLearn
 type TripRow = AlertedTrip &
   Pick<
     Trip,
-    'state' | 'routeId' | 'driverId' | 'formerDriverIds' | 'plannedStartAt' | 'handedOverAt'
+    | 'state'
+    | 'routeId'
+    | 'driverId'
+    | 'formerDriverIds'
+    | 'plannedStartAt'
+    | 'handedOverAt'
+    | 'endedAt'
   > & { memory: Memory | null; stretchS: number[] | null };
 
 const freshMemory: Memory = { ...freshState, announced: { nearOrder: -1 } };
+
+const asJson = (memory: Memory): Prisma.InputJsonValue => JSON.parse(JSON.stringify(memory));
 
 /** A phone's clock may be this far ahead even after its offset is taken off. */
 const clockSlackS = 30;
@@ -49,7 +57,7 @@ export class PointWriter implements OnModuleInit {
   onModuleInit(): void {
     this.events.on(tripStarted, async ({ tripId }) => {
       const { stretchS, canLearnMore } = await this.courses.learn(tripId);
-      const state = JSON.parse(JSON.stringify({ ...freshMemory, canLearnMore }));
+      const state = asJson({ ...freshMemory, canLearnMore });
       const row = { tripId, stretchS, state };
       await this.prisma.db.tripProgress.upsert({ where: { tripId }, create: row, update: row });
     });
@@ -68,6 +76,10 @@ export class PointWriter implements OnModuleInit {
         fixes: this.listUsable(trips.get(report.tripId) as TripRow, report),
       }));
       await this.storeFixes(accepted);
+      // Old points are found through their trip's progress row, which a trip that never started lacks.
+      const unstarted = accepted.filter(({ tripId }) => !trips.get(tripId)?.memory);
+      if (unstarted.length) await this.addProgress(unstarted);
+      await this.courses.preload([...trips.values()].filter(({ state }) => state === 'started'));
 
       const moved: object[] = [];
       for (const [tripId, own] of groupBy(accepted, (report) => report.tripId)) {
@@ -89,18 +101,21 @@ export class PointWriter implements OnModuleInit {
     await db.$executeRaw`SELECT FROM "Trip" WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
     const rows = await db.$queryRaw<TripRow[]>`
       SELECT id, name, trip.state::text, "partnerId", "companyId", "riderId", "routeId", "driverId",
-        "formerDriverIds"::text[], "plannedStartAt", "handedOverAt", "delayS", progress.state AS memory, "stretchS"
+        "formerDriverIds"::text[], "plannedStartAt", "handedOverAt", "delayS",
+        CASE WHEN "endCause" = 'driver' THEN "endedAt" END AS "endedAt", progress.state AS memory, "stretchS"
       FROM "Trip" trip LEFT JOIN "TripProgress" progress ON "tripId" = id WHERE id = ANY(${ids}::uuid[])`;
     return new Map(rows.map((row) => [row.id, row]));
   }
 
-  /** Leaves out fixes from the future, from before the trip, and from a driver who has since handed it over. */
+  /** Leaves out fixes from the future, from before the trip, and from after the driver ended it or handed it over. */
   private listUsable(trip: TripRow, { driverId, fixes }: Report): Fix[] {
     if (trip.plannedStartAt < this.tracks.keptSince) return [];
     const fromMs = +trip.plannedStartAt - earliestStartS * 1000;
     const toMs =
       driverId === trip.driverId ? +this.clock.inSeconds(clockSlackS) : +(trip.handedOverAt ?? 0);
-    return fixes.filter(({ atMs }) => fromMs <= atMs && atMs <= toMs);
+    return fixes.filter(
+      ({ atMs }) => fromMs <= atMs && atMs <= Math.min(toMs, +(trip.endedAt ?? Infinity)),
+    );
   }
 
   private async storeFixes(reports: Report[]): Promise<void> {
@@ -118,6 +133,13 @@ export class PointWriter implements OnModuleInit {
       SET (lat, lng, "speedKmh", heading) = (excluded.lat, excluded.lng, excluded."speedKmh", excluded.heading)
       WHERE (excluded.lat, excluded.lng, coalesce(excluded."speedKmh", -1), coalesce(excluded.heading, -1))
         < (kept.lat, kept.lng, coalesce(kept."speedKmh", -1), coalesce(kept.heading, -1))`;
+  }
+
+  private async addProgress(reports: Report[]): Promise<void> {
+    await this.prisma.db.tripProgress.createMany({
+      data: reports.map(({ tripId }) => ({ tripId, state: asJson(freshMemory), stretchS: [] })),
+      skipDuplicates: true,
+    });
   }
 
   private async move(trip: TripRow, fixes: Fix[]): Promise<object> {

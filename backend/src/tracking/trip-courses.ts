@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
+import { idsOf } from '../common/collections';
 import type { Trip } from '../generated/prisma/client';
 import { pathFromJson } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
@@ -19,7 +20,8 @@ export class TripCourses {
   constructor(private readonly prisma: PrismaService) {}
 
   async getRun(trip: Pick<Trip, 'id' | 'routeId' | 'plannedStartAt' | 'delayS'>): Promise<Run> {
-    const itinerary = this.itineraries.get(trip.routeId) ?? (await this.loadItinerary(trip.id));
+    await this.preload([trip]);
+    const itinerary = this.itineraries.get(trip.routeId) as Itinerary;
     return { ...itinerary, dueMs: +trip.plannedStartAt + trip.delayS * 1000 };
   }
 
@@ -58,21 +60,22 @@ export class TripCourses {
     };
   }
 
-  private async loadItinerary(tripId: string): Promise<Itinerary> {
-    const { route, stops, plannedStartAt } = await this.prisma.db.trip.findUniqueOrThrow({
-      where: { id: tripId },
-      include: { ...withStops, route: true },
+  /** Reads the routes that are not cached yet, all at once: after a restart that is every one. */
+  async preload(trips: Pick<Trip, 'id' | 'routeId'>[]): Promise<void> {
+    const missing = trips.filter(({ routeId }) => !this.itineraries.has(routeId));
+    if (missing.length === 0) return;
+    const rows = await this.prisma.db.trip.findMany({
+      where: { id: { in: idsOf(missing) } },
+      select: { ...withStops, route: true, plannedStartAt: true },
     });
-    const itinerary = placeStops(
-      pathFromJson(route.path),
-      stops.map(({ lat, lng, alongM, plannedAt }) => ({
+    for (const { route, stops, plannedStartAt } of rows) {
+      const planned = stops.map(({ lat, lng, alongM, plannedAt }) => ({
         lat,
         lng,
         alongM,
         offsetS: (+plannedAt - +plannedStartAt) / 1000,
-      })),
-    );
-    this.itineraries.set(route.id, itinerary);
-    return itinerary;
+      }));
+      this.itineraries.set(route.id, placeStops(pathFromJson(route.path), planned));
+    }
   }
 }
