@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { authApi, healthApi, meApi, staleEvent } from '@fleet/contracts';
 import { Jobs } from '../src/jobs/jobs.service';
+import { PrismaService } from '../src/prisma/prisma.service';
 import {
   ApiCaller,
   TestApp,
@@ -93,6 +94,18 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     await Promise.all([app.settle(), other.settle()]);
     await other.close();
     expect(runs.most).toBe(1);
+  });
+
+  it('run a transaction again when it loses a deadlock', async () => {
+    const prisma = app.get(PrismaService);
+    const lockBoth = (first, second) =>
+      prisma.transaction(async () => {
+        await prisma.lock(first);
+        await new Promise((resolve) => setTimeout(resolve, 200));
+        await prisma.lock(second);
+        return first;
+      });
+    expect(await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')])).toEqual(['a', 'b']);
   });
 
   it('open a restored backup', async () => {

@@ -86,14 +86,13 @@ export class CalendarService {
     return [year, year + 1]
       .flatMap((each) => {
         const english = egypt.getHolidays(each, 'en');
-        return egypt
-          .getHolidays(each, 'ar')
-          .map(({ date, name }, index) => ({
-            date: date.slice(0, 10),
-            name: { ar: name, en: english[index].name },
-          }));
+        return egypt.getHolidays(each, 'ar').map(({ date, name }, index) => ({
+          date: date.slice(0, 10),
+          name: { ar: name, en: english[index].name },
+        }));
       })
-      .filter(({ date }) => date >= today && date <= addServiceDays(today, 366));
+      .filter(({ date }) => date >= today && date <= addServiceDays(today, 366))
+      .filter(({ date }, index, all) => date !== all[index + 1]?.date);
   }
 
   add(actor: Actor, dto: CalendarEntryDto): Promise<CalendarEntry> {

@@ -52,3 +52,16 @@ it("lets a company work through its city's holiday, whichever was entered first"
     'startAt',
   );
 });
+
+it("runs one weekday's departures on an extra day, and not every one", () => {
+  const line = [
+    { ...daily, days: [0, 1, 2, 3] },
+    { ...daily, days: [4], departTime: '15:00' },
+  ];
+  const running = (date) =>
+    line.map((each) => findRun(each, [rule('extraDay')], date, line) !== null);
+  expect([running('2027-01-15'), running('2027-01-14')]).toEqual([
+    [true, false],
+    [false, true],
+  ]);
+});

@@ -41,14 +41,22 @@ const covers = ({ fromDate, toDate }: Period, date: ServiceDate): boolean =>
 /**
  * When a departure leaves on a service date, or the holiday that stops it, or null on a day off.
  * `calendar` is oldest first: a company's entry beats its city's, and then the newer one wins.
+ * An extra day runs as the first working day of the week does on the whole `line`.
  */
-export function findRun(timetable: Timetable, calendar: CalendarRule[], date: ServiceDate): Run {
+export function findRun(
+  timetable: Timetable,
+  calendar: CalendarRule[],
+  date: ServiceDate,
+  line = [timetable],
+): Run {
   if (!covers(timetable, date)) return null;
   const rules = calendar
     .filter((rule) => covers(rule, date))
     .sort((a, b) => Number(a.isOwn) - Number(b.isOwn));
   const day = rules.findLast(({ kind }) => kind !== 'shiftedHours');
-  if (day?.kind !== 'extraDay' && !timetable.days.includes(weekdayOf(date))) return null;
+  const workingDays = line.filter((each) => covers(each, date)).flatMap(({ days }) => days);
+  const standsIn = day?.kind === 'extraDay' && !workingDays.includes(weekdayOf(date));
+  if (!timetable.days.includes(standsIn ? Math.min(...workingDays) : weekdayOf(date))) return null;
   if (day?.kind === 'holiday') return { holiday: day.name };
 
   // A time set for this very departure is meant as it stands, so shifted hours leave it alone.

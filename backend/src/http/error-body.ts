@@ -11,11 +11,10 @@ const codeByStatus: Record<number, ErrorCode> = {
   503: 'unreachable',
 };
 
-/** A lost race for a unique value, a row that is gone, and a deadlock. */
+/** A lost race for a unique value, and a row that is gone. */
 const codeByPrismaCode: Record<string, ErrorCode> = {
   P2002: 'conflict',
   P2025: 'notFound',
-  P2034: 'conflict',
 };
 
 function findRefusalCode(error: unknown): ErrorCode | undefined {

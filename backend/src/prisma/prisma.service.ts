@@ -11,6 +11,14 @@ interface OpenTransaction {
   isOpen: boolean;
 }
 
+const maxTries = 3;
+
+/** PostgreSQL ends one of two transactions that wait for each other; that one can simply run again. */
+function isDeadlock(error: unknown): boolean {
+  const { code, message } = Object(error) as { code?: string; message?: string };
+  return code === 'P2034' || String(message).includes('deadlock detected');
+}
+
 @Injectable()
 export class PrismaService implements OnApplicationShutdown {
   private readonly root: PrismaClient;
@@ -31,6 +39,16 @@ export class PrismaService implements OnApplicationShutdown {
   /** Runs `work` atomically. Inside another transaction it is simply part of that one. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.findOpen()) return work();
+    for (let tries = 1; ; tries++) {
+      try {
+        return await this.attempt(work);
+      } catch (error) {
+        if (tries === maxTries || !isDeadlock(error)) throw error;
+      }
+    }
+  }
+
+  private async attempt<Result>(work: () => Promise<Result>): Promise<Result> {
     const effects: Effect[] = [];
     const result = await this.root.$transaction(async (client) => {
       const open = { client, effects, isOpen: true };

@@ -8,3 +8,6 @@ export const simulatedDriverDomain = '@simulated.example';
 
 /** The driver of the bus that is out at every hour. */
 export const loopDriverContact = (city: CityName): string => `loop-${city}${simulatedDriverDomain}`;
+
+/** Drove the past trips, so that adding them never shows on a phone that is in use. */
+export const reliefDriverContact = (city: CityName): string => `relief@${city}.example`;

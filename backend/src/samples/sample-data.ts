@@ -27,7 +27,12 @@ import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { RosterImports } from '../roster/imports.service';
 import { type Grant, UsersService } from '../users/users.service';
-import { loopDriverContact, sampleContact, simulatedDriverDomain } from './sample-accounts';
+import {
+  loopDriverContact,
+  reliefDriverContact,
+  sampleContact,
+  simulatedDriverDomain,
+} from './sample-accounts';
 import { type SampleLine, sampleCities, sampleName } from './sample-cities';
 import { writeSampleRoster } from './sample-roster';
 
@@ -96,7 +101,9 @@ export class SampleData {
     await this.addAccount('partner', city, { role: 'partner', partnerId });
     const driverId = await this.addAccount('driver', city, { role: 'driver', partnerId });
     const riderId = await this.addAccount('rider', city, { role: 'rider' });
-    await this.addPerson(loopDriverContact(city), city, { role: 'driver', partnerId });
+    for (const contact of [loopDriverContact(city), reliefDriverContact(city)]) {
+      await this.addPerson(contact, city, { role: 'driver', partnerId });
+    }
     await db.vehicle.create({
       data: { partnerId, plate: 'س م ل 1000', category: 'minibus', seats: 28 },
     });
@@ -111,6 +118,15 @@ export class SampleData {
     });
     await this.addRoster(await this.actAs(adminId), city, company.siteId);
     await this.users.update(riderId, { companyId: company.companyId });
+    const [home, work] = this.locate(
+      city,
+      sample.publicLine.stops.filter((_, index, all) => index === 0 || index === all.length - 1),
+    );
+    for (const [kind, { name, lat, lng }] of Object.entries({ home, work })) {
+      await this.prisma.db.savedPlace.create({
+        data: { userId: riderId, kind, label: name.en, lat, lng },
+      });
+    }
     for (const [index, line] of sample.companyLines.entries()) {
       const ways = this.route(city, line);
       const created = await this.addLine(line, {

@@ -23,7 +23,12 @@ import type { Line, User } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
 import { type ExtraRun, TripMaker } from '../trips/trip-maker';
 import { TripReader } from '../trips/trip-reader';
-import { loopDriverContact, sampleContact, simulatedDriverDomain } from './sample-accounts';
+import {
+  loopDriverContact,
+  reliefDriverContact,
+  sampleContact,
+  simulatedDriverDomain,
+} from './sample-accounts';
 import { sampleHistoryDays } from './sample-data';
 import { driveTrip } from './simulated-driver';
 
@@ -181,7 +186,11 @@ export class Simulator implements OnModuleDestroy {
       )) {
         if (this.stopping.signal.aborted) return;
         const startAt = cairoInstant(date, clockToMinute(departTime));
-        const { id, driverId } = await this.maker.createExtraRun({
+        const relief = await db.user.findUniqueOrThrow({
+          where: { email: reliefDriverContact(line.city) },
+        });
+        const { id } = await this.maker.createExtraRun({
+          driverId: relief.id,
           lineId: line.id,
           direction,
           startAt,
@@ -189,12 +198,7 @@ export class Simulator implements OnModuleDestroy {
           simulated: true,
         });
         const trip: DriverTrip = await this.reader.getWithPassengers(id);
-        await driveTrip(
-          await this.signIn(await db.user.findUniqueOrThrow({ where: { id: driverId } })),
-          trip,
-          0,
-          Infinity,
-        );
+        await driveTrip(await this.signIn(relief), trip, 0, Infinity);
       }
     }
   }

@@ -2,12 +2,18 @@ import { cairoClock, cairoDate, threadRoom, tripRoom, userRoom } from '@fleet/co
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { byId, distinct, groupBy, idsOf } from '../common/collections';
+import { Events, defineEvent } from '../common/events';
 import type { Prisma, Seat } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
 import { staffOf } from '../trips/trip-access';
 import { type Claim, allocate } from './allocation';
+
+type Traveller = { userId: string } | { childId: string };
+
+/** A deleted account or child has lost its seats, and nothing may book it new ones. */
+export const seatsErased = defineEvent<Traveller>('seatsErased');
 
 export function toClaim({ id, state, fromOrder, toOrder, memberId, bumped, seq }: Seat): Claim {
   return {
@@ -30,6 +36,7 @@ export class SeatLedger {
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
+    private readonly events: Events,
     private readonly inbox: InboxService,
     private readonly realtime: Realtime,
   ) {}
@@ -118,7 +125,7 @@ export class SeatLedger {
   }
 
   /** Frees the coming seats of a person or a child, and leaves their past ones anonymous. */
-  async erase(who: { userId: string } | { childId: string }): Promise<void> {
+  async erase(who: Traveller): Promise<void> {
     const { seat } = this.prisma.db;
     const coming = await seat.findMany({
       where: { ...who, state: { in: ['held', 'waiting'] }, load: { open: true } },
@@ -127,6 +134,7 @@ export class SeatLedger {
     await this.lock(tripIds);
     await this.write(idsOf(coming), { state: 'cancelled' });
     await seat.updateMany({ where: who, data: { userId: null, childId: null, name: '' } });
+    await this.events.emit(seatsErased, who);
     await this.settle(tripIds);
     await this.announce(tripIds);
   }

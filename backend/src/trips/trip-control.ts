@@ -76,6 +76,7 @@ export class TripControl {
         where: { id: { in: tripIds }, delayS: { not: delayS } },
         data: { delayS, note },
       });
+      await this.store.flagClashes(trips);
       await this.news.tellRiders(trips, delayS ? 'tripDelayed' : 'tripRetimed');
       await this.news.refresh(trips);
       await this.record(actor, trips, 'delayed', { delayMin, note });

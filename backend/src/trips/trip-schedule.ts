@@ -115,11 +115,9 @@ export class TripSchedule implements OnModuleInit {
         ...(await this.revise(pairs)),
         ...(await this.store.create([...wanted.values()].filter(isAhead))),
       ];
-      if (refuseClashes) return this.store.requireFreeCrew(idsOf(touched));
-      const trips = byId(touched);
-      for (const { id, otherName } of await this.store.listClashes(idsOf(touched))) {
-        await this.news.raise(trips.get(id) as Trip, { kind: 'doubleBooked', detail: otherName });
-      }
+      await (refuseClashes
+        ? this.store.requireFreeCrew(idsOf(touched))
+        : this.store.flagClashes(touched));
     });
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
-import { idsOf } from '../common/collections';
+import { byId, idsOf } from '../common/collections';
 import { Events } from '../common/events';
 import type { Prisma, Trip, TripCancelCause } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
@@ -87,7 +87,15 @@ export class TripStore {
     if (clash) throw new ApiError('crewBusy', { trip: clash.otherName });
   }
 
-  async listClashes(ids: string[]): Promise<{ id: string; otherName: string }[]> {
+  /** For a change that has to go through anyway: its clashes go to the dispatcher. */
+  async flagClashes(trips: Trip[]): Promise<void> {
+    const known = byId(trips);
+    for (const { id, otherName } of await this.listClashes(idsOf(trips))) {
+      await this.news.raise(known.get(id) as Trip, { kind: 'doubleBooked', detail: otherName });
+    }
+  }
+
+  private async listClashes(ids: string[]): Promise<{ id: string; otherName: string }[]> {
     if (ids.length === 0) return [];
     const { db } = this.prisma;
     // Two changes for one partner take turns, so that each sees the other's trips.
@@ -102,7 +110,8 @@ export class TripStore {
       FROM "Trip" trip JOIN "Trip" other
         ON (other."driverId" = trip."driverId" OR other."vehicleId" = trip."vehicleId")
         AND other."plannedStartAt" > trip."plannedStartAt" - interval '1 day'
-        AND other."plannedStartAt" < trip."plannedEndAt" AND trip."plannedStartAt" < other."plannedEndAt"
+        AND other."plannedStartAt" < trip."plannedEndAt" + make_interval(secs => trip."delayS" - other."delayS")
+        AND trip."plannedStartAt" < other."plannedEndAt" + make_interval(secs => other."delayS" - trip."delayS")
       WHERE trip.id = ANY(${ids}::uuid[]) AND other.id <> trip.id
         AND trip.state IN ('scheduled', 'started') AND other.state IN ('scheduled', 'started')`;
   }

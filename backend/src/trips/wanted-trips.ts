@@ -36,7 +36,8 @@ export function listWantedTrips(
     directions.map((direction) => [direction, courseOf(line, direction)]),
   );
 
-  for (const departure of line.departures) {
+  const timetables = line.departures.map(toTimetable);
+  for (const [index, departure] of line.departures.entries()) {
     const { id: departureId, direction, forMembers } = departure;
     const vehicleId = departure.vehicleId ?? (line.vehicleId as string);
     const crew = {
@@ -44,9 +45,8 @@ export function listWantedTrips(
       driverId: departure.driverId ?? (line.driverId as string),
       capacity: seatsOf(vehicleId),
     };
-    const timetable = toTimetable(departure);
     for (const date of dates) {
-      const run = findRun(timetable, calendar, date);
+      const run = findRun(timetables[index], calendar, date, timetables);
       if (run?.holiday !== undefined) wanted.holidays.set(runKey(departureId, date), run.holiday);
       else if (run) {
         const fields = {

@@ -23,6 +23,7 @@ import {
   showToast,
   useDiscardGuard,
 } from '../../components';
+import { getOutbox } from '../../outbox/app-outbox';
 import { messages } from './messages';
 import { PhoneDialog } from './PhoneDialog';
 
@@ -88,8 +89,15 @@ export function ProfileScreen(): ReactElement {
   const client = useClient();
   const me = useMe();
   const [changesPhone, setChangesPhone] = useState(false);
+  // Taken now: the server closes the socket, and so signs them out, before it answers.
+  const [outbox] = useState(getOutbox);
   const move = useAction(meApi.update);
-  const erase = useAction(profileApi.erase, { onSuccess: () => client.session.signOut() });
+  const erase = useAction(profileApi.erase, { onSuccess: forgetEverything });
+
+  async function forgetEverything(): Promise<void> {
+    await outbox.erase();
+    await client.session.signOut();
+  }
 
   async function confirmErasing(): Promise<void> {
     const question = { title: t('eraseTitle'), body: t('eraseBody'), confirmLabel: t('erase') };
