@@ -6,6 +6,7 @@ import {
   drivingApi,
   inboxApi,
   membersApi,
+  requestsApi,
   trackingApi,
   tripsApi,
 } from '@fleet/contracts';
@@ -25,4 +26,6 @@ export const savedRoutes: Endpoint[] = [
   bookingsApi.mine,
   bookingsApi.get,
   bookingsApi.places,
+  requestsApi.mine,
+  requestsApi.get,
 ];

@@ -3,6 +3,7 @@ import {
   IsServiceDate,
   IsText,
   IsWhole,
+  type Names,
   Optional,
   type Page,
   PageQuery,
@@ -14,6 +15,13 @@ import {
 export const rentalCategories: VehicleCategory[] = ['sedan', 'suv', 'van', 'minibus', 'bus'];
 
 export type RentalState = 'submitted' | 'offered' | 'accepted' | 'declined';
+
+export const rentalStateLabels: Record<RentalState, Names> = {
+  submitted: { en: 'Awaiting an offer', ar: 'في انتظار العرض' },
+  offered: { en: 'Offered', ar: 'تم تقديم عرض' },
+  accepted: { en: 'Accepted', ar: 'مقبول' },
+  declined: { en: 'Declined', ar: 'مرفوض' },
+};
 
 export class RentalDto {
   @IsOneOf(rentalCategories) category!: VehicleCategory;
