@@ -1,5 +1,10 @@
 import { useFormat, useText, words } from '@fleet/client';
-import { type RequestView, carriesCargo, endedRequestStates, requestStateLabels } from '@fleet/contracts';
+import {
+  type RequestView,
+  carriesCargo,
+  endedRequestStates,
+  requestStateLabels,
+} from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components';
 import { useAppNavigation } from '../../navigation/types';

@@ -41,7 +41,10 @@ export function RequestVehicleScreen({ navigation }: ScreenProps<'RequestVehicle
     },
   });
   const { control, formState } = form;
-  const [category, pickup, dropoff] = useWatch({ control, name: ['category', 'pickup', 'dropoff'] });
+  const [category, pickup, dropoff] = useWatch({
+    control,
+    name: ['category', 'pickup', 'dropoff'],
+  });
   const rate = useEndpoint(requestsApi.rates).data?.find((one) => one.category === category);
   const create = useAction(requestsApi.create);
   const isCargo = carriesCargo(category);
@@ -63,7 +66,11 @@ export function RequestVehicleScreen({ navigation }: ScreenProps<'RequestVehicle
       badge={t('service')}
       accent="requests"
       actions={
-        <IconButton icon="list" label={t('mine')} onPress={() => navigation.navigate('MyRequests')} />
+        <IconButton
+          icon="list"
+          label={t('mine')}
+          onPress={() => navigation.navigate('MyRequests')}
+        />
       }
       footer={
         <>
@@ -103,7 +110,11 @@ export function RequestVehicleScreen({ navigation }: ScreenProps<'RequestVehicle
         control={control}
         name="when"
         render={({ field, fieldState }) => (
-          <WhenChooser value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <WhenChooser
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       {rate && pickup && dropoff && <EstimateCard rate={rate} pickup={pickup} dropoff={dropoff} />}

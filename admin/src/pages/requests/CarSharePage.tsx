@@ -1,0 +1,89 @@
+import { useEndpoint, useFormat, useText } from '@fleet/client';
+import { carShareApi, type CarShareGroupView } from '@fleet/contracts';
+import { Button } from '@mantine/core';
+import { IconUsersGroup } from '@tabler/icons-react';
+import { useState, type ReactNode } from 'react';
+import {
+  joinDetails,
+  Page,
+  Plate,
+  QueryTable,
+  Section,
+  StatCards,
+  StatusPill,
+  TwoLines,
+  usePaging,
+} from '../../kit';
+import { KmCostDialog, VehicleButton } from './carshare-actions';
+import { messages } from './carshare-messages';
+
+function Vehicle({ vehicle }: Pick<CarShareGroupView, 'vehicle'>): ReactNode {
+  const t = useText(messages);
+  if (!vehicle) return <StatusPill tone="warning">{t('noVehicle')}</StatusPill>;
+  if (vehicle.kind === 'member') return t('ownCar', { name: vehicle.ownerName });
+  return <TwoLines main={<Plate>{vehicle.plate}</Plate>} detail={vehicle.model} />;
+}
+
+export function CarSharePage(): ReactNode {
+  const t = useText(messages);
+  const format = useFormat();
+  const paging = usePaging();
+  const groups = useEndpoint(carShareApi.groups, { query: paging.query });
+  const [pricing, setPricing] = useState(false);
+  const { data } = groups;
+  return (
+    <Page
+      title={t('title')}
+      subtitle={t('hint')}
+      actions={
+        <Button variant="default" disabled={!data} onClick={() => setPricing(true)}>
+          {t('setRate')}
+        </Button>
+      }
+    >
+      {data && (
+        <StatCards
+          stats={[
+            { label: t('groups'), value: format.number(data.total) },
+            { label: t('unmatched'), value: format.number(data.unmatched) },
+            {
+              label: t('rate'),
+              value: format.money(data.kmPiastres),
+              hint: data.exampleRate ? t('exampleRate') : undefined,
+            },
+          ]}
+        />
+      )}
+      <Section flush>
+        <QueryTable
+          query={groups}
+          paging={paging}
+          rowKey={({ id }) => id}
+          empty={{ icon: IconUsersGroup, title: t('none'), hint: t('noneHint') }}
+          columns={[
+            {
+              title: t('members'),
+              cell: ({ members, officeName }) => (
+                <TwoLines main={joinDetails(members.map(({ name }) => name))} detail={officeName} />
+              ),
+            },
+            { title: t('vehicle'), cell: ({ vehicle }) => <Vehicle vehicle={vehicle} /> },
+            {
+              title: t('saving'),
+              cell: ({ saving }) => (
+                <TwoLines
+                  main={format.money(saving.monthPiastres)}
+                  detail={format.percent(saving.share)}
+                />
+              ),
+            },
+            { title: '', align: 'end', cell: (group) => <VehicleButton group={group} /> },
+          ]}
+        />
+      </Section>
+      {data && pricing && (
+        <KmCostDialog kmPiastres={data.kmPiastres} onClose={() => setPricing(false)} />
+      )}
+    </Page>
+  );
+}
