@@ -3,13 +3,12 @@ import { RequestRateDto, requestsApi, type RequestRate } from '@fleet/contracts'
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import {
-  DataTable,
   FormDialog,
   kitMessages,
-  Loaded,
   MoneyField,
   NumberField,
   Page,
+  QueryTable,
   Section,
   StatusPill,
 } from '../../kit';
@@ -48,38 +47,35 @@ export function RatesPage(): ReactNode {
   return (
     <Page title={t('rates')} subtitle={t('ratesHint')}>
       <Section flush>
-        <Loaded query={rates}>
-          {(rows) => (
-            <DataTable
-              rows={rows}
-              rowKey={({ category }) => category}
-              columns={[
-                { title: t('category'), cell: ({ category }) => word(category) },
-                { title: t('seats'), cell: ({ seats }) => seats },
-                { title: t('base'), cell: (rate) => format.money(rate.basePiastres) },
-                { title: t('perKm'), cell: (rate) => format.money(rate.kmPiastres) },
-                { title: t('fee'), cell: (rate) => format.money(rate.cancelFeePiastres) },
-                {
-                  title: kit('status'),
-                  cell: ({ example }) => (
-                    <StatusPill tone={example ? 'warning' : 'success'}>
-                      {t(example ? 'example' : 'own')}
-                    </StatusPill>
-                  ),
-                },
-                {
-                  title: '',
-                  align: 'end',
-                  cell: (rate) => (
-                    <Button size="xs" variant="default" onClick={() => setEdited(rate)}>
-                      {kit('edit')}
-                    </Button>
-                  ),
-                },
-              ]}
-            />
-          )}
-        </Loaded>
+        <QueryTable
+          query={rates}
+          empty={{ title: t('rates') }}
+          rowKey={({ category }) => category}
+          columns={[
+            { title: t('category'), cell: ({ category }) => word(category) },
+            { title: t('seats'), cell: ({ seats }) => seats },
+            { title: t('base'), cell: (rate) => format.money(rate.basePiastres) },
+            { title: t('perKm'), cell: (rate) => format.money(rate.kmPiastres) },
+            { title: t('fee'), cell: (rate) => format.money(rate.cancelFeePiastres) },
+            {
+              title: kit('status'),
+              cell: ({ example }) => (
+                <StatusPill tone={example ? 'warning' : 'success'}>
+                  {t(example ? 'example' : 'own')}
+                </StatusPill>
+              ),
+            },
+            {
+              title: '',
+              align: 'end',
+              cell: (rate) => (
+                <Button size="xs" variant="default" onClick={() => setEdited(rate)}>
+                  {kit('edit')}
+                </Button>
+              ),
+            },
+          ]}
+        />
       </Section>
       {edited && <RateDialog rate={edited} onClose={() => setEdited(null)} />}
     </Page>

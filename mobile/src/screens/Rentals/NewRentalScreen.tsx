@@ -19,7 +19,7 @@ export function NewRentalScreen({ navigation }: ScreenProps<'NewRental'>): React
   const word = useText(words);
   const today = cairoDate(new Date(serverNowMs()));
   const create = useAction(rentalsApi.create);
-  const { control, formState, submit } = useDtoForm(RentalDto, {
+  const { control, formState, submit } = useDtoForm<RentalDto>(RentalDto, {
     defaultValues: { category: 'van', count: 1, startDate: today, months: 12 },
   });
   useDiscardGuard(formState.isDirty);
