@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sumOf, type CostPoint } from '@fleet/contracts';
+import { sumOf, type CityName, type CostPoint } from '@fleet/contracts';
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { CitiesService } from '../cities/cities.service';
 import { Clock } from '../common/clock';
@@ -7,13 +7,14 @@ import type { Plan, Prisma } from '../generated/prisma/client';
 import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { fromJson, toJson } from '../roster/json-column';
+import { Settings } from '../settings/settings';
 import { startOf, type PlanJob, type PlanOutcome } from './pipeline/plan-job';
 import { PlanningPool } from './pipeline/planning-pool';
 import { isFixed } from './pipeline/shift-task';
 import { inputsOf, resultColumns, resultOf } from './plan-rows';
 
 const JOB = 'searchPlans';
-const BEAT_MS = 400;
+const BEAT_MS = 300;
 const STALE_S = 15;
 const MOST_AT_ONCE = 3;
 /** A plan that keeps killing its process is given up on. */
@@ -30,6 +31,7 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
+    private readonly settings: Settings,
     private readonly jobs: Jobs,
     private readonly cities: CitiesService,
   ) {}
@@ -42,6 +44,14 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
     this.isClosing = true;
     await this.pool.close();
     await Promise.all(this.searches);
+  }
+
+  /** Whoever looks at a site's plans is likely to start one, and then need not wait for threads. */
+  warmUp(city: CityName): void {
+    if (!this.settings.env.RUN_JOBS || this.isClosing) return;
+    this.pool
+      .warmUp(this.cities.get(city))
+      .catch((error: unknown) => this.isClosing || this.logger.warn(error));
   }
 
   wake(): void {

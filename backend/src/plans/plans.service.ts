@@ -83,7 +83,7 @@ export class PlansService {
   }
 
   async list(actor: Actor, siteId: string, query: PageQuery): Promise<Page<PlanSummary>> {
-    await this.ownSites.get(actor, siteId);
+    this.runner.warmUp((await this.ownSites.get(actor, siteId)).company.city);
     const { plan } = this.prisma.db;
     const rows = await plan.findMany({
       where: { siteId },

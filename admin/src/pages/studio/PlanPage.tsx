@@ -61,6 +61,8 @@ function Plan({ plan, progress }: { plan: PlanDetail; progress: PlanSummary }): 
   }, [plan.people, shown]);
   const line = shown.find(({ number }) => String(number) === lineText);
   const select = (number: number | null): void => setLineText(number ? String(number) : null);
+  // Approved lines may have gained people since, so they are read as they run now.
+  const isRunning = plan.lines.every(({ approved }) => approved);
   const hasDrifted = Object.values(plan.drift).some(Boolean) && plan.state === 'ready';
 
   return (
@@ -84,7 +86,9 @@ function Plan({ plan, progress }: { plan: PlanDetail; progress: PlanSummary }): 
             <Button
               size="xs"
               loading={isPending}
-              onClick={() => start({ fromPlanId: plan.id, fewestChanges: true })}
+              onClick={() =>
+                start({ fromPlanId: isRunning ? undefined : plan.id, fewestChanges: true })
+              }
             >
               {t('update')}
             </Button>

@@ -1,18 +1,17 @@
 import type { MessagePort } from 'node:worker_threads';
-import { adoptCity, type shareCity } from '@fleet/city';
+import { adoptCity, type City, type CityHandle } from '@fleet/city';
+import { LONGEST_WALK_M } from '@fleet/contracts';
 import { openShift, searchShift, type ShiftOutcome } from './plan-shift';
 import type { ShiftProblem } from './shift-problem';
 import type { ShiftTask } from './shift-task';
 
-type SharedCity = ReturnType<typeof shareCity>;
-
 export interface OpenCall {
-  city: SharedCity;
+  city: CityHandle;
   task: ShiftTask;
 }
 
 export interface SearchCall {
-  city: SharedCity;
+  city: CityHandle;
   prepared: ShiftProblem;
   seconds: number;
   /** Its first cell turns 1 to stop the search, which is too busy to read a message. */
@@ -22,8 +21,24 @@ export interface SearchCall {
 
 export type SearchNews = { dayPiastres: number } | { checkpoint: ShiftOutcome };
 
+const cities = new Map<string, City>();
+
+/** A server never swaps a city's map while it runs, so each thread sets it up once. */
+function cityOf(handle: CityHandle): City {
+  const city = cities.get(handle.name) ?? adoptCity(handle);
+  cities.set(handle.name, city);
+  return city;
+}
+
+/** Sets up the parts of the city that planning uses, by using them. */
+export function warmUp(handle: CityHandle): void {
+  const city = cityOf(handle);
+  const { centre } = city.info;
+  city.table(city.stopOptions([centre], { maxWalkM: LONGEST_WALK_M }).stops, 'day');
+}
+
 export function open({ city, task }: OpenCall): ReturnType<typeof openShift> {
-  return openShift(adoptCity(city), task);
+  return openShift(cityOf(city), task);
 }
 
 export function search({
@@ -35,7 +50,7 @@ export function search({
 }: SearchCall): Promise<ShiftOutcome> {
   const send = (news: SearchNews): void => port.postMessage(news);
   return searchShift(
-    adoptCity(city),
+    cityOf(city),
     prepared,
     { seconds },
     {

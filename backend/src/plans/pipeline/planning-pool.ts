@@ -24,8 +24,18 @@ export class PlanningPool {
     filename: path.join(installRoot, 'backend/dist/plans/pipeline/plan.worker.js'),
     minThreads: 0,
     maxThreads: this.threads,
-    idleTimeout: 60_000,
+    idleTimeout: 300_000,
   });
+
+  /** Starts the threads ahead of a plan, unless they are up already. */
+  async warmUp(city: City): Promise<void> {
+    if (this.pool.threads.length > 0) return;
+    await Promise.all(
+      Array.from({ length: this.threads }, () =>
+        this.pool.run(shareCity(city), { name: 'warmUp' }),
+      ),
+    );
+  }
 
   async plan(city: City, job: PlanJob, watcher: PlanWatcher = {}): Promise<PlanOutcome> {
     const shared = shareCity(city);

@@ -1,5 +1,6 @@
 import { type City, type Kerb } from '@fleet/city';
 import { sumOf, type NotPlaced, type PlanSettings } from '@fleet/contracts';
+import { priceLine, suggestMoveCost } from '@fleet/planner';
 import type { Plan, Problem, StartingPlan, VehicleType } from '@fleet/planner';
 import { bandOf } from './bands';
 import { findCandidateStops, kerbKey } from './candidate-stops';
@@ -16,8 +17,6 @@ export interface ShiftProblem {
 
 /** Tables and routes round differently, and a drawn line must still be within the limit. */
 const ROUNDING_S = 2;
-/** What keeping one person in place is worth, as a share of a seat's fixed price. */
-const MOVE_SHARE = 0.6;
 
 /**
  * Both directions in one problem. A leg costs its length to the site plus its mirror's going home,
@@ -56,7 +55,7 @@ export function buildShiftProblem(city: City, task: ShiftTask): ShiftProblem {
 }
 
 /** In pounds, the scale that the search is tuned for. */
-export function vehicleTypesOf({ vehicleTypes }: PlanSettings): VehicleType[] {
+function vehicleTypesOf({ vehicleTypes }: PlanSettings): VehicleType[] {
   return vehicleTypes.map(({ name, seats, dayPiastres, kmPiastres, onHand }) => ({
     name,
     seats,
@@ -78,10 +77,8 @@ export function startingPlanOf({ task, problem, kerbs }: ShiftProblem): Starting
       return stop && boarding.length > 0 ? { stop, riders: boarding } : [];
     }),
   }));
-  const types = problem.vehicleTypes;
-  const seatCost =
-    sumOf(types, (type) => (type.fixedCost + 80 * type.costPerKm) / type.seats) / types.length;
-  return { lines, moveCost: task.fewestChanges ? MOVE_SHARE * seatCost : 0 };
+  const cost = sumOf(lines, (line) => priceLine(problem, line).cost);
+  return { lines, moveCost: task.fewestChanges ? suggestMoveCost({ cost, lines }) : 0 };
 }
 
 export function sketchesOf({ task, kerbs }: ShiftProblem, plan: Plan): LineSketch[] {

@@ -1,11 +1,11 @@
 import { latinDigits, withoutDirectionMarks } from '@fleet/contracts';
 
-/** A cell as its author sees it: no direction marks, one space between words, composed letters. */
+/** A cell as its author sees it: no direction marks, one space between words, plain letters. */
 export function tidy(text: string): string {
   return withoutDirectionMarks(text)
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
-    .normalize('NFC');
+    .normalize('NFKC');
 }
 
 /** A key under which the usual spellings of one name, heading or address are equal. */

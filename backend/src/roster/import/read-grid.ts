@@ -20,10 +20,8 @@ export interface Grid {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'].concat(
-  'windows-1256',
-  'windows-1252',
-);
+/** UTF-16 is as Excel saves it: little-endian, which is all that the decoder takes the name for. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'windows-1256', 'windows-1252'];
 
 /** Reads CSV or .xlsx bytes. Of several sheets or delimiters, the best header row decides. */
 export async function readGrid(bytes: Buffer): Promise<Grid> {

@@ -36,7 +36,7 @@ describe('reading a roster', () => {
   it('gives the same people however the file was saved', () =>
     fc.assert(
       fc.asyncProperty(
-        fc.constantFrom('utf8', 'utf8+bom', 'utf16le+bom', 'utf16be+bom', 'windows-1256', 'xlsx'),
+        fc.constantFrom('utf8', 'utf8+bom', 'utf16le+bom', 'windows-1256', 'xlsx'),
         fc.constantFrom(',', ';', '\t'),
         fc.constantFrom('\n', '\r\n', '\r'),
         fc.constantFrom(
@@ -141,6 +141,14 @@ describe('reading a roster', () => {
       ['F', { lat: 30.05, lng: 31.21 }],
     ]);
   });
+
+  it.each(['30.05 31.21', '3.005E+01;3.121E+01', '３０.０５, ３１.２１', 'maps/@30.05,31.21,17z'])(
+    'reads the pin %s',
+    async (pin) => {
+      const { rows } = await read(`name,shift,pin\nAli,8-4,"${pin}"`);
+      expect(rows[0].pin).toEqual({ lat: 30.05, lng: 31.21 });
+    },
+  );
 
   it('waits for unknown columns to be mapped by hand', async () => {
     const file = 'who,where,when\nAli,Dokki,8-4';

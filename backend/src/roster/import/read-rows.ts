@@ -33,6 +33,8 @@ export interface RowContext {
 
 const MAX_LENGTH = { staffNo: 40, name: 120, address: 300, shift: 60 } as const;
 const BLANK = /^(?:[-–—_.?]*|n\/?a|#n\/a|null|none|لا ?يوجد)$/i;
+const DEGREES = String.raw`(-?\d{1,3}[.,]\d+(?:e[+-]?\d\d?)?)`;
+const COORDINATES = new RegExp(String.raw`(?<![\d.-])${DEGREES}°?(?: ?N)?[\s,;،]+${DEGREES}`, 'i');
 const TOTAL = /^(?:(?:grand|sub)?total|(?:ال)?(?:اجمالي|مجموع))\d*$/;
 
 export function unmappedFields(
@@ -142,7 +144,7 @@ function readPhone(text: string): string | null {
 
 /** Two decimals, with either decimal mark, bare or in a map link. */
 function readPin(text: string): LatLng | null {
-  const pair = /(?<![\d.-])(-?\d{1,3}[.,]\d+)°?(?: ?N)?[\s,;،]+(-?\d{1,3}[.,]\d+)/.exec(text);
+  const pair = COORDINATES.exec(text);
   if (!pair) return null;
   const [lat, lng] = pair.slice(1).map((part) => Number(part.replace(',', '.')));
   return { lat, lng };

@@ -193,8 +193,8 @@ export function LinePanel({
         <Timeline
           bulletSize={24}
           lineWidth={2}
-          p="md"
-          pt="xs"
+          m="md"
+          mt="xs"
           styles={{ item: { marginTop: 0, paddingBottom: 12 } }}
         >
           {direction === 'toSite' ? [...stopItems, siteItem] : [siteItem, ...stopItems]}
