@@ -8,7 +8,7 @@ module.exports = {
   testRegex: '\\.spec\\.tsx?$',
   testTimeout: 120_000,
   setupFiles: ['./test/load-sqlite.js'],
-  setupFilesAfterEnv: ['./test/setup.tsx'],
+  setupFilesAfterEnv: ['./test/setup.js'],
   moduleNameMapper: { '^@fleet/contracts$': '<rootDir>/../packages/contracts/src' },
   transformIgnorePatterns: [
     untransformed.replace('(?!(', '(?!(@shopify/flash-list|i18n-js|make-plural|'),
