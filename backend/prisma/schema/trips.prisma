@@ -230,6 +230,8 @@ model TripProgress {
   state     Json
   /// The expected seconds to each stop from the one before, learned from earlier trips.
   stretchS  Int[]
+  /// The expected seconds at each stop.
+  dwellS    Int[]     @default([])
 
   trip Trip @relation(fields: [tripId], references: [id], onDelete: Cascade)
 }

@@ -34,20 +34,28 @@ export interface StopTimes {
   departedMs?: number;
 }
 
+/** What to expect on a route, by the order of its stops. */
+export interface Timings {
+  /** From reaching the stop before to reaching this one. */
+  stretchS: number[];
+  /** From reaching this stop to leaving it. Zero until a run has shown it. */
+  dwellS: number[];
+}
+
+const secondsBetween = (fromMs?: number, toMs?: number): number[] =>
+  fromMs && toMs && toMs >= fromMs ? [(toMs - fromMs) / 1000] : [];
+
+/** A bus waits at its first stop for its time, which is no part of the stretch after it. */
 function listTookS(runs: StopTimes[][], order: number): number[] {
-  return runs.flatMap((run) => {
-    // A bus waits at its first stop for its time, which is no part of the stretch.
-    const fromMs = order === 1 ? run[0]?.departedMs : run[order - 1]?.arrivedMs;
-    const toMs = run[order]?.arrivedMs;
-    return fromMs && toMs && toMs >= fromMs ? (toMs - fromMs) / 1000 : [];
-  });
+  const from = order === 1 ? 'departedMs' : 'arrivedMs';
+  return runs.flatMap((run) => secondsBetween(run[order - 1]?.[from], run[order]?.arrivedMs));
 }
 
 /**
  * The seconds to expect to each stop from the one before. The plan counts as one more run, so that
  * a single odd day does not decide. It is first corrected by how wrong it has proved elsewhere.
  */
-export function learnStretches(stops: Pick<Waypoint, 'offsetS'>[], runs: StopTimes[][]): number[] {
+function learnStretches(stops: Pick<Waypoint, 'offsetS'>[], runs: StopTimes[][]): number[] {
   const stretches = stops.slice(1).map(({ offsetS }, before) => ({
     plannedS: offsetS - stops[before].offsetS,
     tookS: listTookS(runs, before + 1),
@@ -64,17 +72,33 @@ export function learnStretches(stops: Pick<Waypoint, 'offsetS'>[], runs: StopTim
   ];
 }
 
+export function learnTimings(stops: Pick<Waypoint, 'offsetS'>[], runs: StopTimes[][]): Timings {
+  const dwellS = stops.map((_, order) => {
+    const seenS = runs.flatMap((run) =>
+      secondsBetween(run[order]?.arrivedMs, run[order]?.departedMs),
+    );
+    return order > 0 && seenS.length ? Math.round(usualOf(seenS)) : 0;
+  });
+  return { stretchS: learnStretches(stops, runs), dwellS };
+}
+
+const shareOf = (partM: number, wholeM: number): number => Math.min(1, Math.max(0, partM / wholeM));
+
 /** The expected seconds from the first stop to a spot on the route. */
-function secondsTo(alongM: number, stops: Waypoint[], stretchS: number[]): number {
-  let totalS = 0;
-  for (let order = 1; order < stops.length; order++) {
-    const fromM = stops[order - 1].alongM - (order === 1 ? 0 : stopRadiusM);
-    const toM = stops[order].alongM - stopRadiusM;
-    if (alongM < toM)
-      return totalS + (stretchS[order] * Math.max(0, alongM - fromM)) / Math.max(1, toM - fromM);
-    totalS += stretchS[order];
-  }
-  return totalS;
+function secondsTo(alongM: number, stops: Waypoint[], { stretchS, dwellS }: Timings): number {
+  const order = stops.findIndex((stop, index) => index > 0 && alongM < stop.alongM - stopRadiusM);
+  if (order < 0) return sum(stretchS);
+  const fromM = stops[order - 1].alongM - (order === 1 ? 0 : stopRadiusM);
+  const [doneM, lengthM] = [alongM - fromM, Math.max(1, stops[order].alongM - stopRadiusM - fromM)];
+  // The time spent at the stop before belongs to its own few metres, not to the whole stretch.
+  const stopM = 2 * stopRadiusM;
+  const atStopS = lengthM > stopM ? Math.min(dwellS[order - 1] ?? 0, stretchS[order]) : 0;
+  const driveFromM = atStopS ? stopM : 0;
+  return (
+    sum(stretchS.slice(0, order)) +
+    atStopS * shareOf(doneM, stopM) +
+    (stretchS[order] - atStopS) * shareOf(doneM - driveFromM, lengthM - driveFromM)
+  );
 }
 
 export interface Forecast {
@@ -85,19 +109,18 @@ export interface Forecast {
 }
 
 export function forecast(
-  run: Run,
-  stretchS: number[],
+  run: Run & Timings,
   progress: Progress,
   point: LatLng & { atMs: number },
 ): Forecast {
-  const { stops, dueMs } = run;
+  const { stops, dueMs, stretchS } = run;
   const { reached, nextOrder, atStop, isAway } = progress;
   const untilDueS = (dueMs - point.atMs) / 1000;
   const nextS = sum(stretchS.slice(0, nextOrder + 1));
   // Negative at a stop: part of the stretch after it is already done.
   const toNextS =
     reached && !isAway
-      ? nextS - secondsTo(reached.alongM, stops, stretchS)
+      ? nextS - secondsTo(reached.alongM, stops, run)
       : straightM(point, stops[nextOrder]) / crowFlightMps;
   // It does not leave the first stop before its time, and that wait is certain.
   const waitS = nextOrder === 0 ? Math.max(0, untilDueS - toNextS) : 0;

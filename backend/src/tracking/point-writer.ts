@@ -32,7 +32,7 @@ type TripRow = AlertedTrip &
     | 'plannedStartAt'
     | 'handedOverAt'
     | 'endedAt'
-  > & { memory: Memory | null; stretchS: number[] | null };
+  > & { memory: Memory | null; stretchS: number[] | null; dwellS: number[] | null };
 
 const freshMemory: Memory = { ...freshState, announced: { nearOrder: -1 } };
 
@@ -56,9 +56,9 @@ export class PointWriter implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(tripStarted, async ({ tripId }) => {
-      const { stretchS, canLearnMore } = await this.courses.learn(tripId);
+      const { canLearnMore, ...timings } = await this.courses.learn(tripId);
       const state = asJson({ ...freshMemory, canLearnMore });
-      const row = { tripId, stretchS, state };
+      const row = { tripId, state, ...timings };
       await this.prisma.db.tripProgress.upsert({ where: { tripId }, create: row, update: row });
     });
   }
@@ -102,7 +102,7 @@ export class PointWriter implements OnModuleInit {
     const rows = await db.$queryRaw<TripRow[]>`
       SELECT id, name, trip.state::text, "partnerId", "companyId", "riderId", "routeId", "driverId",
         "formerDriverIds"::text[], "plannedStartAt", "handedOverAt", "delayS",
-        CASE WHEN "endCause" = 'driver' THEN "endedAt" END AS "endedAt", progress.state AS memory, "stretchS"
+        CASE WHEN "endCause" = 'driver' THEN "endedAt" END AS "endedAt", progress.state AS memory, "stretchS", "dwellS"
       FROM "Trip" trip LEFT JOIN "TripProgress" progress ON "tripId" = id WHERE id = ANY(${ids}::uuid[])`;
     return new Map(rows.map((row) => [row.id, row]));
   }
@@ -148,16 +148,17 @@ export class PointWriter implements OnModuleInit {
       ...(await this.courses.getRun(trip)),
       id: trip.id,
       stretchS: trip.stretchS ?? [],
+      dwellS: trip.dwellS ?? [],
       delayS: trip.delayS,
     };
     // Another vehicle is somewhere else, which is not a jump.
     const recent = memory.driverId === trip.driverId ? memory.recent : [];
     const tracked = track(course, { ...memory, recent }, fixes);
     // Only a new line, or a bus that follows another, learns on the way and pays for the query.
-    const { stretchS, canLearnMore } =
+    const { stretchS, dwellS, canLearnMore } =
       memory.canLearnMore && tracked.state.progress.nextOrder > memory.progress.nextOrder
         ? await this.courses.learn(trip.id)
-        : { stretchS: course.stretchS, canLearnMore: memory.canLearnMore };
+        : { ...course, canLearnMore: memory.canLearnMore };
     const state: Memory = {
       ...tracked.state,
       canLearnMore,
@@ -165,7 +166,7 @@ export class PointWriter implements OnModuleInit {
       announced: await this.alerts.announce(trip, tracked, memory.announced),
     };
     if (tracked.update) this.realtime.emit(locationEvent, watchersOf(trip), tracked.update);
-    return { ...tracked.update, tripId: trip.id, state, stretchS };
+    return { ...tracked.update, tripId: trip.id, state, stretchS, dwellS };
   }
 
   private async storeProgress(moved: object[]): Promise<void> {
@@ -175,8 +176,8 @@ export class PointWriter implements OnModuleInit {
       unmoved AS (
         UPDATE "TripProgress" progress SET state = moved.state FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NULL
       )
-      UPDATE "TripProgress" progress SET (state, at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "lateS", "offRoute", "etaS", "stretchS") =
-        (moved.state, moved.at, moved.lat, moved.lng, moved."speedKmh", moved.heading, moved."nextOrder", moved."atStop", moved."lateS", moved."offRoute", moved."etaS", moved."stretchS")
+      UPDATE "TripProgress" progress SET (state, at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "lateS", "offRoute", "etaS", "stretchS", "dwellS") =
+        (moved.state, moved.at, moved.lat, moved.lng, moved."speedKmh", moved.heading, moved."nextOrder", moved."atStop", moved."lateS", moved."offRoute", moved."etaS", moved."stretchS", moved."dwellS")
       FROM moved WHERE moved."tripId" = progress."tripId" AND moved.at IS NOT NULL`;
   }
 }

@@ -5,7 +5,7 @@ import type { Trip } from '../generated/prisma/client';
 import { pathFromJson } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
 import { withStops } from '../trips/trip-rows';
-import { learnStretches, runsRemembered, sameTrafficMs } from './eta';
+import { type Timings, learnTimings, runsRemembered, sameTrafficMs } from './eta';
 import type { Run } from './progress';
 import { type Itinerary, placeStops } from './road';
 
@@ -26,7 +26,7 @@ export class TripCourses {
   }
 
   /** Each stretch's usual time: from this departure's earlier days, the buses ahead, and itself. */
-  async learn(tripId: string): Promise<{ stretchS: number[]; canLearnMore: boolean }> {
+  async learn(tripId: string): Promise<Timings & { canLearnMore: boolean }> {
     const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id: tripId } });
     const { lineId, departureId, routeId, plannedStartAt } = trip;
     const past = !lineId
@@ -53,7 +53,7 @@ export class TripCourses {
       })),
     );
     return {
-      stretchS: learnStretches((await this.getRun(trip)).stops, runs),
+      ...learnTimings((await this.getRun(trip)).stops, runs),
       canLearnMore:
         (lineId !== null && past.length <= enoughRuns) ||
         past.some(({ id, state }) => state === 'started' && id !== tripId),

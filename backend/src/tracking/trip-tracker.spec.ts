@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { learnStretches } from './eta';
+import { learnTimings } from './eta';
 import { listVisits } from './progress';
 import { placeStops } from './road';
 import { freshState, track } from './trip-tracker';
@@ -23,7 +23,7 @@ function tripThrough(northsM = [0, 2000, 4000, 6000]) {
   return {
     id: 'trip',
     ...placeStops(stops, stops),
-    stretchS: learnStretches(stops, []),
+    ...learnTimings(stops, []),
     dueMs,
     delayS: 0,
   };
@@ -59,6 +59,13 @@ it('gives ETAs that lean early, and none for a passed stop', () => {
   expect(etaS[3]).toBeGreaterThan(240);
   expect(etaS[3]).toBeLessThan(300);
   expect(Math.abs(lateS)).toBeLessThan(15);
+});
+
+it("does not count a stop's usual wait once the bus has left it", () => {
+  const trip = { ...tripThrough(), stretchS: [0, 200, 500, 200], dwellS: [0, 316, 0, 0] };
+  const updates = follow(fixesOf(0, 210), trip);
+  expect(updates[38].etaS[2]).toBeGreaterThan(400);
+  expect(updates.at(-1).etaS[2]).toBeLessThan(190);
 });
 
 it('holds an early bus at its first stop, and counts a standing one as late', () => {
@@ -124,10 +131,10 @@ describe('learned stretches', () => {
   ];
 
   it('follow the usual run, not one bad day', () => {
-    expect(learnStretches(stops, [900, 900, 900, 5000].map(runOf))[1]).toBe(900);
+    expect(learnTimings(stops, [900, 900, 900, 5000].map(runOf)).stretchS[1]).toBe(900);
   });
 
   it('correct the plan of a stretch that nobody has driven yet', () => {
-    expect(learnStretches(stops, [runOf(1200)])[2]).toBe(750);
+    expect(learnTimings(stops, [runOf(1200)]).stretchS[2]).toBe(750);
   });
 });

@@ -1,6 +1,6 @@
 import type { LocationUpdate } from '@fleet/contracts';
 import { type Fix, cleanTrack, inTimeOrder } from './clean-track';
-import { forecast } from './eta';
+import { type Timings, forecast } from './eta';
 import { type Progress, type Run, type Visit, advance, notUnderWay } from './progress';
 
 /** What the tracker keeps about a trip between batches. */
@@ -14,9 +14,8 @@ export interface TrackerState {
 
 export const freshState: TrackerState = { markerMs: 0, progress: notUnderWay, recent: [] };
 
-export interface TrackedTrip extends Run {
+export interface TrackedTrip extends Run, Timings {
   id: string;
-  stretchS: number[];
   delayS: number;
 }
 
@@ -47,7 +46,7 @@ export function toStopTimes({ order, arrivedMs, departedMs, skipped }: Visit): {
 function describe(trip: TrackedTrip, progress: Progress, point: Fix): LocationUpdate {
   const { atMs, ...position } = point;
   const { nextOrder, atStop, isAway, reached } = progress;
-  const { etaS, lateS } = forecast(trip, trip.stretchS, progress, point);
+  const { etaS, lateS } = forecast(trip, progress, point);
   const hasArrived = atStop && nextOrder === trip.stops.length - 1;
   return {
     ...position,

@@ -1,0 +1,2 @@
+-- AlterTable
+ALTER TABLE "TripProgress" ADD COLUMN     "dwellS" INTEGER[] DEFAULT ARRAY[]::INTEGER[];
