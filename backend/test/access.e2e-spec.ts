@@ -3,13 +3,21 @@ import { roles } from '@fleet/contracts';
 import fc from 'fast-check';
 import { EndpointDirectory } from '../src/http/endpoint-directory';
 import { describeDto } from '../src/http/openapi';
-import { TestApp, sendOver } from './support';
+import { TestApp, addOrganisations, sendOver } from './support';
+import { fitting } from './support/fitting';
 
 let app: TestApp;
-let endpoints;
+let endpoints, workplaces;
 
 beforeAll(async () => {
   app = await TestApp.start();
+  const { company, partner } = await addOrganisations(app);
+  const atPartner = { partnerId: partner.id };
+  workplaces = {
+    companyAdmin: { managedCompanyId: company.id },
+    partner: atPartner,
+    driver: atPartner,
+  };
   endpoints = app
     .get(EndpointDirectory)
     .list()
@@ -32,7 +40,7 @@ const statusOf = (call) =>
 
 async function holding(role) {
   const { id } = await app.person();
-  await app.db.user.update({ where: { id }, data: { roles: [role] } });
+  await app.db.user.update({ where: { id }, data: { roles: [role], ...workplaces[role] } });
   return app.signIn(id);
 }
 
@@ -83,44 +91,6 @@ it.each(roles)("refuses the other roles' routes and socket events to a %s", asyn
   }
   socket.close();
 });
-
-/** Values that fit a field's rule, so that they get past validation and reach the feature. */
-function fitting(schema) {
-  if (schema.enum) return fc.constantFrom(...schema.enum);
-  if (schema.format === 'uuid') return fc.uuid({ version: 4 });
-  if (schema.format === 'date')
-    return fc.constantFrom('2000-01-01', app.clock.today(), '2099-12-31');
-  if (schema.format === 'date-time')
-    return fc
-      .constantFrom(new Date(0), new Date(), new Date('9999-01-01'))
-      .map((at) => at.toISOString());
-  if (schema.type === 'boolean') return fc.boolean();
-  if (schema.minimum !== undefined)
-    return fc.constantFrom(
-      schema.minimum,
-      schema.maximum,
-      Math.min(schema.maximum, Math.max(schema.minimum, 30)),
-    );
-  if (schema.type === 'array')
-    return fc.array(fitting(schema.items), {
-      minLength: schema.minItems,
-      maxLength: schema.minItems + 2,
-    });
-  if (schema.properties) {
-    const fields = Object.entries(schema.properties).map(([name, field]) => {
-      return [
-        name,
-        schema.required.includes(name)
-          ? fitting(field)
-          : fc.oneof(fitting(field), fc.constantFrom(null, undefined)),
-      ];
-    });
-    return fc.record(Object.fromEntries(fields));
-  }
-  return fc.constantFrom(
-    ...(schema.example ? [schema.example] : ['ABC234', '01000000001', `'; %_\\ <b>`]),
-  );
-}
 
 function inputs(dto) {
   if (!dto) return fc.constant(undefined);

@@ -95,7 +95,7 @@ export function ProfileScreen(): ReactElement {
   const erase = useAction(profileApi.erase, { onSuccess: forgetEverything });
 
   async function forgetEverything(): Promise<void> {
-    await outbox.erase();
+    outbox.erase();
     await client.session.signOut();
   }
 
