@@ -136,7 +136,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.screen },
   fill: { flex: 1 },
-  bar: { paddingHorizontal: space.gutter, paddingTop: space.gap, paddingBottom: 8 },
+  bar: { minHeight: 68, paddingHorizontal: space.gutter, paddingTop: space.gap, paddingBottom: 8 },
   heading: { marginBottom: 4 },
   content: { paddingHorizontal: space.gutter, paddingBottom: 28 },
   item: { paddingBottom: space.gap },

@@ -54,6 +54,7 @@ it('detects arriving and leaving, but not from a vague fix, nor with people unma
   expect(detectStopEvent(after(pass(0, 'arrived')), northOfFirstStop(300))).toBeUndefined();
   const done = after(pass(0, 'arrived'), mark(0, 'picked_up'));
   expect(detectStopEvent(done, northOfFirstStop(120))).toBeUndefined();
+  expect(detectStopEvent(done, { ...northOfFirstStop(300), speedKmh: 0 })).toBeUndefined();
   expect(detectStopEvent(done, northOfFirstStop(300))).toBe('left');
 });
 

@@ -52,11 +52,15 @@ export function nextStep(trip: DriverTrip): NextStep {
 /** Wider than arriving, so that a wandering fix at the kerb does not count as leaving. */
 const leftBeyondM = 2 * stopRadiusM;
 
+/** A bus that stands far from a misplaced pin has not left either. */
+const walkingKmh = 6;
+
 /** Notices arrival on the phone itself, so that it works offline. It never leaves people unmarked. */
 export function detectStopEvent(trip: DriverTrip, fix: Fix): 'arrived' | 'left' | undefined {
   if ((fix.accuracyM ?? 0) > stopRadiusM) return undefined;
   const awayM = straightM(fix, currentStop(trip));
   const { step } = nextStep(trip);
   if (step === 'arrive' && awayM <= stopRadiusM) return 'arrived';
-  return step === 'leave' && awayM > leftBeyondM ? 'left' : undefined;
+  const isDrivingOff = awayM > leftBeyondM && (fix.speedKmh ?? Infinity) > walkingKmh;
+  return step === 'leave' && isDrivingOff ? 'left' : undefined;
 }

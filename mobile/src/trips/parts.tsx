@@ -92,11 +92,15 @@ export function TripBadges(props: {
   const format = useFormat();
   const { trip, position } = props;
   const lateS = position?.lateS ?? trip.delayS;
+  const overdueS = (useServerNow() - Date.parse(trip.plannedStartAt)) / 1000 - trip.delayS;
   const isAhead = trip.state === 'scheduled' || trip.state === 'started';
   return (
     <>
       {isAhead && lateS >= (position ? notablyLateS : 60) && (
         <Badge color="warning" icon="time" label={t('late', { wait: format.duration(lateS) })} />
+      )}
+      {trip.state === 'scheduled' && overdueS >= notablyLateS && (
+        <Badge color="warning" icon="alert-circle" label={t('notStarted')} />
       )}
       {trip.simulated && <Badge color="secondary" icon="flask" label={t('simulated')} />}
     </>

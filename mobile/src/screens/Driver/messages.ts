@@ -85,6 +85,7 @@ export const messages = defineMessages({
     sharingTitle: 'Trip running',
     sharingBody: 'Riders can see where the bus is.',
     sharing: 'Sharing location',
+    recording: 'Saving your route',
     finding: 'Finding your location',
   },
   ar: {
@@ -168,6 +169,7 @@ export const messages = defineMessages({
     sharingTitle: 'الرحلة جارية',
     sharingBody: 'الركاب يرون مكان الأتوبيس الآن.',
     sharing: 'موقعك ظاهر للركاب',
+    recording: 'نحفظ مسارك',
     finding: 'جارٍ تحديد موقعك',
   },
 });

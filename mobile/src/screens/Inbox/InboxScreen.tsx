@@ -1,11 +1,5 @@
 import { useAction, useEndpoint, useFormat, useText } from '@fleet/client';
-import {
-  type NoticeView,
-  cairoDate,
-  defaultPageSize,
-  describeNotice,
-  inboxApi,
-} from '@fleet/contracts';
+import { type NoticeView, cairoDate, defaultPageSize, inboxApi } from '@fleet/contracts';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +19,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { colors, radii } from '../../theme';
 import { messages } from './messages';
 import { findSubjectKind, openSubject } from './subjects';
+import { useNoticeText } from './useNoticeText';
 
 const mostShown = 200;
 
@@ -37,7 +32,7 @@ function NoticeCard({
 }): ReactElement {
   const t = useText(messages);
   const format = useFormat();
-  const { title, body } = describeNotice(notice, format.language);
+  const { title, body } = useNoticeText()(notice);
   const kind = findSubjectKind(notice.subject);
   return (
     <Card compact onPress={onPress}>

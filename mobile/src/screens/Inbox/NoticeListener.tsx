@@ -1,11 +1,12 @@
-import { useClient, useConnection, useLanguage, useServerEvent } from '@fleet/client';
-import { describeNotice, inboxApi, noticeEvent } from '@fleet/contracts';
+import { useClient, useConnection, useServerEvent } from '@fleet/client';
+import { inboxApi, noticeEvent } from '@fleet/contracts';
 import { useEffect, useRef } from 'react';
 import { showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { findPushToken, onPushTapped } from '../../platform/push';
 import { messages } from './messages';
 import { openSubject } from './subjects';
+import { useNoticeText } from './useNoticeText';
 
 /** Registers once a run. A try that fails is made again at the next connection. */
 function usePushRegistration(): void {
@@ -24,11 +25,11 @@ function usePushRegistration(): void {
 /** Shows notices that arrive while the app is open, and follows taps on push alerts. */
 export function NoticeListener(): null {
   const navigation = useAppNavigation();
-  const language = useLanguage();
+  const textOf = useNoticeText();
   usePushRegistration();
   useEffect(() => onPushTapped((subject) => openSubject(navigation, subject)), [navigation]);
   useServerEvent(noticeEvent, (notice) => {
-    const { title, body } = describeNotice(notice, language);
+    const { title, body } = textOf(notice);
     showToast(title, body);
   });
   return null;

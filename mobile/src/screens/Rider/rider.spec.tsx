@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createClient, queryKeyOf } from '@fleet/client';
 import { authApi, inboxApi, tripsApi } from '@fleet/contracts';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
@@ -94,6 +95,25 @@ it('has the trips after a restart with no connection, and nothing after signing 
 
   await act(() => client.session.signOut());
   expect(deviceStore.list(`fleet/saved/${user.id}`)).toEqual([]);
+});
+
+it('lists notices by day with readable dates, and marks one read when it is opened', async () => {
+  const values = { trip: 'Heliopolis', date: '2027-01-10', time: '07:20' };
+  const notice = {
+    id: randomUUID(),
+    kind: 'tripDelayed',
+    values,
+    subject: null,
+    createdAt: inS(0),
+    read: false,
+  };
+  server.on(inboxApi.list, { items: [notice], total: 1, unread: 1 }).on(inboxApi.markRead);
+  await openApp(aUser());
+  await press('Menu (1)');
+  await press(/Inbox/);
+  await screen.findByText('Today');
+  await press(/Sun 10 Jan/);
+  await waitFor(() => expect(server.bodiesOf(inboxApi.markRead)).toEqual([{ ids: [notice.id] }]));
 });
 
 it('registers for push, and a tap on an alert opens its subject', async () => {

@@ -1,8 +1,7 @@
 import { useFormat, useText } from '@fleet/client';
-import { type DriverTrip, type TripStopView, signalLostAfterS, straightM } from '@fleet/contracts';
+import { type DriverTrip, type TripStopView, straightM } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import {
-  Badge,
   Button,
   Callout,
   Column,
@@ -28,7 +27,7 @@ import { messages } from '../messages';
 import { MoreActions } from './MoreActions';
 import { NextStepButton, StartButton } from './NextAction';
 import { StopPassengers } from './StopPassengers';
-import { FailedActions, LocationBlocked, QueuedBadge } from './sync';
+import { FailedActions, LocationBlocked, QueuedBadge, SharingBadge } from './sync';
 
 function StopHeading({ trip, stop }: { trip: DriverTrip; stop: TripStopView }): ReactElement {
   const t = useText(messages);
@@ -77,7 +76,6 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
     current;
   const running = trip.state === 'started';
   const over = trip.state === 'completed' || trip.state === 'cancelled';
-  const hasFix = !!fix && Date.now() - fix.atMs < signalLostAfterS * 1000;
   const map = tripMap(trip, stop.order, nowMs);
 
   function trafficAt(each: TripStopView): string {
@@ -121,13 +119,7 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
       ) : null}
       {(!over || looking) && <StopHeading trip={trip} stop={stop} />}
       <Row wrap gap={6}>
-        {running && !block && (
-          <Badge
-            color={hasFix ? 'success' : 'warning'}
-            icon="radio"
-            label={t(hasFix ? 'sharing' : 'finding')}
-          />
-        )}
+        {running && !block && <SharingBadge />}
         <QueuedBadge trip={trip} />
         <TripBadges trip={trip} />
       </Row>

@@ -1,5 +1,5 @@
-import { useLanguage, useText } from '@fleet/client';
-import { type DriverTrip, describeError } from '@fleet/contracts';
+import { useConnection, useLanguage, useNow, useText } from '@fleet/client';
+import { type DriverTrip, describeError, signalLostAfterS } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Badge, Button, Callout, Row, ask } from '../../../components';
 import { askForLocation, useSharing } from '../../../location/sharing';
@@ -61,4 +61,15 @@ export function LocationBlocked(): ReactElement | null {
       </Row>
     </Callout>
   );
+}
+
+/** Says that riders can see the bus only while they really can. */
+export function SharingBadge(): ReactElement {
+  const t = useText(messages);
+  const offline = useConnection() === 'offline';
+  const fixAtMs = useSharing((state) => state.fix?.atMs ?? 0);
+  if (useNow() - fixAtMs > signalLostAfterS * 1000)
+    return <Badge color="warning" icon="locate" label={t('finding')} />;
+  if (offline) return <Badge color="secondary" icon="save" label={t('recording')} />;
+  return <Badge color="success" icon="radio" label={t('sharing')} />;
 }
