@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   companiesApi,
+  examplePlanSettings,
   linesApi,
   longestWalkM,
   partnersApi,
@@ -11,7 +12,7 @@ import {
 import type { Page } from 'playwright-core';
 import { describeInBrowser } from './support/stage';
 
-const roster = process.env.ROSTER ?? join(__dirname, '../samples/cairo-office-30.csv');
+const roster = join(__dirname, '../samples/cairo-office-30.csv');
 
 describeInBrowser('the planning studio', (stage) => {
   let admin, siteId: string;
@@ -43,6 +44,9 @@ describeInBrowser('the planning studio', (stage) => {
     });
     const place = { lat: 30.0735, lng: 31.0175, label: 'Smart Village' };
     siteId = (await admin.call(sitesApi.create, { body: { name: 'Smart Village', place } })).id;
+    // Long enough that the test stops the search itself, however slow the machine.
+    const body = { ...examplePlanSettings, searchS: 300 };
+    await admin.call(plansApi.saveSettings, { params: { siteId }, body });
   });
 
   it('acceptance check 11: 30 imported staff get proposed lines, with every walk at most 800 m', async () => {

@@ -36,7 +36,7 @@ export class Joiners {
     query: PageQuery,
   ): Promise<Page<Joiner> & { runningLines: number }> {
     const city = this.cities.get((await this.ownSites.get(actor, siteId)).company.city);
-    const { maxWalkM } = (await this.facts.settings(siteId)).settings;
+    const { maxWalkM } = (await this.facts.settings(siteId, actor.language)).settings;
     const lines = await this.facts.runningLines(siteId);
     if (lines.length === 0) return { items: [], total: 0, runningLines: 0 };
     const sittings = new Map(
@@ -79,7 +79,7 @@ export class Joiners {
           where: { id: staffId, siteId, leavesOn: null },
         }),
       );
-      const { maxWalkM } = (await this.facts.settings(siteId)).settings;
+      const { maxWalkM } = (await this.facts.settings(siteId, actor.language)).settings;
       const offers = offersFor(
         this.cities.get(site.company.city),
         person,

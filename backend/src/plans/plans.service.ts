@@ -44,7 +44,7 @@ export class PlansService {
     siteId: string,
   ): Promise<{ settings: PlanSettings; isExample: boolean }> {
     await this.ownSites.get(actor, siteId);
-    return this.facts.settings(siteId);
+    return this.facts.settings(siteId, actor.language);
   }
 
   async saveSettings(actor: Actor, siteId: string, settings: PlanSettings): Promise<void> {
@@ -104,7 +104,7 @@ export class PlansService {
         : null;
       const base = source
         ? inputsOf(source).settings
-        : (await this.facts.settings(siteId)).settings;
+        : (await this.facts.settings(siteId, actor.language)).settings;
       const limits = {
         maxWalkM: dto.maxWalkM ?? base.maxWalkM,
         maxRideMin: dto.maxRideMin ?? base.maxRideMin,

@@ -1,5 +1,5 @@
-import { clockToMinute, examplePlanSettings, minuteToClock } from '@fleet/contracts';
-import type { PlanInputs, PlanSettings, Sitting } from '@fleet/contracts';
+import { clockToMinute, examplePlanSettingsIn, minuteToClock } from '@fleet/contracts';
+import type { Language, PlanInputs, PlanSettings, Sitting } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { byId, groupBy, idsOf, minBy } from '../common/collections';
@@ -40,9 +40,15 @@ export class SiteFacts {
     private readonly clock: Clock,
   ) {}
 
-  async settings(siteId: string): Promise<{ settings: PlanSettings; isExample: boolean }> {
+  async settings(
+    siteId: string,
+    language: Language,
+  ): Promise<{ settings: PlanSettings; isExample: boolean }> {
     const row = await this.prisma.db.sitePlanSettings.findUnique({ where: { siteId } });
-    return { settings: row ? fromJson(row.settings) : examplePlanSettings, isExample: !row };
+    return {
+      settings: row ? fromJson(row.settings) : examplePlanSettingsIn(language),
+      isExample: !row,
+    };
   }
 
   async inputs(site: FullSite, settings: PlanSettings): Promise<PlanInputs> {

@@ -16,7 +16,7 @@ export interface CandidateStops {
 }
 
 /** The travel tables grow with the square of this. */
-const MOST_STOPS = 2400;
+const MOST_STOPS = 2000;
 const KERB_SEARCH_M = 150;
 
 export const kerbKey = ({ lat, lng }: LatLng): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;

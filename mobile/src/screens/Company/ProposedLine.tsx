@@ -1,6 +1,5 @@
 import { useFormat, useText, words } from '@fleet/client';
 import {
-  longestRideS,
   longestWalkM,
   wholePounds,
   type PlanDetail,
@@ -49,7 +48,7 @@ export function ProposedLine({ plan, line, isOpen, onPress }: Props): ReactEleme
       <Text variant="detail" color="secondary">
         {[
           format.ltr(`${toSite.stops[0].time}–${toSite.siteTime}`),
-          format.duration(longestRideS(line)),
+          t('rideHome', { ride: format.duration(line.toHome.rideS) }),
           walk(longestWalkM(line)),
           format.money(wholePounds(line.dayPiastres)),
         ].join(' · ')}

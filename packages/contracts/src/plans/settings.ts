@@ -1,3 +1,4 @@
+import type { Language } from '../common';
 import type { PlanSettings } from './plan.types';
 
 export const LONGEST_WALK_M = 800;
@@ -23,3 +24,13 @@ export const examplePlanSettings: PlanSettings = {
   preferredStops: [],
   forbiddenStops: [],
 };
+
+const arabicVehicleNames = ['سيدان', 'سيارة عائلية', 'ميكروباص', 'ميني باص', 'كوستر', 'أتوبيس'];
+
+export function examplePlanSettingsIn(language: Language): PlanSettings {
+  const vehicleTypes = examplePlanSettings.vehicleTypes.map((type, index) => ({
+    ...type,
+    name: language === 'ar' ? arabicVehicleNames[index] : type.name,
+  }));
+  return { ...examplePlanSettings, vehicleTypes };
+}

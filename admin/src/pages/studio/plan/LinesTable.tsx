@@ -125,7 +125,7 @@ export function LinesTable({
             title: t('longestRide'),
             cell: (line) => (
               <TwoLines
-                main={format.duration(longestRideS(line))}
+                main={`${format.duration(longestRideS(line))} · ${word(line.toHome.rideS > line.toSite.rideS ? 'toHome' : 'toSite')}`}
                 detail={t('walkHint', { walk: format.distance(longestWalkM(line)) })}
               />
             ),

@@ -148,6 +148,7 @@ export function PeopleTable({
         columns={[
           {
             title: t('name'),
+            width: 200,
             cell: ({ name, staffNo, phone }) => (
               <TwoLines
                 main={name}
