@@ -63,7 +63,7 @@ export function Inbox(): ReactNode {
 
   return (
     <>
-      <Indicator label={unread} maxValue={99} disabled={!unread} size={16} offset={4} color="red">
+      <Indicator label={unread} maxValue={99} disabled={!unread} size={16} offset={7} color="red">
         <ActionIcon
           variant="subtle"
           color="gray"

@@ -1,6 +1,6 @@
 import { useEndpoint, useText } from '@fleet/client';
 import { citiesApi } from '@fleet/contracts';
-import { Box, Text } from '@mantine/core';
+import { Box, Center, Loader, Text } from '@mantine/core';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { colors, mapColors } from '../../theme';
 import { Boundary } from '../Boundary';
@@ -25,7 +25,13 @@ export function MapView({ height = 420, ...props }: MapViewProps): ReactNode {
       style={{ overflow: 'hidden', isolation: 'isolate' }}
     >
       <Boundary fallback={<EmptyState title={t('mapFailed')} hint={t('mapFailedHint')} />}>
-        <Suspense>
+        <Suspense
+          fallback={
+            <Center h="100%">
+              <Loader size="sm" color="gray" />
+            </Center>
+          }
+        >
           <MapCanvas {...props} />
         </Suspense>
       </Boundary>

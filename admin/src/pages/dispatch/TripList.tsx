@@ -29,6 +29,7 @@ function TripRow({
     trip.serviceDate !== date && format.day(trip.serviceDate),
     direction && word(direction),
     trip.driverName,
+    trip.note,
     stop && t(position.atStop ? 'atStop' : 'next', { stop: format.name(stop) }),
   ];
   return (
@@ -48,13 +49,17 @@ function TripRow({
       <Group component="span" gap={6}>
         <TripPills trip={trip} />
         <Text component="span" size="xs" c="dimmed" ms="auto">
-          {trip.simulated && `${t('simulated')} · `}
+          {trip.simulated && (
+            <Box component="span" me="xs">
+              {t('simulated')}
+            </Box>
+          )}
           {trip.startedAt ? (
             <Ltr>
               {trip.boarded} / {trip.expected}
             </Ltr>
           ) : (
-            word('riders', { count: trip.expected })
+            trip.state === 'scheduled' && word('riders', { count: trip.expected })
           )}
         </Text>
       </Group>

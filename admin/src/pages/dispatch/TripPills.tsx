@@ -7,6 +7,13 @@ import type { LiveTrip } from './useLiveBoard';
 
 const grave: AlertKind[] = ['breakdown', 'endRefused', 'notStarted', 'silent', 'speeding'];
 
+const stateTones = {
+  scheduled: 'info',
+  started: 'success',
+  completed: 'neutral',
+  cancelled: 'neutral',
+} as const;
+
 export const toneOf = (alert: AlertKind): 'danger' | 'warning' =>
   grave.includes(alert) ? 'danger' : 'warning';
 
@@ -28,20 +35,8 @@ export function TripPills({ trip }: { trip: LiveTrip }): ReactNode {
     return (
       <StatusPill tone="warning">{t('delayed', { time: format.duration(delayS) })}</StatusPill>
     );
-  return (
-    <StatusPill
-      tone={
-        (
-          {
-            scheduled: 'info',
-            started: 'success',
-            completed: 'neutral',
-            cancelled: 'neutral',
-          } as const
-        )[state]
-      }
-    >
-      {t(state === 'started' && (!position || trip.issues.length > 0) ? 'running' : state)}
-    </StatusPill>
-  );
+  // Green is for a trip that is known to be on time, with nothing wrong.
+  if (state === 'started' && (!position || trip.issues.length > 0))
+    return <StatusPill tone="info">{t('running')}</StatusPill>;
+  return <StatusPill tone={stateTones[state]}>{t(state)}</StatusPill>;
 }

@@ -73,27 +73,40 @@ function EntryRow({ entry }: { entry: CalendarEntry }): ReactNode {
   );
 }
 
-function Suggestions({ onPick }: { onPick: (draft: EntryDraft) => void }): ReactNode {
+function Suggestions({
+  entries,
+  onPick,
+}: {
+  entries: CalendarEntry[];
+  onPick: (draft: EntryDraft) => void;
+}): ReactNode {
   const t = useText(calendarMessages);
   const format = useFormat();
+  const isHoliday = (date: string): boolean =>
+    entries.some(
+      ({ kind, fromDate, toDate }) => kind === 'holiday' && fromDate <= date && date <= toDate,
+    );
   return (
     <Section title={t('suggestions')} hint={t('suggestionsHint')}>
       <Loaded query={useEndpoint(calendarApi.suggest)}>
         {(holidays) => (
           <Stack gap="xs">
-            {holidays.slice(0, 5).map(({ date, name }) => (
-              <Group key={date + name.en} justify="space-between" wrap="nowrap">
-                <TwoLines main={format.name(name)} detail={format.date(date)} />
-                <Button
-                  size="xs"
-                  variant="default"
-                  flex="none"
-                  onClick={() => onPick({ date, name: format.name(name) })}
-                >
-                  {t('addShort')}
-                </Button>
-              </Group>
-            ))}
+            {holidays
+              .filter(({ date }) => !isHoliday(date))
+              .slice(0, 5)
+              .map(({ date, name }) => (
+                <Group key={date + name.en} justify="space-between" wrap="nowrap">
+                  <TwoLines main={format.name(name)} detail={format.date(date)} />
+                  <Button
+                    size="xs"
+                    variant="default"
+                    flex="none"
+                    onClick={() => onPick({ date, name: format.name(name) })}
+                  >
+                    {t('addShort')}
+                  </Button>
+                </Group>
+              ))}
           </Stack>
         )}
       </Loaded>
@@ -143,7 +156,7 @@ export function CalendarPage(): ReactNode {
                       ))}
                     </Stack>
                   </Section>
-                  {mayEdit && <Suggestions onPick={setDraft} />}
+                  {mayEdit && <Suggestions entries={entries} onPick={setDraft} />}
                 </Stack>
               </Grid.Col>
             </Grid>
