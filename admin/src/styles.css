@@ -7,6 +7,7 @@ body {
 }
 
 .mantine-Checkbox-input:not(:checked, [data-indeterminate]),
+.mantine-Radio-radio:not(:checked),
 .mantine-Timeline-itemBullet:not([data-active]) {
   border-color: var(--mantine-color-dark-3);
 }

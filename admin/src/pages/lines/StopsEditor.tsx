@@ -30,7 +30,7 @@ export function StopsEditor({
   const format = useFormat();
   const client = useClient();
   const form = useFormContext<RouteStopsDto>();
-  const { fields, append, remove, swap } = useFieldArray<RouteStopsDto, 'stops', 'key'>({
+  const { fields, insert, remove, swap } = useFieldArray<RouteStopsDto, 'stops', 'key'>({
     name: 'stops',
     keyName: 'key',
   });
@@ -52,8 +52,10 @@ export function StopsEditor({
     return served;
   }
   function add({ lat, lng }: LatLng, label: string): void {
-    if (stops.length < maxStops && accepts({ lat, lng }))
-      append({ lat, lng, label }, { shouldFocus: false });
+    if (stops.length >= maxStops || !accepts({ lat, lng })) return;
+    // A saved stop at the end is the line's destination, and stays there.
+    const index = stops.length - (stops.at(-1)?.id ? 1 : 0);
+    insert(index, { lat, lng, label }, { shouldFocus: false });
   }
   function addAt(point: LatLng): void {
     add(point, t('newStop'));
