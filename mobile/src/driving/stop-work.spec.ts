@@ -16,7 +16,12 @@ const mark = (index, status) =>
 const after = (...entries) => applyQueued([trip], entries)[0];
 const northOfFirstStop = (metres, accuracy = 10) =>
   toFix(
-    { latitude: trip.stops[0].lat + metres / 111_195, longitude: trip.stops[0].lng, accuracy },
+    {
+      latitude: trip.stops[0].lat + metres / 111_195,
+      longitude: trip.stops[0].lng,
+      speed: 8,
+      accuracy,
+    },
     0,
   );
 

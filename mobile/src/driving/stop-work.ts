@@ -61,6 +61,6 @@ export function detectStopEvent(trip: DriverTrip, fix: Fix): 'arrived' | 'left' 
   const awayM = straightM(fix, currentStop(trip));
   const { step } = nextStep(trip);
   if (step === 'arrive' && awayM <= stopRadiusM) return 'arrived';
-  const isDrivingOff = awayM > leftBeyondM && (fix.speedKmh ?? Infinity) > walkingKmh;
+  const isDrivingOff = awayM > leftBeyondM && (fix.speedKmh ?? 0) > walkingKmh;
   return step === 'leave' && isDrivingOff ? 'left' : undefined;
 }

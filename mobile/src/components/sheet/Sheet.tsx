@@ -1,8 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { type SheetProps, sheetStyles } from './shared';
+import { type SheetProps, sheetStyles, useScrollReset } from './shared';
 
 export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElement {
+  const scroller = useScrollReset<BottomSheetScrollViewMethods>(scrollKey);
   return (
     <BottomSheet
       index={1}
@@ -13,7 +17,7 @@ export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElemen
       backgroundStyle={sheetStyles.sheet}
       handleIndicatorStyle={sheetStyles.handle}
     >
-      <BottomSheetScrollView key={scrollKey} contentContainerStyle={sheetStyles.content}>
+      <BottomSheetScrollView ref={scroller} contentContainerStyle={sheetStyles.content}>
         {children}
       </BottomSheetScrollView>
     </BottomSheet>

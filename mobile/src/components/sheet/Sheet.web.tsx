@@ -3,7 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Tappable } from '../layout';
 import { messages } from '../messages';
-import { type SheetProps, sheetStyles } from './shared';
+import { type SheetProps, sheetStyles, useScrollReset } from './shared';
 
 const dragSlop = 24;
 const eased = { transitionProperty: 'height', transitionDuration: '200ms' } as ViewStyle;
@@ -14,6 +14,7 @@ export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElemen
   const t = useText(messages);
   const [level, setLevel] = useState(1);
   const touchedAtY = useRef(0);
+  const scroller = useScrollReset<ScrollView>(scrollKey);
   const isTall = level === 2;
   const swipe = (toY: number): void => {
     const rise = touchedAtY.current - toY;
@@ -30,7 +31,7 @@ export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElemen
       >
         <View style={sheetStyles.handle} />
       </Tappable>
-      <ScrollView key={scrollKey} contentContainerStyle={sheetStyles.content}>
+      <ScrollView ref={scroller} contentContainerStyle={sheetStyles.content}>
         {children}
       </ScrollView>
     </View>

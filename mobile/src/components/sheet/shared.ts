@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../theme';
 
@@ -8,6 +8,15 @@ export interface SheetProps {
   /** The content goes back to its top when this changes. */
   scrollKey?: string;
   children: ReactNode;
+}
+
+/** Scrolls, and does not remount: the content may hold an open dialog with typed text. */
+export function useScrollReset<Scroller extends { scrollTo(to: { y: number }): void }>(
+  scrollKey: string | undefined,
+): RefObject<Scroller | null> {
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [scrollKey]);
+  return scroller;
 }
 
 export const sheetStyles = StyleSheet.create({

@@ -116,6 +116,16 @@ it('boards everyone in one tap, undoes it, and records a cash fare', async () =>
   expect(server.bodiesOf(paymentsApi.collectFare)).toMatchObject([{ seatId: payer.memberRef }]);
 });
 
+it('keeps an open dialog and its text when the bus moves on to the next stop', async () => {
+  const trip = await openPanel(aTrip({ state: 'started', passengers: [] }));
+  await press('I am at the stop');
+  await press('Add a walk-on');
+  await type('First name (optional)', 'Nour');
+  await act(() => phone.report({ latitude: trip.stops[0].lat - 0.003, longitude: 31.3, speed: 8 }));
+  await screen.findByText('Next stop · 2 of 3', { includeHiddenElements: true });
+  expect(screen.getByLabelText('First name (optional)')).toHaveDisplayValue('Nour');
+});
+
 it('refuses a message over 500 characters without losing it', async () => {
   await openPanel();
   await press('Chat');
