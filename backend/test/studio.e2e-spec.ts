@@ -21,7 +21,7 @@ beforeAll(async () => {
 afterAll(() => app.close());
 
 /** Ten people in two neighbourhoods, imported through the API. */
-async function addRoster(shiftOf = (_: number) => '8-4') {
+async function addRoster(shiftOf: (row: number) => string = () => '8-4') {
   const parties = await addOrganisations(app);
   const { admin } = parties;
   const place = { lat: 30.0735, lng: 31.0175, label: 'Smart Village' };

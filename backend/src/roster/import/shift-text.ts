@@ -11,7 +11,7 @@ export interface ShiftReading {
 }
 
 const NOON_MIN = 12 * 60;
-const MERIDIEM = String.raw`a\.?m\.?|p\.?m\.?|صباح[اًأ]*|مساء[اً]*|ظهر[اً]*|عصر[اً]*|ص|م`;
+const MERIDIEM = String.raw`a\.?m\.?|p\.?m\.?|(?:صباح|مساء|ظهر|عصر)[\u064bاأ]*|ص|م`;
 const TIME = String.raw`(\d{1,2})(?:[:.٫]?(\d\d)(?::00)?)? ?(${MERIDIEM})?`;
 const RANGE = new RegExp(
   String.raw`(?<![\d:])(?:(?:from|من) )?${TIME} ?(?:[-‐-―−~:]|to|till|until|[إا]ل[ىي]|حت[ىي]|لـ?) ?${TIME}(?![\d:\p{L}])`,
