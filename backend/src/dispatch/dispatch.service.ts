@@ -16,7 +16,7 @@ import { namesOf } from '../lines/line-rows';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { onTheList } from '../trips/trip-access';
-import { toLocationUpdate } from '../trips/trip-reader';
+import { toLocationUpdate } from '../trips/trip-views';
 import { toSummary } from '../trips/trip-rows';
 
 const openIssuesKeptDays = 7;

@@ -23,7 +23,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { exportTable } from '../spreadsheets/export-table';
 import { summariseTrack } from '../tracking/clean-track';
 import { TrackService } from '../tracking/track.service';
-import { TripReader } from '../trips/trip-reader';
+import { PassengerLists } from '../trips/passenger-lists';
 import { toSummary } from '../trips/trip-rows';
 
 const maxExported = 100_000;
@@ -90,7 +90,7 @@ export class HistoryService {
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
     private readonly parties: LineParties,
-    private readonly reader: TripReader,
+    private readonly lists: PassengerLists,
     private readonly tracks: TrackService,
   ) {}
 
@@ -126,7 +126,7 @@ export class HistoryService {
   }
 
   async replay(actor: Actor, id: string): Promise<TripReplay> {
-    const view = await this.reader.inspect(actor, id);
+    const view = await this.lists.inspect(actor, id);
     const trip = await this.prisma.db.trip.findUniqueOrThrow({ where: { id } });
     const fixes = await this.tracks.read(trip);
     const points = fixes.map(({ atMs, lat, lng, speedKmh, heading }) => ({

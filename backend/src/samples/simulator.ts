@@ -22,7 +22,7 @@ import { idsOf } from '../common/collections';
 import type { Line, User } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
 import { type ExtraRun, TripMaker } from '../trips/trip-maker';
-import { TripReader } from '../trips/trip-reader';
+import { PassengerLists } from '../trips/passenger-lists';
 import {
   loopDriverContact,
   reliefDriverContact,
@@ -49,7 +49,7 @@ export class Simulator implements OnModuleDestroy {
     private readonly clock: Clock,
     private readonly sessions: SessionsService,
     private readonly maker: TripMaker,
-    private readonly reader: TripReader,
+    private readonly lists: PassengerLists,
   ) {}
 
   start(url: string, { withHistory }: { withHistory: boolean }): void {
@@ -197,7 +197,7 @@ export class Simulator implements OnModuleDestroy {
           forMembers: true,
           simulated: true,
         });
-        const trip: DriverTrip = await this.reader.getWithPassengers(id);
+        const trip: DriverTrip = await this.lists.getWithPassengers(id);
         await driveTrip(await this.signIn(relief), trip, 0, Infinity);
       }
     }

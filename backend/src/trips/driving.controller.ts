@@ -3,14 +3,14 @@ import { Controller } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { type Call, Handles } from '../http/handles.decorator';
 import { TripMarks } from './trip-marks';
-import { TripReader } from './trip-reader';
+import { PassengerLists } from './passenger-lists';
 import { TripRunning } from './trip-running';
 
 @Controller()
 export class DrivingController {
   constructor(
     private readonly clock: Clock,
-    private readonly reader: TripReader,
+    private readonly lists: PassengerLists,
     private readonly running: TripRunning,
     private readonly marks: TripMarks,
   ) {}
@@ -20,7 +20,7 @@ export class DrivingController {
     actor,
   }: Call<typeof drivingApi.trips>): Promise<ResultOf<typeof drivingApi.trips>> {
     return {
-      trips: await this.reader.listForDriver(actor.id),
+      trips: await this.lists.listForDriver(actor.id),
       serverTime: this.clock.now().toISOString(),
     };
   }

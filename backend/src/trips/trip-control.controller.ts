@@ -2,18 +2,18 @@ import { type DriverTrip, type ResultOf, tripControlApi } from '@fleet/contracts
 import { Controller } from '@nestjs/common';
 import { type Call, Handles } from '../http/handles.decorator';
 import { TripControl } from './trip-control';
-import { TripReader } from './trip-reader';
+import { PassengerLists } from './passenger-lists';
 
 @Controller()
 export class TripControlController {
   constructor(
-    private readonly reader: TripReader,
+    private readonly lists: PassengerLists,
     private readonly control: TripControl,
   ) {}
 
   @Handles(tripControlApi.inspect)
   inspect({ actor, params }: Call<typeof tripControlApi.inspect>): Promise<DriverTrip> {
-    return this.reader.inspect(actor, params.id);
+    return this.lists.inspect(actor, params.id);
   }
 
   @Handles(tripControlApi.swap)

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
 import { LinesModule } from '../lines/lines.module';
 import { DrivingController } from './driving.controller';
+import { PassengerLists } from './passenger-lists';
 import { TripAccess } from './trip-access';
 import { TripActions } from './trip-actions';
 import { TripControlController } from './trip-control.controller';
@@ -27,11 +28,12 @@ import { TripsController } from './trips.controller';
     TripMaker,
     TripMarks,
     TripNews,
+    PassengerLists,
     TripReader,
     TripRunning,
     TripSchedule,
     TripStore,
   ],
-  exports: [TripAccess, TripMaker, TripNews, TripReader, TripRunning, TripStore],
+  exports: [PassengerLists, TripAccess, TripMaker, TripNews, TripRunning, TripStore],
 })
 export class TripsModule {}
