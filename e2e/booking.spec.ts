@@ -188,7 +188,7 @@ describeInBrowser('seat booking', (stage) => {
         permissions: ['geolocation'],
       });
       await tap(cab, t.driver);
-      await tap(cab, /Express/);
+      await tap(cab, new RegExp(t.oneRider));
       await tap(cab, t.scan);
       await cab.context().setOffline(true);
       for (const [typed, verdict] of [
@@ -245,7 +245,6 @@ describeInBrowser('seat booking', (stage) => {
         language,
       });
       await desk.getByRole('cell', { name: '05:00' }).waitFor();
-      await desk.waitForLoadState('networkidle');
       await shoot(desk, 'demand');
     });
   });
