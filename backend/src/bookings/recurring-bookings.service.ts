@@ -17,8 +17,7 @@ import { Events } from '../common/events';
 import type { RecurringBooking } from '../generated/prisma/client';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
-import { SeatLedger } from '../seats/seat-ledger';
-import { accountDeleted } from '../users/user-events';
+import { SeatLedger, seatsErased } from '../seats/seat-ledger';
 import { BookingReader } from './booking-reader.service';
 import { isLateToCancel } from './booking-rows';
 import type { Rider } from './passage-sql';
@@ -47,8 +46,8 @@ export class RecurringBookings implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(accountDeleted, ({ userId }) =>
-      this.prisma.db.recurringBooking.deleteMany({ where: { userId } }),
+    this.events.on(seatsErased, (who) =>
+      this.prisma.db.recurringBooking.deleteMany({ where: who }),
     );
   }
 

@@ -79,14 +79,13 @@ function ScanPassDialog({
         code
         ltr
         label={t('typeCode')}
-        placeholder="••••••"
+        placeholder="A1B2C3"
         maxLength={8}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => check(typed)}
       />
       <Button kind="driver" label={t('check')} disabled={!typed} onPress={() => check(typed)} />
-      <Button kind="quiet" label={t('close')} onPress={onClose} />
     </Dialog>
   );
 }

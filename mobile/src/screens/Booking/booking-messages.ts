@@ -64,7 +64,6 @@ export const bookingMessages = defineMessages({
     unreadable: 'This is not a boarding pass',
     takeCash: 'Took %{fare} in cash',
     cashTaken: 'Cash recorded',
-    close: 'Close',
   },
   ar: {
     held: 'المقعد مؤكد',
@@ -136,6 +135,5 @@ export const bookingMessages = defineMessages({
     unreadable: 'هذه ليست تذكرة ركوب',
     takeCash: 'استلمت %{fare} نقدًا',
     cashTaken: 'تم تسجيل الأجرة',
-    close: 'إغلاق',
   },
 });
