@@ -168,7 +168,7 @@ describeInBrowser('other services', (stage) => {
     for (const person of [salma, mona])
       await person.call(companyRequestsApi.create, { body: { code } });
     for (const { id } of (await admin.call(companyRequestsApi.list, { query: {} })).items)
-      await admin.call(companyRequestsApi.accept, { params: { id }, body: {} });
+      await admin.call(companyRequestsApi.answer, { params: { id }, body: { accept: true } });
     await mona.call(carShareApi.save, {
       body: {
         home: roxy,
