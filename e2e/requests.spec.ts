@@ -150,7 +150,8 @@ describeInBrowser('other services', (stage) => {
     await button(desk, 'Send offer').click();
     await button(phone, 'Accept').click();
     await inDialog(phone, 'Accept').click();
-    await shown(desk, 'Accepted').waitFor();
+    await shown(phone, /^Accepted$/).waitFor();
+    await desk.getByRole('row', { name: /Accepted/ }).waitFor();
     expect(await desk.getByRole('row').last().innerText()).toContain('720,000');
   });
 

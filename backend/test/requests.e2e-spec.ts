@@ -99,7 +99,7 @@ it("estimates from road km at the operator's rates, and makes one request of a r
   const points = [pickup, dropoff].map(({ lat, lng }) => ({ lat, lng }));
   const road = await rider.call(citiesApi.route, { params: { city: 'cairo' }, body: { points } });
   expect(first.distanceM / road.distanceM).toBeCloseTo(1, 1);
-  expect(first.estimatePiastres).toBe(50_00 + first.distanceM);
+  expect(first.estimatePiastres).toBe(50_00 + Math.round(first.distanceM / 100) * 100);
 });
 
 it('runs as a trip, and leaves a payment to be recorded', async () => {

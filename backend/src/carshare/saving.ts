@@ -1,5 +1,5 @@
 import type { TravelTable } from '@fleet/city';
-import { type CarShareSaving, sumOf } from '@fleet/contracts';
+import { type CarShareSaving, sumOf, toWholePounds } from '@fleet/contracts';
 import { minBy } from '../common/collections';
 
 /** Made up, and shown as an example until a company sets its own. */
@@ -54,7 +54,7 @@ export function estimateSaving(
   const savedM = Math.max(0, Math.min(soloM - sharedM, soloM * highestShownShare));
   const kmPiastres = ownKmPiastres ?? exampleKmPiastres;
   return {
-    monthPiastres: Math.round((savedM / 1000) * workDaysAMonth * kmPiastres),
+    monthPiastres: toWholePounds((savedM / 1000) * workDaysAMonth * kmPiastres),
     share: soloM > 0 ? savedM / soloM : 0,
     exampleRate: ownKmPiastres === null,
   };

@@ -2,6 +2,7 @@ import { useAction, useEndpoint, useFormat, useText, words } from '@fleet/client
 import {
   type RequestView,
   cancellableRequestStates,
+  endedRequestStates,
   requestStateLabels,
   requestSteps,
   requestsApi,
@@ -66,7 +67,7 @@ function RequestStatus({ request }: { request: RequestView }): ReactElement {
           onPress={() => confirm.mutate({ params, body: { pricePiastres } })}
         />
       ) : null}
-      {trip && state !== 'completed' && (
+      {trip && (
         <Button
           icon="navigate"
           label={t('track')}
@@ -86,7 +87,7 @@ function RequestStatus({ request }: { request: RequestView }): ReactElement {
       badge={word(request.category)}
       accent="requests"
       actions={<ChatButton round threadId={id} title={request.dropoff.label} />}
-      footer={footer}
+      footer={!endedRequestStates.includes(state) && footer}
     >
       {trip && (
         <Card compact>

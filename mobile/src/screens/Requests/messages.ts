@@ -66,7 +66,7 @@ export const messages = defineMessages({
     fee: 'رسوم الإلغاء',
     distance: 'المسافة',
     'next.submitted': 'نجهّز لك السعر.',
-    'next.quoted': 'أكّد السعر قبل %{until}.',
+    'next.quoted': 'آخر موعد لتأكيد السعر: %{until}.',
     'next.confirmed': 'نبحث لك عن مركبة وسائق.',
     'next.assigned': 'تم حجز المركبة والسائق.',
     'next.in_progress': 'بدأت رحلتك.',

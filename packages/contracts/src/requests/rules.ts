@@ -39,8 +39,11 @@ export interface RequestRate {
 export const carriesCargo = (category: VehicleCategory): boolean =>
   category === 'pickupTruck' || category === 'truck';
 
+/** For estimates, where piastres would claim a precision that they lack. */
+export const toWholePounds = (piastres: number): number => Math.round(piastres / 100) * 100;
+
 export const estimateFare = (rate: RequestRate, distanceM: number): number =>
-  rate.basePiastres + Math.round((rate.kmPiastres * distanceM) / 1000);
+  toWholePounds(rate.basePiastres + (rate.kmPiastres * distanceM) / 1000);
 
 interface Wish {
   category: VehicleCategory;
