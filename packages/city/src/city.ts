@@ -71,6 +71,8 @@ export interface Gazetteer {
 /** One city's map. The bundled outline and a street pack both stand behind this interface. */
 export interface City extends Gazetteer {
   readonly info: CityInfo;
+  /** False on the outline and far from a pack's roads, where distances are estimates. */
+  hasStreetsAt(point: LatLng): boolean;
   route(from: LatLng, to: LatLng, band: TimeBand): Route;
   table(points: LatLng[], band: TimeBand): TravelTable;
   /** Metres on foot to each target, or null past the limit. */

@@ -1,12 +1,15 @@
-import type { City, CityName, Names } from './city';
+import type { City, CityName, LatLng, Names } from './city';
+import { withOutlineBeyond } from './driving/beyond-pack';
 import { Router } from './driving/router';
 import { openGazetteer } from './gazetteer';
+import { inBothLanguages } from './names';
 import { outlines } from './outline';
 import { compileOutline } from './pack/compile-outline';
 import { packPath, readPackFile } from './pack/pack-file';
 import { encodePack } from './pack/pack-format';
 import { openSections, openTerrain } from './pack/sections';
 import type { Point } from './plane';
+import { DRIVABLE } from './road-map';
 import { resolveSpeeds, type Speeds, type SpeedSettings } from './speeds';
 import { TileSource } from './tiles/tile-source';
 import { OutlineFooting } from './walking/outline-footing';
@@ -26,6 +29,9 @@ export interface CityHandle {
   speeds: Speeds;
 }
 
+/** A point further than this from every road of a pack is outside what its extract covered. */
+const PACK_REACH_M = 2000;
+
 const handles = new WeakMap<City, CityHandle>();
 
 function lazily<Value>(make: () => Value): () => Value {
@@ -40,19 +46,25 @@ export function adoptCity(handle: CityHandle): City {
   const { plane } = terrain;
   const gazetteer = lazily(() => openGazetteer(sections.gazetteer));
   const router = lazily(() => new Router(terrain, sections.driving.arrays, handle.speeds));
-  const tiles = lazily(() => new TileSource(terrain));
+  const tiles = lazily(() => new TileSource(terrain, sections.tiles?.arrays));
   const walker = lazily(() => {
     const describe = ({ x, y }: Point): Names => gazetteer().describe(plane.unproject(x, y));
     const Footing = terrain.isOutline ? OutlineFooting : StreetFooting;
     return new Walker(plane, new Footing(terrain, describe));
   });
+  const hasStreetsAt = (point: LatLng): boolean =>
+    !terrain.isOutline &&
+    terrain.streets.snap(plane.project(point), DRIVABLE, PACK_REACH_M) !== undefined;
+  const outline = terrain.isOutline
+    ? router
+    : lazily(() => openCity(sections.info.json.city, { speeds: handle.speeds }));
   const city: City = {
     info: sections.info.json,
     geocode: (address) => gazetteer().geocode(address),
     search: (text, options) => gazetteer().search(text, options),
     describe: (point) => gazetteer().describe(point),
-    route: (from, to, band) => router().route(from, to, band),
-    table: (points, band) => router().table(points, band),
+    hasStreetsAt,
+    ...withOutlineBeyond(router, outline, hasStreetsAt),
     walk: (from, targets, limitM) => walker().walk(from, targets, limitM),
     stopOptions: (homes, { maxWalkM, maxStops }) => walker().stopOptions(homes, maxWalkM, maxStops),
     kerbsNear: (point, limitM) => walker().kerbsNear(point, limitM),
@@ -68,6 +80,13 @@ export function openCity(city: CityName, { packDir, speeds }: OpenOptions = {}):
   const path = packDir === undefined ? null : packPath(packDir, city);
   const buffer = (path && readPackFile(path)) || encodePack(compileOutline(city, outlines[city]));
   return adoptCity({ name: path ?? city, buffer, speeds: resolveSpeeds(speeds) });
+}
+
+/** The towns and districts that a city's pack does not reach. */
+export function listUnmappedAreas(city: City): Names[] {
+  return outlines[city.info.city].places
+    .filter((place) => place.kind !== 'landmark' && !city.hasStreetsAt(place))
+    .map(({ name }) => inBothLanguages(name));
 }
 
 export function shareCity(city: City): CityHandle {

@@ -1,6 +1,7 @@
 import type { Names } from '../city';
-import { crossesRay, gapM, segmentGapM, type Spot } from './plane';
+import { gapM, type Spot } from './plane';
 import { KINDS, type GazetteerArrays, type GazetteerText, type Kind } from './section';
+import { SegmentRuns } from './segment-runs';
 
 /** How far from its point or line a name still applies. */
 export const REACH_M: Record<Kind, number> = {
@@ -14,13 +15,19 @@ export const REACH_M: Record<Kind, number> = {
 
 /** Reads a section's columns as entries. */
 export class Atlas {
+  /** By skeleton: where its forms start. */
+  readonly firstForm = new Map<string, number>();
   private readonly extents: Float32Array;
+  private readonly lines = new Map<number, SegmentRuns>();
 
   constructor(
     readonly arrays: GazetteerArrays,
     readonly text: GazetteerText,
   ) {
     this.extents = new Float32Array(arrays.kind.length);
+    text.skeletons.forEach((key, form) => {
+      if (key !== text.skeletons[form - 1]) this.firstForm.set(key, form);
+    });
   }
 
   kind(entry: number): Kind {
@@ -45,14 +52,23 @@ export class Atlas {
     return spots;
   }
 
-  houses(entry: number): { number: number; spot: Spot; doubtM: number }[] {
+  /** Every house of that number or, if there is none, the nearest number on its side of the street. */
+  housesLike(entry: number, wanted: number): { number: number; spot: Spot; doubtM: number }[] {
     const { houseStart, houseNumber, houseSpot, houseDoubtM } = this.arrays;
-    const houses = [];
+    let nearest: number[] = [];
+    let least = Infinity;
     for (let i = houseStart[entry]; i < houseStart[entry + 1]; i++) {
-      const spot = { x: houseSpot[2 * i], y: houseSpot[2 * i + 1] };
-      houses.push({ number: houseNumber[i], spot, doubtM: houseDoubtM[i] });
+      const difference = Math.abs(houseNumber[i] - wanted);
+      const apart = difference + (difference % 2) * 4;
+      if (apart < least) nearest = [i];
+      else if (apart === 0) nearest.push(i);
+      least = Math.min(least, apart);
     }
-    return houses;
+    return nearest.map((i) => ({
+      number: houseNumber[i],
+      spot: { x: houseSpot[2 * i], y: houseSpot[2 * i + 1] },
+      doubtM: houseDoubtM[i],
+    }));
   }
 
   /** How far an entry's line reaches from its centre. */
@@ -67,23 +83,26 @@ export class Atlas {
     return this.extents[entry];
   }
 
-  private contains(boundary: number, spot: Spot): boolean {
-    const { segmentStart, segments } = this.arrays;
-    let inside = false;
-    for (let i = segmentStart[boundary]; i < segmentStart[boundary + 1]; i++)
-      if (crossesRay(segments, i, spot)) inside = !inside;
-    return inside;
-  }
-
   /** Exact within four reaches of the entry, and a lower bound beyond. */
   distanceM(entry: number, spot: Spot): number {
-    const atLeastM = gapM(this.centre(entry), spot) - this.extentM(entry);
-    if (atLeastM > 4 * REACH_M[this.kind(entry)]) return atLeastM;
-    if (atLeastM <= 0 && this.kind(entry) === 'boundary' && this.contains(entry, spot)) return 0;
+    const centreM = gapM(this.centre(entry), spot);
+    const atLeastM = centreM - this.extentM(entry);
+    const limitM = 4 * REACH_M[this.kind(entry)];
+    if (atLeastM > limitM || atLeastM === centreM) return atLeastM;
+    const line = this.line(entry);
+    if (atLeastM <= 0 && this.kind(entry) === 'boundary' && line.contains(spot)) return 0;
+    return line.gapM(spot, Math.min(centreM, limitM));
+  }
+
+  private line(entry: number): SegmentRuns {
     const { segmentStart, segments } = this.arrays;
-    let least = gapM(this.centre(entry), spot);
-    for (let i = segmentStart[entry]; i < segmentStart[entry + 1]; i++)
-      least = Math.min(least, segmentGapM(segments, i, spot));
-    return least;
+    let line = this.lines.get(entry);
+    if (!line) {
+      line = new SegmentRuns(
+        segments.subarray(4 * segmentStart[entry], 4 * segmentStart[entry + 1]),
+      );
+      this.lines.set(entry, line);
+    }
+    return line;
   }
 }

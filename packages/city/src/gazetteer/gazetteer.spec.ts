@@ -193,3 +193,24 @@ describe('on the bundled outline', () => {
     expect(addresses.filter((text) => cairo.geocode(text).best?.match !== 'street')).toEqual([]);
   });
 });
+
+describe('names that are only alike', () => {
+  const quarter = open({
+    streets: [
+      street('شارع فيكتور عمانويل', 30.06, 31.33),
+      street('ميدان فيكتور عمانويل', 30.08, 31.33),
+      street('شارع معاذ', 30.1, 31.33),
+    ],
+    boundaries: [],
+    places: [{ name: { ar: 'فوزي' }, kind: 'landmark', lat: 30.1, lng: 31.33 }],
+  });
+
+  it('tells a square from the street of its name, when the address does', () => {
+    expect(quarter.geocode('ميدان فيكتور عمانويل').best).toMatchObject({ lat: 30.08 });
+    expect(quarter.geocode('فيكتور عمانويل').best).toBeNull();
+  });
+
+  it("does not take a street's last name for another street", () => {
+    expect(quarter.geocode('شارع فوزي معاذ').best).toBeNull();
+  });
+});

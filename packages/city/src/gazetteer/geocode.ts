@@ -2,7 +2,7 @@ import type { Geocoded } from '../city';
 import { readAddress } from './address';
 import { REACH_M, type Atlas } from './atlas';
 import type { Labels } from './labels';
-import { listMentions } from './mentions';
+import type { Mentions } from './mentions';
 import { findPastedPosition } from './pasted-position';
 import { gapM, toSpot } from './plane';
 import { listReadings, type Reading } from './readings';
@@ -14,6 +14,8 @@ const MAX_ALTERNATIVES = 5;
 const SAME_SPOT_M = 300;
 /** A rival that costs less than this more is as good an answer. */
 const TIE_COST = 0.14;
+/** A street whose name fits worse by this much only sounds alike, or is of another type. */
+const NAMESAKE_COST = 0.25;
 const OFFER_COST = 3;
 
 function isSamePlace(atlas: Atlas, a: Reading, b: Reading): boolean {
@@ -27,14 +29,20 @@ function isSamePlace(atlas: Atlas, a: Reading, b: Reading): boolean {
 function isRival(atlas: Atlas, best: Reading, other: Reading): boolean {
   if (other.contradicted) return false;
   const areStreets = [best, other].every(({ entry }) => atlas.kind(entry) === 'street');
-  if (areStreets && !best.located && other.entry !== best.entry)
+  const isNamesake = other.nameCost - best.nameCost < NAMESAKE_COST;
+  if (areStreets && isNamesake && !best.located && other.entry !== best.entry)
     return other.cost - best.cost < 0.7;
   // Parts of one district share its name, and either is a fair answer for the district.
   if (best.match === 'area' && gapM(best.spot, other.spot) < REACH_M.town) return false;
   return other.cost - best.cost < TIE_COST;
 }
 
-export function geocode(atlas: Atlas, labels: Labels, address: string): Geocoded {
+export function geocode(
+  atlas: Atlas,
+  labels: Labels,
+  mentions: Mentions,
+  address: string,
+): Geocoded {
   const position = address.length <= MAX_LINK_LENGTH ? findPastedPosition(address) : null;
   if (position) {
     const label = labels.describe(toSpot(position.lng, position.lat));
@@ -45,7 +53,7 @@ export function geocode(atlas: Atlas, labels: Labels, address: string): Geocoded
   if (words.length > MAX_WORDS) return { best: null, alternatives: [] };
 
   const read = (allowTypo: boolean): Reading[] =>
-    listReadings(atlas, words, listMentions(atlas, words, allowTypo));
+    listReadings(atlas, words, mentions.list(words, allowTypo));
   let readings = read(false);
   const first = readings.find(({ contradicted }) => !contradicted);
   const isUnsolved = !first || (first.match === 'area' && first.cost > 1.5);

@@ -7,6 +7,8 @@ const PATTERNS = [
   /mlat=(-?\d{1,2}\.\d+)&mlon=(-?\d{1,3}\.\d+)/,
   /[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?(-?\d{1,2}\.\d+)[, +]+(-?\d{1,3}\.\d+)/,
   /(?<![\d.])(-?\d{1,2}\.\d{2,})(?:°? ?n)?[,،/ +]+(-?\d{1,3}\.\d{2,})/,
+  // Alone, even a rough pair is a position and not a string of house numbers.
+  /^\s*(-?\d{1,2}\.\d+)[,، ]+(-?\d{1,3}\.\d+)\s*$/,
 ];
 const DEGREES_MINUTES_SECONDS =
   /(\d{1,2})° ?(\d{1,2})\D{1,2}([\d.]{1,8})\D{0,3}n[ ,+]*(\d{1,3})° ?(\d{1,2})\D{1,2}([\d.]{1,8})\D{0,3}e/;

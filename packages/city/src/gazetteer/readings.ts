@@ -14,6 +14,8 @@ export interface Reading {
   match: MatchLevel;
   cost: number;
   houseNumber?: number;
+  /** The part of the cost that is due to a street's spelling and type. */
+  nameCost: number;
   /** It lies outside the area that the address names, so it can only be offered. */
   contradicted: boolean;
   /** It lies in an area that the address names. */
@@ -27,64 +29,51 @@ const TYPO_COST = 0.95;
 const MISSING_HOUSE_COST = 0.6;
 const AREA_ONLY_COST = 1.2;
 
-function place(
-  atlas: Atlas,
-  context: Context,
-  spot: Spot,
-): Pick<Reading, 'spot' | 'cost' | 'contradicted' | 'located'> {
+/** Callers adjust it in place: a common name has hundreds of readings, and copying them is slow. */
+function place(atlas: Atlas, context: Context, entry: number, spot: Spot): Reading {
   const each = misfits(atlas, context, spot);
-  const cost = each.reduce((sum, misfit) => sum + misfit, context.cost);
   return {
+    entry,
     spot,
-    cost,
+    match: 'street',
+    cost: each.reduce((sum, misfit) => sum + misfit, context.cost),
+    houseNumber: undefined,
+    nameCost: 0,
     located: each.some((misfit) => misfit < 1),
     contradicted: each.includes(ELSEWHERE) && each.every((misfit) => misfit >= 1),
   };
 }
 
+function charge(reading: Reading, cost: number): Reading {
+  reading.cost += cost;
+  return reading;
+}
+
 function readStreet(atlas: Atlas, context: Context, hit: Hit, houseNumber?: number): Reading[] {
   const { entry } = hit;
   // Most streets of a common name are in other districts, and their houses need no look.
-  const middle = place(atlas, context, atlas.centre(entry));
+  const middle = place(atlas, context, entry, atlas.centre(entry));
   if (middle.contradicted && atlas.extentM(entry) < REACH_M.street)
-    return [
-      { ...middle, entry, cost: middle.cost + hit.cost + MISSING_HOUSE_COST, match: 'street' },
-    ];
-  const houses = houseNumber === undefined ? [] : atlas.houses(entry);
+    return [charge(middle, hit.cost + MISSING_HOUSE_COST)];
+  const houses = houseNumber === undefined ? [] : atlas.housesLike(entry, houseNumber);
   const exact = houses
     .filter(({ number }) => number === houseNumber)
-    .map(({ spot, doubtM }): Reading => {
-      const placed = place(atlas, context, spot);
-      const cost = placed.cost + hit.cost + (doubtM > 0 ? 0.3 + doubtM / 100 : 0);
-      return {
-        ...placed,
-        entry,
-        cost,
-        houseNumber,
-        match: hit.cost < TYPO_COST ? 'exact' : 'street',
-      };
+    .map(({ spot, doubtM }) => {
+      const reading = place(atlas, context, entry, spot);
+      reading.houseNumber = houseNumber;
+      if (hit.cost < TYPO_COST) reading.match = 'exact';
+      return charge(reading, hit.cost + (doubtM > 0 ? 0.3 + doubtM / 100 : 0));
     });
   if (exact.some(({ cost }) => cost < context.cost + hit.cost + MISSING_HOUSE_COST)) return exact;
-  // Failing the house itself, the nearest number on its side of the street.
-  const apart = (number: number): number => {
-    const difference = Math.abs(number - (houseNumber ?? 0));
-    return difference + (difference % 2) * 4;
-  };
-  const neighbours = houses.sort((a, b) => apart(a.number) - apart(b.number)).slice(0, 1);
-  const spots = [
-    ...neighbours.map(({ spot }) => spot),
-    ...atlas.spotsAlong(
-      entry,
-      context.clues.length > 0 ? Math.min(12, Math.ceil(atlas.extentM(entry) / 250)) : 1,
-    ),
-  ];
-  let best = place(atlas, context, spots[0]);
-  for (const spot of best.cost === context.cost ? [] : spots.slice(1)) {
-    const placed = place(atlas, context, spot);
-    if (placed.cost < best.cost - 0.02) best = placed;
+  let best = houses.length > 0 ? place(atlas, context, entry, houses[0].spot) : middle;
+  if (best.cost > context.cost) {
+    const count = Math.min(12, Math.ceil(atlas.extentM(entry) / 250));
+    for (const spot of atlas.spotsAlong(entry, count)) {
+      const placed = place(atlas, context, entry, spot);
+      if (placed.cost < best.cost - 0.02) best = placed;
+    }
   }
-  const cost = best.cost + hit.cost + (houseNumber === undefined ? 0 : MISSING_HOUSE_COST);
-  return [...exact, { ...best, entry, cost, match: 'street' }];
+  return [...exact, charge(best, hit.cost + (houseNumber === undefined ? 0 : MISSING_HOUSE_COST))];
 }
 
 /** Streets and shops borrow their district's name, and the district is what people mean. */
@@ -109,6 +98,12 @@ function streetReadings(
   if (!isMarked && (namesArea(atlas, mention) || (to === from + 1 && words[from].kind !== 'name')))
     return [];
   const isNearby = NEARBY.has(words[start - 1]?.text);
+  // In "شارع فوزي معاذ", معاذ ends the street's name and does not begin another.
+  const isSurname =
+    words[from - 2]?.kind === 'streetType' &&
+    !words[from - 1].startsPart &&
+    !words[from].startsPart;
+  if (isSurname && !isMarked && !isNearby) return [];
   const houseNumber = numberAt === undefined || isNearby ? undefined : Number(words[numberAt].text);
   const type = typeAt === undefined ? '' : words[typeAt].text;
   const strayNumbers = Math.max(0, numbers.length - 1);
@@ -116,10 +111,10 @@ function streetReadings(
     const ownType = STREET_TYPE_NAMES[atlas.arrays.streetType[hit.entry]];
     const typeCost = ownType === (type || 'شارع') ? 0 : type ? 0.55 : 0.15;
     const extra = typeCost + (isMarked ? 0 : 0.4) + (isNearby ? 1 : 0) + strayNumbers;
-    return readStreet(atlas, context, hit, houseNumber).map((reading) => ({
-      ...reading,
-      cost: reading.cost + extra,
-    }));
+    return readStreet(atlas, context, hit, houseNumber).map((reading) => {
+      reading.nameCost = hit.cost + typeCost;
+      return charge(reading, extra);
+    });
   });
 }
 
@@ -134,19 +129,13 @@ function placeReadings(atlas: Atlas, words: Word[], mention: Mention, context: C
     if (isArea && kind === 'landmark') return [];
     if (!isWhole && (kind === 'landmark' || cost > 0.5 || !endsClean(words, mention, context)))
       return [];
-    const placed = place(atlas, context, atlas.centre(entry));
+    const placed = place(atlas, context, entry, atlas.centre(entry));
     // The smallest place says most. A boundary's middle may be desert, so a named point is better.
     const vagueness =
       kind === 'boundary' ? 0.9 : kind === 'landmark' ? 0.25 : REACH_M[kind] / 20_000;
-    const total =
-      placed.cost + cost + vagueness + (isWhole ? 0 : 0.5) + (hasNumber ? AREA_ONLY_COST : 0);
+    if (kind !== 'landmark' || hasNumber) placed.match = 'area';
     return [
-      {
-        ...placed,
-        entry,
-        cost: total,
-        match: kind === 'landmark' && !hasNumber ? 'street' : 'area',
-      },
+      charge(placed, cost + vagueness + (isWhole ? 0 : 0.5) + (hasNumber ? AREA_ONLY_COST : 0)),
     ];
   });
 }

@@ -30,9 +30,15 @@ const SOUND_OF = pairs(
 
 /** The consonants that survive any spelling. L, t and h come and go with "el", "-et" and "-ah". */
 export function skeleton(spelling: string): string {
-  return spelling
-    .replace(/[^\d#]/g, (letter) => SOUND_OF.get(letter) ?? '')
-    .replace(/([a-z])\1+/g, '$1');
+  let sounds = '';
+  let last = '';
+  for (const letter of spelling) {
+    const sound = SOUND_OF.get(letter);
+    if (sound ? sound === last : !'0123456789#'.includes(letter)) continue;
+    last = sound ?? letter;
+    sounds += last;
+  }
+  return sounds;
 }
 
 // Letters fit one byte: Arabic ones from 128 up.
@@ -82,17 +88,24 @@ const LATIN = costs(
     ['ه', 0.45],
   ],
 );
+const LAM = 'ل'.charCodeAt(0);
 const ARTICLE_COST = 0.06;
 const MAX_LETTERS = 80;
 const grid = new Float32Array((MAX_LETTERS + 1) ** 2);
+const columnLetter = new Uint8Array(MAX_LETTERS + 1);
+const columnEndsArticle = new Uint8Array(MAX_LETTERS + 1);
 
 const endsArticle = (text: string, end: number): boolean =>
-  end > 1 && text[end - 1] === 'ل' && 'اaeu'.includes(text[end - 2]);
+  end > 1 && text.charCodeAt(end - 1) === LAM && 'اaeu'.includes(text[end - 2]);
 
 /** Fills `grid` with the cost of each pair of beginnings. Gives up, with false, past the limit. */
 function fillGrid(a: string, b: string, { swap, skip }: Costs, limit: number): boolean {
   if (Math.max(a.length, b.length) > MAX_LETTERS) return false;
   const width = b.length + 1;
+  for (let j = 1; j < width; j++) {
+    columnLetter[j] = code(b.charCodeAt(j - 1));
+    columnEndsArticle[j] = Number(endsArticle(b, j));
+  }
   let lastLeast = 0;
   for (let i = 0; i <= a.length; i++) {
     const x = i > 0 ? code(a.charCodeAt(i - 1)) : 0;
@@ -102,10 +115,10 @@ function fillGrid(a: string, b: string, { swap, skip }: Costs, limit: number): b
       let cost = i > 0 ? grid[at - width] + skip[x] : j > 0 ? Infinity : 0;
       if (article) cost = Math.min(cost, grid[at - 2 * width] + ARTICLE_COST);
       if (j > 0) {
-        const y = code(b.charCodeAt(j - 1));
+        const y = columnLetter[j];
         cost = Math.min(cost, grid[at - 1] + skip[y]);
         if (i > 0) cost = Math.min(cost, grid[at - width - 1] + swap[(x << 8) | y]);
-        if (endsArticle(b, j)) cost = Math.min(cost, grid[at - 2] + ARTICLE_COST);
+        if (columnEndsArticle[j]) cost = Math.min(cost, grid[at - 2] + ARTICLE_COST);
       }
       grid[at] = cost;
       least = Math.min(least, cost);

@@ -56,6 +56,7 @@ const SOLID_BARRIERS = new Set([
   'fence',
   'jersey_barrier',
   'kissing_gate',
+  'rope',
   'stile',
   'turnstile',
   'wall',

@@ -9,13 +9,14 @@ import type { Extract } from '../osm/extract-builder';
 import { readExtract } from '../osm/read-extract';
 import { outlines } from '../outline';
 import { DRIVABLE } from '../road-map';
+import { drawWideTiles } from '../tiles/drawn-tiles';
 import { centres, compileMap } from './compile-map';
 import { packPath, writePackFile } from './pack-file';
 import { encodePack, PACK_FORMAT_VERSION } from './pack-format';
-import type { Sections } from './sections';
+import { openTerrain, type Sections } from './sections';
 
 export interface BuildProgress {
-  step: 'reading' | 'routing' | 'naming' | 'writing';
+  step: 'reading' | 'routing' | 'naming' | 'drawing' | 'writing';
   /** Of the whole build, from 0 to 1. It never falls. */
   share: number;
 }
@@ -32,8 +33,9 @@ export interface BuildOptions {
 /** Where each step starts and ends on a progress bar, going by Cairo. */
 const spans: Record<BuildProgress['step'], [number, number]> = {
   reading: [0, 0.15],
-  routing: [0.15, 0.85],
-  naming: [0.85, 0.98],
+  routing: [0.15, 0.75],
+  naming: [0.75, 0.88],
+  drawing: [0.88, 0.98],
   writing: [0.98, 1],
 };
 
@@ -85,7 +87,7 @@ export async function buildPack(options: BuildOptions): Promise<CityInfo> {
   report('naming', 0);
   const gazetteer = buildGazetteer({ ...names, places: [...names.places, ...sketched] });
 
-  report('writing', 0);
+  report('drawing', 0);
   const builtAt = new Date().toISOString();
   const info: CityInfo = {
     city,
@@ -95,6 +97,9 @@ export async function buildPack(options: BuildOptions): Promise<CityInfo> {
     pack: { formatVersion: PACK_FORMAT_VERSION, sourceFile, builtAt, roadKm },
   };
   const sections: Sections = { info: { arrays: {}, json: info }, ...map, gazetteer };
+  sections.tiles = { arrays: drawWideTiles(openTerrain(sections)), json: null };
+
+  report('writing', 0);
   await mkdir(packDir, { recursive: true });
   await writePackFile(packPath(packDir, city), encodePack(sections));
   report('writing', 1);

@@ -6,6 +6,7 @@ import { Streets, type StreetArrays } from '../network/streets';
 import type { Terrain } from '../network/terrain';
 import { Water, type WaterArrays } from '../network/water';
 import { Plane } from '../plane';
+import type { DrawnTiles } from '../tiles/tile-source';
 import { decodePack } from './pack-format';
 
 /** What a pack holds. The outline is compiled to the same shape. */
@@ -16,6 +17,8 @@ export type Sections = {
   water: { arrays: WaterArrays; json: null };
   labels: LabelSection;
   gazetteer: PackSection;
+  /** The outline's tiles are quick to draw, so it has none. */
+  tiles?: { arrays: DrawnTiles; json: null };
 };
 
 /** The format version vouches for the shape. */

@@ -12,6 +12,11 @@ const CACHE_BYTES = 48 * 1024 * 1024;
 /** Counted for each entry, so that empty tiles cannot fill memory. */
 const ENTRY_BYTES = 256;
 
+export const tileKey = (z: number, x: number, y: number): string => `${z}/${x}/${y}`;
+
+/** Tiles that were drawn ahead of time, by `tileKey`. */
+export type DrawnTiles = Record<string, Uint8Array>;
+
 /**
  * Cuts tiles on demand from the routing data. Giving geojson-vt all of Cairo at once would hold
  * every street as objects, so it gets only what one tile shows.
@@ -22,12 +27,16 @@ export class TileSource {
     sizeCalculation: (bytes) => bytes.length + ENTRY_BYTES,
   });
 
-  constructor(private readonly terrain: Terrain) {}
+  constructor(
+    private readonly terrain: Terrain,
+    private readonly drawn: DrawnTiles = {},
+  ) {}
 
   tile(z: number, x: number, y: number): Uint8Array | null {
     const isOnGrid = [x, y].every((at) => Number.isInteger(at) && at >= 0 && at < 2 ** z);
     if (!isOnGrid || !Number.isInteger(z) || z < tileZooms.min || z > tileZooms.max) return null;
-    const key = `${z}/${x}/${y}`;
+    const key = tileKey(z, x, y);
+    if (key in this.drawn) return this.drawn[key].slice();
     const bytes = this.cache.get(key) ?? this.draw(z, x, y);
     this.cache.set(key, bytes);
     return bytes.length > 0 ? bytes : null;
