@@ -74,7 +74,7 @@ export class CitiesController {
       distanceM: Math.round(legs.reduce((sum, leg) => sum + leg.distanceM, 0)),
       durationS: Math.round(legs.reduce((sum, leg) => sum + leg.durationS, 0)),
       path: legs.flatMap((leg) => leg.path),
-      estimated: city.info.source === 'outline',
+      estimated: !points.every((point) => city.hasStreetsAt(point)),
     };
   }
 

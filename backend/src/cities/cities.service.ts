@@ -1,9 +1,16 @@
-import type { City } from '@fleet/city';
+import { type City, tileAt, tileZooms } from '@fleet/city';
 import { type CityName, type LatLng, cityNames, isServed } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Settings } from '../settings/settings';
 import { openConfiguredCity } from './open-city';
+
+/** A pack's indexes are set up on first use, which should not be somebody's request. */
+function warmUp(city: City): void {
+  const { centre } = city.info;
+  city.search(city.describe(centre).ar);
+  city.tile(tileZooms.max, ...tileAt(centre, tileZooms.max));
+}
 
 @Injectable()
 export class CitiesService {
@@ -13,6 +20,7 @@ export class CitiesService {
   constructor(settings: Settings) {
     const cities = cityNames.map((name) => [name, openConfiguredCity(name, settings)]);
     this.opened = Object.fromEntries(cities);
+    for (const city of Object.values(this.opened)) if (city.info.pack) warmUp(city);
   }
 
   get(name: CityName): City {

@@ -1,4 +1,4 @@
-import { buildPack } from '@fleet/city';
+import { buildPack, listUnmappedAreas, openCity } from '@fleet/city';
 import { type CityName, serviceAreas } from '@fleet/contracts';
 import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
@@ -23,6 +23,11 @@ async function build(file: string, { city }: { city: CityName }): Promise<void> 
   }).finally(() => bar.stop());
   tell(
     `Built ${city} from ${pack?.roadKm} km of road, in ${packDir}. Restart the server to use it.`,
+  );
+  const unmapped = listUnmappedAreas(openCity(city, { packDir })).map(({ en }) => en);
+  if (unmapped.length === 0) return;
+  tell(
+    `The extract has no streets in: ${unmapped.join(', ')}. Distances there are estimates, and homes there get no stops.`,
   );
 }
 
