@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   evictedEvent,
   inboxApi,
@@ -9,6 +10,7 @@ import {
 } from '@fleet/contracts';
 import { LinesService } from '../src/lines/lines.service';
 import { stopsOf, toStopDraft, withWays } from '../src/lines/line-rows';
+import { RosterSeats } from '../src/members/roster-seats.service';
 import {
   TestApp,
   addCommute,
@@ -193,6 +195,19 @@ it('keeps a line from other companies and partners, and its code from its own pa
   await expect(dispatcher.call(linesApi.renewCode, { params })).rejects.toMatchObject({
     status: 403,
   });
+});
+
+it('waitlists the latest to join by code when the roster fills the line', async () => {
+  const { join, line, stopIds } = await addCommute(app, { seats: 2 });
+  const riders = [await join(), await join()];
+  await app
+    .get(RosterSeats)
+    .place([{ staffId: randomUUID(), name: 'Mona', lineId: line.id, stopId: stopIds[0] }], sunday);
+  const places = await Promise.all(riders.map((rider) => rider.call(membersApi.mine)));
+  expect(places.map(([{ state }]) => state)).toEqual(['active', 'waitlisted']);
+  expect(
+    await app.db.seat.count({ where: { member: { lineId: line.id }, state: 'waiting' } }),
+  ).toBe(0);
 });
 
 it('has the database refuse overbooking', async () => {

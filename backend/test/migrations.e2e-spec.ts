@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { adoptEmbedded } from '../src/prisma/connection';
 import { migrate } from '../src/prisma/migrate';
 
 const schemaAsSql = `
@@ -48,4 +49,14 @@ it('changes nothing when run again, and refuses a database from a newer version'
 
   await migrated.exec(`INSERT INTO "_Migration" VALUES ('99990101000000_future')`);
   await expect(migrate(migrated)).rejects.toThrow('newer version');
+});
+
+it('lets a running transaction finish before the embedded database closes', async () => {
+  const database = await PGlite.create();
+  const connection = await adoptEmbedded(database);
+  const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+  const running = database.transaction((tx) => pause(200).then(() => tx.query('SELECT 1 AS one')));
+  await pause(20);
+  await connection.close();
+  expect((await running).rows).toEqual([{ one: 1 }]);
 });

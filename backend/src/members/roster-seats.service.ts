@@ -4,6 +4,7 @@ import { Clock } from '../common/clock';
 import { distinct } from '../common/collections';
 import type { LineMember } from '../generated/prisma/client';
 import { withWays } from '../lines/line-rows';
+import { countPlaces } from '../lines/places-taken';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { runAtOnce } from './joining.service';
@@ -55,6 +56,8 @@ export class RosterSeats {
       });
       await this.carrySkips(before, members);
       await this.endJoinedTwins(members);
+      for (const lineId of distinct(members.map((member) => member.lineId)))
+        await this.makeRoom(lineId);
       await this.places.announce(members, 'placeGiven');
     });
   }
@@ -83,6 +86,16 @@ export class RosterSeats {
     return this.prisma.transaction(async () =>
       this.places.update(await this.places.list({ staffId }), { userId: null, childId: null }),
     );
+  }
+
+  /** A plan counts only the roster, so the latest to join by code wait if the line is now too full. */
+  private async makeRoom(lineId: string): Promise<void> {
+    const joined = await this.places.list({ lineId, staffId: null, state: 'active' });
+    if (joined.length === 0) return;
+    const { seats } = await this.places.lockLine(lineId);
+    const excess = (await countPlaces(this.prisma.db, lineId, this.places.today)) - seats;
+    if (excess > 0)
+      await this.places.update(joined.slice(-excess), { state: 'waitlisted' }, 'placeWaitlisted');
   }
 
   /** Leave that someone has announced still holds on their new line. */

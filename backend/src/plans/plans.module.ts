@@ -10,10 +10,20 @@ import { PlansController } from './plans.controller';
 import { PlansService } from './plans.service';
 import { Rotations } from './rotations.service';
 import { SiteFacts } from './site-facts.service';
+import { WithdrawnPins } from './withdrawn-pins.service';
 
 @Module({
   imports: [LinesModule, MembersModule, RosterModule],
   controllers: [PlansController],
-  providers: [Approvals, Joiners, PlanEdits, PlanRunner, PlansService, Rotations, SiteFacts],
+  providers: [
+    Approvals,
+    Joiners,
+    PlanEdits,
+    PlanRunner,
+    PlansService,
+    Rotations,
+    SiteFacts,
+    WithdrawnPins,
+  ],
 })
 export class PlansModule {}

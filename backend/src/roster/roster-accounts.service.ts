@@ -22,7 +22,7 @@ import { accountDeleted } from '../users/user-events';
 import { UsersService } from '../users/users.service';
 import { homeOf, locateHome } from './locate-homes';
 import { OwnSites, type FullSite } from './own-sites';
-import { pupilClaimed } from './roster-events';
+import { pinWithdrawn, pupilClaimed } from './roster-events';
 import { stillThereOn } from './staff-rows';
 
 /** Who a roster row is: invitations, links to accounts, and their ending. */
@@ -184,10 +184,13 @@ export class RosterAccounts implements OnModuleInit {
         const pin =
           row.pinSource === 'rider' &&
           locateHome(this.cities.get(city), { address: row.filePin ?? row.address });
-        await db.staffMember.update({
+        const { lat, lng } = await db.staffMember.update({
           where: { id: row.id },
           data: { ...pin, userId: null, childId: null, invited: false },
         });
+        const home = lat === null || lng === null ? null : { lat, lng };
+        if (pin)
+          await this.events.emit(pinWithdrawn, { staffId: row.id, siteId: row.siteId, home });
         await this.seats.unlink(row.id);
         const user = await this.users.get(orNotFound(row.userId));
         if (user.companyId === row.companyId) await this.users.update(user.id, { companyId: null });

@@ -8,16 +8,14 @@ const claim = fc.record({
   fromOrder: fc.nat(3),
   length: fc.integer({ min: 1, max: 3 }),
 });
-const claims = fc
-  .array(claim, { maxLength: 14 })
-  .map((all) =>
-    all.map((each, seq) => ({
-      ...each,
-      seq,
-      id: String(seq),
-      toOrder: each.fromOrder + each.length,
-    })),
-  );
+const claims = fc.array(claim, { maxLength: 14 }).map((all) =>
+  all.map((each, seq) => ({
+    ...each,
+    seq,
+    id: String(seq),
+    toOrder: each.fromOrder + each.length,
+  })),
+);
 
 it('never overfills a stretch, and leaves nobody waiting who would fit', () => {
   fc.assert(

@@ -139,6 +139,13 @@ export class StandingSeats {
         "boardAt" = excluded."boardAt", "alightAt" = excluded."alightAt",
         "userId" = excluded."userId", "childId" = excluded."childId", name = excluded.name
       RETURNING id, state::text`;
+    // Nobody holds two seats at once, so a wait for another one at that hour ends.
+    await db.$executeRaw`
+      UPDATE "Seat" booked SET state = 'released' FROM "Seat" own
+      WHERE own.id = ANY(${idsOf(written)}::uuid[]) AND own.state IN ('held', 'waiting')
+        AND booked."userId" = own."userId" AND booked."childId" IS NOT DISTINCT FROM own."childId"
+        AND booked."memberId" IS NULL AND booked.state = 'waiting'
+        AND booked."boardAt" < own."alightAt" AND own."boardAt" < booked."alightAt"`;
     await this.ledger.settle(tripIds, idsOf(written.filter(({ state }) => state === 'waiting')));
   }
 }

@@ -126,11 +126,12 @@ export class TripNews {
     });
   }
 
-  async tellDriver({ driverId, name, plannedStartAt: at }: Trip): Promise<void> {
+  async tellDriver({ id, driverId, name, plannedStartAt: at }: Trip): Promise<void> {
     await this.inbox.notify([
       {
         userId: driverId,
         kind: 'tripAssigned',
+        subject: { type: 'trip', id },
         values: { trip: name, date: cairoDate(at), time: cairoClock(at) },
       },
     ]);

@@ -17,6 +17,13 @@ export const membersNotices = defineNotices({
     en: { title: 'No place on %{line}', body: "If this is a mistake, talk to the line's owner." },
     ar: { title: 'لم يعد لك مكان في %{line}', body: 'إن كان ذلك خطأً فتواصل مع مسؤول الخط.' },
   },
+  placeWaitlisted: {
+    en: {
+      title: '%{line} is now full',
+      body: 'You are on its waitlist, and get the next free place.',
+    },
+    ar: { title: 'اكتمل %{line}', body: 'أنت الآن في قائمة الانتظار، ولك أول مكان يتوفر.' },
+  },
   stopChanged: {
     en: { title: 'Your stop on %{line} has changed', body: 'It is now %{stop}, at %{time}.' },
     ar: { title: 'تغيّرت محطتك في %{line}', body: 'أصبحت %{stop} الساعة %{time}.' },
