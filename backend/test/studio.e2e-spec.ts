@@ -3,6 +3,7 @@ import {
   listSittings,
   meApi,
   plansApi,
+  profileApi,
   rosterApi,
   seatDifferences,
   sitesApi,
@@ -99,6 +100,20 @@ describe('a roster', () => {
       stranger.call(plansApi.get, { params: { id: ids.plan } }),
     ].map(refusal);
     expect(new Set(await Promise.all(calls))).toEqual(new Set(['notFound']));
+  });
+
+  it("takes a rider's own pin out of plans when their account is deleted", async () => {
+    const { phones, plan } = await addRoster();
+    const rider = await app.person({ contact: `+2${phones[0]}` });
+    const params = { id: (await rider.call(rosterApi.invitations))[0].id };
+    await rider.call(rosterApi.acceptInvitation, { params });
+    await rider.call(rosterApi.confirmPin, { params, body: { lat: 30.041234, lng: 31.21 } });
+    const { id } = await plan();
+    const stored = async () =>
+      JSON.stringify((await app.db.plan.findUnique({ where: { id } })).inputs);
+    expect(await stored()).toContain('30.041234');
+    await rider.call(profileApi.erase);
+    expect(await stored()).not.toContain('30.041234');
   });
 
   it('invites by phone without showing the home, and ends access when the person leaves', async () => {

@@ -25,6 +25,7 @@ export const aUser = (changes: Partial<Me> = {}): Me => ({
   companyId: null,
   managedCompanyId: null,
   partnerId: null,
+  mutedSubjects: [],
   isSample: false,
   ...changes,
 });

@@ -11,6 +11,7 @@ import {
 } from '@fleet/contracts';
 import type { CityName, LatLng, PlanInputs, PlanSettings } from '@fleet/contracts';
 import { Command, InvalidArgumentError } from 'commander';
+import { isEstimated } from '../plans/estimated';
 import { freshJob } from '../plans/pipeline/plan-job';
 import { PlanningPool } from '../plans/pipeline/planning-pool';
 import { matchPeople } from '../roster/import/match-people';
@@ -111,7 +112,7 @@ async function planRoster(path: string, options: PlanOptions): Promise<void> {
   tell(`Planning ${rows.length} people for ${options.seconds} s.`);
   const pool = new PlanningPool();
   const outcome = await pool.plan(city, freshJob(inputs, options.seed)).finally(() => pool.close());
-  const extra = { estimated: city.info.source === 'outline', problems: roster.problems };
+  const extra = { estimated: isEstimated(city, inputs), problems: roster.problems };
   process.stdout.write(
     `${options.json ? JSON.stringify(planAsJson(inputs, outcome, extra)) : planAsText(inputs, outcome)}\n`,
   );

@@ -21,6 +21,7 @@ import { fromJson, toJson } from '../roster/json-column';
 import { OwnSites, type FullSite } from '../roster/own-sites';
 import { findDrift } from './drift';
 import { startOf } from './pipeline/plan-job';
+import { isEstimated } from './estimated';
 import { bulkyColumns, inputsOf, resultOf, toSummary } from './plan-rows';
 import { PlanRunner } from './plan-runner.service';
 import { SiteFacts } from './site-facts.service';
@@ -131,7 +132,7 @@ export class PlansService {
           companyId: site.companyId,
           number: (last._max.number ?? 0) + 1,
           createdAt: this.clock.now(),
-          estimated: this.cities.get(site.company.city).info.source === 'outline',
+          estimated: isEstimated(this.cities.get(site.company.city), inputs),
           inputs: toJson(inputs),
           start: toJson(fewestChanges ? kept : []),
           before: toJson(this.facts.sittings(running)),
