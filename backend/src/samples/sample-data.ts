@@ -8,6 +8,7 @@ import {
   addServiceDays,
   cityNames,
   clockToMinute,
+  directions,
   minuteToClock,
   officeWeek,
 } from '@fleet/contracts';
@@ -37,6 +38,7 @@ import { type SampleLine, sampleCities, sampleName } from './sample-cities';
 import { writeSampleRoster } from './sample-roster';
 
 type Ways = Record<Direction, StopDraft[]>;
+type Crew = { vehicleId: string; driverId: string };
 
 const everyDay = [0, 1, 2, 3, 4, 5, 6];
 export const sampleHistoryDays = 7;
@@ -54,14 +56,18 @@ function commuteTimes(ways: Ways, start: string, end: string): DepartureDraft[] 
   ];
 }
 
-const publicTimes = ['06:00', '08:00', '10:00', '12:00', '14:00', '16:00', '18:00', '20:00'].map(
-  (departTime, index): DepartureDraft => ({
-    direction: index % 2 ? 'toHome' : 'toSite',
-    days: everyDay,
-    departTime,
-    forMembers: false,
-  }),
-);
+/** Two buses share the line round the clock, so one leaves each end every two hours. */
+function publicTimes(secondCrew: Crew): DepartureDraft[] {
+  return Array.from({ length: 12 }, (_, slot) =>
+    directions.map((direction, way) => ({
+      direction,
+      days: everyDay,
+      departTime: minuteToClock(slot * 120),
+      forMembers: false,
+      ...((slot + way) % 2 ? secondCrew : {}),
+    })),
+  ).flat();
+}
 
 /** Fills an empty demo: for each city a company, a school, a partner, their lines and an account a role. */
 @Injectable()
@@ -130,7 +136,7 @@ export class SampleData {
     for (const [index, line] of sample.companyLines.entries()) {
       const ways = this.route(city, line);
       const created = await this.addLine(line, {
-        ...company,
+        companyId: company.companyId,
         city,
         partnerId,
         kind: 'employee',
@@ -149,7 +155,7 @@ export class SampleData {
       partnerId,
       kind: 'private',
       stops: this.route(city, sample.publicLine),
-      departures: publicTimes,
+      departures: publicTimes(await this.addCrew(sample.publicLine, { city, partnerId })),
       booking,
     });
 
@@ -171,7 +177,7 @@ export class SampleData {
     const stops = this.route(city, schoolLine);
     const departures = commuteTimes(stops, '08:00', '14:00');
     const line = await this.addLine(schoolLine, {
-      ...school,
+      companyId: school.companyId,
       city,
       partnerId,
       kind: 'school',
@@ -216,18 +222,19 @@ export class SampleData {
     line: SampleLine,
     draft: Omit<LineDraft, 'name' | 'seats'> & { partnerId: string },
   ): Promise<CreatedLine> {
-    const { partnerId, city } = draft;
-    const { name, category, seats } = line;
-    const driverId =
-      draft.driverId ??
-      (await this.addPerson(`driver${this.people}${simulatedDriverDomain}`, city, {
-        role: 'driver',
-        partnerId,
-      }));
-    const vehicle = await this.prisma.db.vehicle.create({
-      data: { partnerId, plate: `أ ب ج ${4000 + this.people}`, category, seats },
-    });
-    return this.lines.create({ ...draft, name, seats, driverId, vehicleId: vehicle.id });
+    const { name, seats } = line;
+    return this.lines.create({ ...draft, name, seats, ...(await this.addCrew(line, draft)) });
+  }
+
+  /** The driver is a simulated one unless another is given. */
+  private async addCrew(
+    { category, seats }: SampleLine,
+    { city, partnerId, driverId }: Pick<LineDraft, 'city' | 'driverId'> & { partnerId: string },
+  ): Promise<Crew> {
+    const contact = `driver${this.people}${simulatedDriverDomain}`;
+    const driver = driverId ?? (await this.addPerson(contact, city, { role: 'driver', partnerId }));
+    const data = { partnerId, plate: `أ ب ج ${4000 + this.people}`, category, seats };
+    return { driverId: driver, vehicleId: (await this.prisma.db.vehicle.create({ data })).id };
   }
 
   private async addRiders(

@@ -33,6 +33,7 @@ import { sampleHistoryDays } from './sample-data';
 import { driveTrip } from './simulated-driver';
 
 const tokenLifeMs = 600_000;
+const historyPauseS = 3;
 
 /** Keeps the demo alive at any hour. Its drivers sign in and call the API as phones do. */
 @Injectable()
@@ -65,10 +66,15 @@ export class Simulator implements OnModuleDestroy {
     await this.work;
   }
 
+  /** Ends early at shutdown. */
+  private pause(seconds: number): Promise<null> {
+    return sleep(seconds * 1000, null, { signal: this.stopping.signal }).catch(() => null);
+  }
+
   private async keepDriving(): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      const turn = sleep(pointEveryS * 1000, null, { signal }).catch(() => null);
+      const turn = this.pause(pointEveryS);
       await this.tick().catch((error: unknown) => this.logger.error(error));
       await turn;
     }
@@ -179,11 +185,13 @@ export class Simulator implements OnModuleDestroy {
     });
     for (const date of serviceDates(
       addServiceDays(today, -sampleHistoryDays),
-      addServiceDays(today, -2),
+      addServiceDays(today, -1),
     ).toReversed()) {
       for (const { line, direction, departTime } of departures.filter(({ days }) =>
         days.includes(weekdayOf(date)),
       )) {
+        // The embedded database shares the server's one thread, so pages need room between trips.
+        await this.pause(historyPauseS);
         if (this.stopping.signal.aborted) return;
         const startAt = cairoInstant(date, clockToMinute(departTime));
         const relief = await db.user.findUniqueOrThrow({

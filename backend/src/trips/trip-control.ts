@@ -99,7 +99,7 @@ export class TripControl {
         startAt < this.clock.inSeconds(-3600) ||
         startAt > this.clock.inSeconds(horizonDays * 86_400)
       ) {
-        throw ApiError.atField('startAt', 'tooFarAhead', { days: horizonDays });
+        throw ApiError.atField('startAt', 'runOutOfRange', { days: horizonDays });
       }
       const trip = await this.maker.createExtraRun({ ...dto, startAt });
       await this.record(actor, [trip], 'added', { startAt: dto.startAt });

@@ -36,7 +36,7 @@ export const tripsErrors = defineErrors({
     en: 'A child is still marked as aboard. Check the vehicle and mark them first.',
     ar: 'ما زال هناك طفل مسجّل داخل المركبة. تفقّد المركبة وسجّل نزوله أولًا.',
   },
-  tooFarAhead: {
+  runOutOfRange: {
     status: 422,
     en: 'Choose a time from now to %{days} days ahead.',
     ar: 'اختر موعدًا من الآن وحتى %{days} يومًا.',
