@@ -68,3 +68,10 @@ it('shows metrics only with the token, and has no sample routes', async () => {
   const scraped = await (await get('/metrics', { authorization: `Bearer ${metricsToken}` })).text();
   expect(scraped).toContain('route="/api/health/ready",status="200"');
 });
+
+it('can be told to answer 401, 500 or late, for testing clients', async () => {
+  app.mishaps.push({ status: 401 }, { status: 500 }, { delayMs: 50 });
+  const statuses = [];
+  for (let call = 0; call < 4; call++) statuses.push((await get('/api/health/live')).status);
+  expect([statuses, app.mishaps]).toEqual([[401, 500, 200, 200], []]);
+});

@@ -91,12 +91,11 @@ export class SampleData {
     await this.addAccount('operator', 'cairo', { role: 'operator' });
   }
 
-  /** Returns false, and adds nothing, once any partner exists. */
-  addCities(): Promise<boolean> {
+  /** Adds nothing once any partner exists. */
+  addCities(): Promise<void> {
     return this.prisma.transaction(async () => {
-      if (await this.prisma.db.partner.count()) return false;
+      if (await this.prisma.db.partner.count()) return;
       for (const city of cityNames) await this.addCity(city);
-      return true;
     });
   }
 

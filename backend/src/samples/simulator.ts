@@ -3,6 +3,7 @@ import {
   type CityName,
   type DriverTrip,
   addServiceDays,
+  cairoDate,
   cairoInstant,
   cityNames,
   clockToMinute,
@@ -29,6 +30,7 @@ import {
   sampleContact,
   simulatedDriverDomain,
 } from './sample-accounts';
+import { sampleCities } from './sample-cities';
 import { sampleHistoryDays } from './sample-data';
 import { driveTrip } from './simulated-driver';
 
@@ -53,11 +55,11 @@ export class Simulator implements OnModuleDestroy {
     private readonly lists: PassengerLists,
   ) {}
 
-  start(url: string, { withHistory }: { withHistory: boolean }): void {
+  start(url: string): void {
     this.url = url;
     this.work = Promise.all([
       this.keepDriving(),
-      withHistory && this.addHistory().catch((error: unknown) => this.logger.error(error)),
+      this.addHistory().catch((error: unknown) => this.logger.error(error)),
     ]);
   }
 
@@ -176,24 +178,30 @@ export class Simulator implements OnModuleDestroy {
       });
   }
 
+  /** Fills in the week before the sample lines were made, and carries on after a restart. */
   private async addHistory(): Promise<void> {
     const { db } = this.prisma;
-    const today = this.clock.today();
+    const names = Object.values(sampleCities).flatMap(({ companyLines }) =>
+      companyLines.map(({ name }) => name),
+    );
     const departures = await db.departure.findMany({
-      where: { line: { kind: 'employee' } },
+      where: { line: { name: { in: names }, status: 'active' } },
       include: { line: true },
     });
+    if (departures.length === 0) return;
+    const madeOn = cairoDate(departures[0].line.createdAt);
     for (const date of serviceDates(
-      addServiceDays(today, -sampleHistoryDays),
-      addServiceDays(today, -1),
+      addServiceDays(madeOn, -sampleHistoryDays),
+      addServiceDays(madeOn, -1),
     ).toReversed()) {
       for (const { line, direction, departTime } of departures.filter(({ days }) =>
         days.includes(weekdayOf(date)),
       )) {
+        const startAt = cairoInstant(date, clockToMinute(departTime));
+        if (await db.trip.count({ where: { lineId: line.id, plannedStartAt: startAt } })) continue;
         // The embedded database shares the server's one thread, so pages need room between trips.
         await this.pause(historyPauseS);
         if (this.stopping.signal.aborted) return;
-        const startAt = cairoInstant(date, clockToMinute(departTime));
         const relief = await db.user.findUniqueOrThrow({
           where: { email: reliefDriverContact(line.city) },
         });

@@ -14,6 +14,7 @@ import { adoptEmbedded, openDatabase } from '../prisma/connection';
 import { PrismaService } from '../prisma/prisma.service';
 import { readSettings } from '../settings/settings';
 import { type Grant, type NewUser, UsersService } from '../users/users.service';
+import { type Mishap, actOut } from './mishaps';
 
 /** Give this to a `fleet` process too, and it accepts the tokens of a test app on its database. */
 export const testSecret = 'a secret that only tests and benchmarks use';
@@ -67,8 +68,6 @@ export interface TestAppOptions {
   /** Settings. With `DATABASE_URL` the app runs on that PostgreSQL instead of in memory. */
   env?: Record<string, string>;
   extraModules?: Type[];
-  /** Adds middleware before the app starts, such as one that answers 500 or late. */
-  prepare?: (app: NestExpressApplication) => void;
 }
 
 /** The real server on loopback. Jobs run when woken or through `runJob`, never on a timer. */
@@ -81,11 +80,13 @@ export class TestApp {
     readonly clock: TestClock,
     /** The latest sign-in code of each contact. */
     readonly codes: Map<string, string>,
+    /** Add to this to make the next HTTP calls go wrong, one each. */
+    readonly mishaps: Mishap[],
   ) {
     this.anonymous = new ApiCaller(url);
   }
 
-  static async start({ now, env, extraModules, prepare }: TestAppOptions = {}): Promise<TestApp> {
+  static async start({ now, env, extraModules }: TestAppOptions = {}): Promise<TestApp> {
     const settings = readSettings('test', {
       FLEET_SECRET: testSecret,
       // Nothing is written there; it only keeps a checkout's street packs out of tests.
@@ -100,9 +101,10 @@ export class TestApp {
     const [clock, codeSender] = [new TestClock(), new CodeRecorder()];
     if (now) clock.set(now);
     const nest = await createApp({ settings, connection, clock, codeSender }, extraModules);
-    prepare?.(nest);
+    const mishaps: Mishap[] = [];
+    nest.use('/api', actOut(mishaps));
     await nest.listen(0, '127.0.0.1');
-    return new TestApp(nest, await nest.getUrl(), clock, codeSender.latest);
+    return new TestApp(nest, await nest.getUrl(), clock, codeSender.latest, mishaps);
   }
 
   get db(): Prisma.TransactionClient {
