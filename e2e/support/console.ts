@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 
 export const press = (page: Page, name: string) =>
@@ -29,12 +28,4 @@ export async function submit(page: Page, fields: Record<string, string | RegExp>
   await dialog.waitFor({ state: 'detached' });
 }
 
-/** What axe finds against WCAG 2.1 AA. */
-export async function listAccessFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
-}
+export { listAccessFaults } from './screen-faults';
