@@ -21,6 +21,8 @@ export interface SampleCity {
   homeAreas: string[];
 }
 
+export const sampleHistoryDays = 7;
+
 const line = (
   name: string,
   category: VehicleCategory,

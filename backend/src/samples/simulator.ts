@@ -30,8 +30,7 @@ import {
   sampleContact,
   simulatedDriverDomain,
 } from './sample-accounts';
-import { sampleCities } from './sample-cities';
-import { sampleHistoryDays } from './sample-data';
+import { sampleCities, sampleHistoryDays } from './sample-cities';
 import { driveTrip } from './simulated-driver';
 
 const tokenLifeMs = 600_000;
