@@ -13,6 +13,7 @@ import {
 } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { DateBox, type DateBoxProps } from './dates/DateBox';
 
 /** Fields take their form from the `FormDialog`, or other `FormProvider`, around them. */
 type FieldProps<Props> = Omit<Props, 'name' | 'value' | 'onChange'> & { name: string };
@@ -39,9 +40,12 @@ export const TimeField = (props: FieldProps<TextInputProps>): ReactNode => (
   <TextField dir="ltr" placeholder="07:30" {...props} />
 );
 
-export const DateField = (props: FieldProps<TextInputProps>): ReactNode => (
-  <TextField type="date" {...props} />
-);
+export function DateField({ name, ...props }: FieldProps<DateBoxProps>): ReactNode {
+  const { field, fieldState } = useController({ name });
+  return (
+    <DateBox {...field} value={field.value ?? ''} error={fieldState.error?.message} {...props} />
+  );
+}
 
 /** Typed in pounds, held in piastres. What is no amount is passed on as NaN, for the rule to refuse. */
 export function MoneyField({ name, ...props }: FieldProps<TextInputProps>): ReactNode {

@@ -1,6 +1,8 @@
 export * from './CodeBox';
 export * from './console-route';
 export * from './DataTable';
+export * from './dates/DateBox';
+export * from './dates/MonthSwitch';
 export * from './feedback';
 export * from './fields';
 export * from './Form';
@@ -17,4 +19,4 @@ export * from './url-state';
 export * from './lists';
 export * from './RenameDialog';
 export * from './LeaveGuard';
-export * from './MonthSwitch';
+export * from './useAllPages';

@@ -1,5 +1,6 @@
-import { alpha, Badge, Box, Group, Stack, Text } from '@mantine/core';
+import { alpha, Anchor, Badge, Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { colors, toneColors, type Tone } from '../theme';
 
 export function StatusPill({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
@@ -56,6 +57,15 @@ export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode
         </Text>
       )}
     </Box>
+  );
+}
+
+/** The name in a table row, which opens that row's page. */
+export function RowLink({ to, children }: { to: string; children: ReactNode }): ReactNode {
+  return (
+    <Anchor component={Link} to={to} inherit c="bright">
+      {children}
+    </Anchor>
   );
 }
 

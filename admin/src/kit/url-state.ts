@@ -1,4 +1,4 @@
-import { cairoDate, isServiceDate } from '@fleet/contracts';
+import { addServiceDays, cairoDate, isServiceDate, type ServiceDate } from '@fleet/contracts';
 import { useSearchParams } from 'react-router';
 
 /** A filter kept in the address, so that it survives a reload. Changing one goes back to page 1. */
@@ -36,6 +36,13 @@ export function usePaging(limit = 25, name = 'page'): Paging {
     page,
     setPage: (to) => setText(String(to)),
   };
+}
+
+/** Today at first, or that many days before it. */
+export function useUrlDate(name = 'date', daysAgo = 0): [ServiceDate, (date: string) => void] {
+  const initial = addServiceDays(cairoDate(new Date()), -daysAgo);
+  const [date, setDate] = useUrlState(name, initial);
+  return [isServiceDate(date) ? date : initial, setDate];
 }
 
 /** `YYYY-MM`, this month at first. */

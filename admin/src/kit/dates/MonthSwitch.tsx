@@ -3,7 +3,7 @@ import { addServiceDays, serviceDates, type ServiceDate } from '@fleet/contracts
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { IconChevronLeft, IconChevronRight } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { kitMessages } from './messages';
+import { kitMessages } from '../messages';
 
 export function datesOfMonth(month: string): ServiceDate[] {
   const first = `${month}-01`;

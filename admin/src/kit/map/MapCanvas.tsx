@@ -22,6 +22,7 @@ import { useGlidingVehicles } from './useGlidingVehicles';
 setWorkerUrl(workerUrl);
 
 const NONE: never[] = [];
+const closestZooms = { street: 14.5, district: 11 };
 
 export function MapCanvas(props: MapViewProps): ReactNode {
   const { city, routes = NONE, points = NONE, pins = NONE, vehicles = NONE, fitKey } = props;
@@ -41,7 +42,7 @@ export function MapCanvas(props: MapViewProps): ReactNode {
     const bounds = shown.reduce((all, point) => all.extend(toLngLat(point)), new LngLatBounds());
     target.fitBounds(bounds, {
       padding: Math.min(56, target.getContainer().clientHeight / 8),
-      maxZoom: 14.5,
+      maxZoom: closestZooms[props.closest ?? 'street'],
       duration,
     });
   });

@@ -55,6 +55,8 @@ export interface MapViewProps {
   /** The camera frames these, or else all that is drawn, at first and whenever `fitKey` changes. */
   fitTo?: LatLng[];
   fitKey?: string | number;
+  /** How much ground the frame takes in at the least. A street by default. */
+  closest?: 'street' | 'district';
   /** Makes the pins draggable. */
   onPinMove?: (id: string, to: LatLng) => void;
   /** `hit` is what was drawn under the pointer, if anything. */

@@ -4,12 +4,19 @@ import { Button, Group, Select } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { IconArmchair } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
-import { EmptyState, Loaded, Page, StatusPill, useUrlState } from '../../kit';
+import {
+  DateFilter,
+  EmptyState,
+  Loaded,
+  Page,
+  StatusPill,
+  useUrlDate,
+  useUrlState,
+} from '../../kit';
 import { bookingMessages } from '../lines/messages';
 import { BookingSettings } from './BookingSettings';
 import { LineLoad } from './LineLoad';
 import { messages } from './messages';
-import { useDateFilter } from './useDateFilter';
 
 const running = { status: 'active', limit: 100 } as const;
 
@@ -20,7 +27,7 @@ export function BookingsPage(): ReactNode {
   const lines = useEndpoint(linesApi.list, { query: running });
   const [lineId, setLineId] = useUrlState('line', lines.data?.items[0]?.id ?? '');
   const line = useEndpoint(linesApi.get, lineId ? { params: { id: lineId } } : null).data;
-  const [fromDate, dateBox] = useDateFilter(t('weekFrom'));
+  const [fromDate, setFromDate] = useUrlDate();
 
   // An operator has more lines than one page holds, so typing asks the server.
   const [typed, setTyped] = useState('');
@@ -42,7 +49,7 @@ export function BookingsPage(): ReactNode {
         onChange={setLineId}
         onSearchChange={setTyped}
       />
-      {dateBox}
+      <DateFilter label={t('weekFrom')} value={fromDate} onChange={setFromDate} />
       {line?.isOwner && <Button onClick={() => setEditing(true)}>{t('settings')}</Button>}
     </Group>
   );

@@ -2,19 +2,30 @@ import { useEndpoint, useFormat, useText } from '@fleet/client';
 import { paymentsApi } from '@fleet/contracts';
 import { IconCash } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { Page, QueryTable, Section, StatCards, StatusPill } from '../../kit';
+import {
+  DateFilter,
+  Page,
+  QueryTable,
+  Section,
+  StatCards,
+  StatusPill,
+  useUrlDate,
+} from '../../kit';
 import { messages } from './messages';
-import { useDateFilter } from './useDateFilter';
 
 export function DriverCashPage(): ReactNode {
   const t = useText(messages);
   const format = useFormat();
-  const [date, dateBox] = useDateFilter(t('day'));
+  const [date, setDate] = useUrlDate();
   const cash = useEndpoint(paymentsApi.driverCash, { query: { date } });
   const total = (key: 'collectedPiastres' | 'uncollectedPiastres'): string | undefined =>
     cash.data && format.money(cash.data.reduce((sum, driver) => sum + driver[key], 0));
   return (
-    <Page title={t('cash')} subtitle={t('cashHint')} actions={dateBox}>
+    <Page
+      title={t('cash')}
+      subtitle={t('cashHint')}
+      actions={<DateFilter label={t('day')} value={date} onChange={setDate} />}
+    >
       <StatCards
         stats={[
           { label: t('cashCollected'), value: total('collectedPiastres') },

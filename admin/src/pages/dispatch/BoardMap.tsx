@@ -51,6 +51,7 @@ export function BoardMap({ city, height, trips, opened, onOpen }: Props): ReactN
       points={points}
       vehicles={vehicles}
       fitTo={opened?.path}
+      closest={opened ? 'street' : 'district'}
       fitKey={opened?.id}
       onClick={(_, hit) => hit?.layer === 'vehicles' && onOpen(hit.id)}
     />

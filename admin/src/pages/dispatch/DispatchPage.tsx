@@ -1,10 +1,19 @@
 import { useFormat, useMe, useText } from '@fleet/client';
-import { cairoDate, cityLabels, cityNames, isServiceDate } from '@fleet/contracts';
-import { SegmentedControl, TextInput } from '@mantine/core';
+import { cairoDate, cityLabels, cityNames } from '@fleet/contracts';
+import { SegmentedControl } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
-import { AddButton, Loaded, Page, SearchBox, StatusPill, useUrlState } from '../../kit';
+import {
+  AddButton,
+  DateFilter,
+  Loaded,
+  Page,
+  SearchBox,
+  StatusPill,
+  useUrlDate,
+  useUrlState,
+} from '../../kit';
 import { BoardView } from './BoardView';
 import { ExtraRunDialog } from './ExtraRunDialog';
 import { messages } from './messages';
@@ -16,8 +25,7 @@ export function DispatchPage(): ReactNode {
   const navigate = useNavigate();
   const { roles } = useMe();
   const today = cairoDate(new Date());
-  const [wanted, setDate] = useUrlState('date', today);
-  const date = isServiceDate(wanted) ? wanted : today;
+  const [date, setDate] = useUrlDate();
   const [city, setCity] = useUrlState('city', 'cairo', cityNames);
   const [search, setSearch] = useUrlState('search', '');
   const [adding, dialog] = useDisclosure();
@@ -37,12 +45,7 @@ export function DispatchPage(): ReactNode {
             />
           )}
           <SearchBox value={search} onChange={setSearch} />
-          <TextInput
-            type="date"
-            aria-label={t('date')}
-            value={date}
-            onChange={({ currentTarget: { value } }) => isServiceDate(value) && setDate(value)}
-          />
+          <DateFilter aria-label={t('date')} value={date} onChange={setDate} />
           {roles.includes('partner') && (
             <AddButton onClick={dialog.open}>{t('extraRun')}</AddButton>
           )}

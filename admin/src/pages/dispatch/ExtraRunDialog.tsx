@@ -15,8 +15,7 @@ import {
 } from '@fleet/contracts';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { DateField, FormDialog, SelectField, SwitchField, TimeField } from '../../kit';
-import { useAllPages } from '../../kit/useAllPages';
+import { DateField, FormDialog, SelectField, SwitchField, TimeField, useAllPages } from '../../kit';
 import { CrewFields } from '../lines/CrewFields';
 import { messages } from './messages';
 

@@ -1,18 +1,23 @@
 import { historyMessages, useEndpoint, useFormat, useMe, useText, words } from '@fleet/client';
-import { addServiceDays, cairoDate, historyApi, vehiclesApi } from '@fleet/contracts';
-import { Button, Group, Select, TextInput } from '@mantine/core';
+import { historyApi, vehiclesApi } from '@fleet/contracts';
+import { Button, Group, Select, type SelectProps } from '@mantine/core';
 import { IconDownload } from '@tabler/icons-react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import {
+  DateFilter,
+  joinDetails,
   Page,
   Plate,
   QueryTable,
+  RowLink,
   Section,
   StatusPill,
   TwoLines,
+  useAllPages,
   useDownload,
   usePaging,
+  useUrlDate,
   useUrlState,
 } from '../../kit';
 
@@ -23,21 +28,34 @@ const stateTones = {
   cancelled: 'neutral',
 } as const;
 
+function VehicleFilter(props: Pick<SelectProps, 'value' | 'onChange'>): ReactNode {
+  const t = useText(historyMessages);
+  return (
+    <Select
+      searchable
+      clearable
+      label={t('vehicle')}
+      placeholder={t('allVehicles')}
+      data={useAllPages(vehiclesApi.list).data?.map(({ id, plate }) => ({
+        value: id,
+        label: plate,
+      }))}
+      {...props}
+    />
+  );
+}
+
 export function HistoryPage(): ReactNode {
   const t = useText(historyMessages);
   const word = useText(words);
   const format = useFormat();
   const navigate = useNavigate();
   const paging = usePaging();
-  const { download } = useDownload();
-  const [today] = useState(() => cairoDate(new Date()));
-  const [fromDate, setFromDate] = useUrlState('from', addServiceDays(today, -7));
-  const [toDate, setToDate] = useUrlState('to', today);
+  const { download, isPending } = useDownload();
+  const [fromDate, setFromDate] = useUrlDate('from', 7);
+  const [toDate, setToDate] = useUrlDate('to');
   const [vehicleId, setVehicleId] = useUrlState('vehicle', '');
-  const vehicles = useEndpoint(
-    vehiclesApi.list,
-    useMe().roles.includes('partner') ? { query: { limit: 200 } } : null,
-  ).data;
+  const isPartner = useMe().roles.includes('partner');
   const filter = { fromDate, toDate, vehicleId };
   const trips = useEndpoint(historyApi.list, { query: { ...filter, ...paging.query } });
   return (
@@ -47,6 +65,7 @@ export function HistoryPage(): ReactNode {
       actions={
         <Button
           variant="default"
+          loading={isPending}
           leftSection={<IconDownload size={18} />}
           onClick={() => download(historyApi.export, { query: filter })}
         >
@@ -55,29 +74,9 @@ export function HistoryPage(): ReactNode {
       }
     >
       <Group align="flex-end">
-        <TextInput
-          type="date"
-          label={t('from')}
-          value={fromDate}
-          onChange={({ target }) => setFromDate(target.value || null)}
-        />
-        <TextInput
-          type="date"
-          label={t('to')}
-          value={toDate}
-          onChange={({ target }) => setToDate(target.value || null)}
-        />
-        {vehicles && (
-          <Select
-            searchable
-            clearable
-            label={t('vehicle')}
-            placeholder={t('allVehicles')}
-            data={vehicles.items.map(({ id, plate }) => ({ value: id, label: plate }))}
-            value={vehicleId || null}
-            onChange={setVehicleId}
-          />
-        )}
+        <DateFilter label={t('from')} value={fromDate} onChange={setFromDate} />
+        <DateFilter label={t('to')} value={toDate} onChange={setToDate} />
+        {isPartner && <VehicleFilter value={vehicleId || null} onChange={setVehicleId} />}
       </Group>
       <Section flush>
         <QueryTable
@@ -89,12 +88,10 @@ export function HistoryPage(): ReactNode {
           columns={[
             {
               title: t('trip'),
-              cell: ({ name, direction, simulated }) => (
+              cell: ({ id, name, direction, simulated }) => (
                 <TwoLines
-                  main={name}
-                  detail={[direction && word(direction), simulated && t('simulated')]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  main={<RowLink to={`/history/${id}`}>{name}</RowLink>}
+                  detail={joinDetails([direction && word(direction), simulated && t('simulated')])}
                 />
               ),
             },

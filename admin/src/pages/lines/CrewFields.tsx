@@ -1,8 +1,7 @@
 import { useErrorText, useText, words } from '@fleet/client';
 import { driversApi, vehiclesApi } from '@fleet/contracts';
 import type { ReactNode } from 'react';
-import { joinDetails, SelectField } from '../../kit';
-import { useAllPages } from '../../kit/useAllPages';
+import { joinDetails, SelectField, useAllPages } from '../../kit';
 import { messages } from './messages';
 
 /** The `vehicleId` and `driverId` of a form, from the partner's own fleet. Busy ones name their lines. */

@@ -1,9 +1,9 @@
 import { useEndpoint, useMe, useText } from '@fleet/client';
 import { linesApi, lineStatuses, type LineListing } from '@fleet/contracts';
-import { Anchor, Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
 import { IconRoute } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import {
   AddButton,
   joinDetails,
@@ -12,6 +12,7 @@ import {
   Page,
   Plate,
   QueryTable,
+  RowLink,
   Section,
   StatusPill,
   TwoLines,
@@ -97,11 +98,7 @@ export function LinesPage(): ReactNode {
               title: t('line'),
               cell: (line) => (
                 <TwoLines
-                  main={
-                    <Anchor component={Link} to={`/lines/${line.id}`} inherit c="bright">
-                      {line.name}
-                    </Anchor>
-                  }
+                  main={<RowLink to={`/lines/${line.id}`}>{line.name}</RowLink>}
                   detail={joinDetails([
                     t(line.kind),
                     !me.managedCompanyId && line.companyName,

@@ -1,9 +1,9 @@
 import { useFormat, useMe, useText } from '@fleet/client';
 import type { LineFigures, MonthReport } from '@fleet/contracts';
-import { Anchor, Button, Group, Progress, Stack, Text, Tooltip } from '@mantine/core';
+import { Button, Group, Progress, Stack, Text, Tooltip } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { DataTable, joinDetails, Section, TwoLines, usePaging } from '../../kit';
+import { DataTable, joinDetails, RowLink, Section, TwoLines, usePaging } from '../../kit';
 import { countLost } from './DayChart';
 import { messages } from './messages';
 
@@ -18,11 +18,7 @@ function LineCell({ line }: { line: LineFigures }): ReactNode {
   ];
   return (
     <TwoLines
-      main={
-        <Anchor component={Link} to={`/lines/${line.lineId}`} inherit c="bright">
-          {line.name}
-        </Anchor>
-      }
+      main={<RowLink to={`/lines/${line.lineId}`}>{line.name}</RowLink>}
       detail={joinDetails(others)}
     />
   );

@@ -1,4 +1,4 @@
-import { useEndpoint, useFormat, useText } from '@fleet/client';
+import { carShareWords, useEndpoint, useFormat, useText } from '@fleet/client';
 import { carShareApi, type CarShareGroupView } from '@fleet/contracts';
 import { Button } from '@mantine/core';
 import { IconUsersGroup } from '@tabler/icons-react';
@@ -18,14 +18,15 @@ import { KmCostDialog, VehicleButton } from './carshare-actions';
 import { messages } from './carshare-messages';
 
 function Vehicle({ vehicle }: Pick<CarShareGroupView, 'vehicle'>): ReactNode {
-  const t = useText(messages);
-  if (!vehicle) return <StatusPill tone="warning">{t('noVehicle')}</StatusPill>;
-  if (vehicle.kind === 'member') return t('ownCar', { name: vehicle.ownerName });
+  const word = useText(carShareWords);
+  if (!vehicle) return <StatusPill tone="warning">{word('noVehicle')}</StatusPill>;
+  if (vehicle.kind === 'member') return word('ownCar', { name: vehicle.ownerName });
   return <TwoLines main={<Plate>{vehicle.plate}</Plate>} detail={vehicle.model} />;
 }
 
 export function CarSharePage(): ReactNode {
   const t = useText(messages);
+  const word = useText(carShareWords);
   const format = useFormat();
   const paging = usePaging();
   const groups = useEndpoint(carShareApi.groups, { query: paging.query });
@@ -33,7 +34,7 @@ export function CarSharePage(): ReactNode {
   const { data } = groups;
   return (
     <Page
-      title={t('title')}
+      title={word('title')}
       subtitle={t('hint')}
       actions={
         <Button variant="default" disabled={!data} onClick={() => setPricing(true)}>
@@ -59,7 +60,7 @@ export function CarSharePage(): ReactNode {
           query={groups}
           paging={paging}
           rowKey={({ id }) => id}
-          empty={{ icon: IconUsersGroup, title: t('none'), hint: t('noneHint') }}
+          empty={{ icon: IconUsersGroup, title: word('noGroups'), hint: t('noneHint') }}
           columns={[
             {
               title: t('members'),
@@ -67,7 +68,7 @@ export function CarSharePage(): ReactNode {
                 <TwoLines main={joinDetails(members.map(({ name }) => name))} detail={officeName} />
               ),
             },
-            { title: t('vehicle'), cell: ({ vehicle }) => <Vehicle vehicle={vehicle} /> },
+            { title: word('vehicle'), cell: ({ vehicle }) => <Vehicle vehicle={vehicle} /> },
             {
               title: t('saving'),
               cell: ({ saving }) => (

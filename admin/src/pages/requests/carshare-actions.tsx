@@ -1,4 +1,4 @@
-import { useAction, useDtoForm, useText } from '@fleet/client';
+import { carShareWords, useAction, useDtoForm, useText } from '@fleet/client';
 import {
   carShareApi,
   CarShareRateDto,
@@ -27,33 +27,33 @@ export function KmCostDialog(props: { kmPiastres: number; onClose: () => void })
 }
 
 function VehicleDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
-  const t = useText(messages);
+  const word = useText(carShareWords);
   const assign = useAction(carShareApi.assignVehicle);
   const form = useDtoForm(CarShareVehicleDto);
   return (
     <FormDialog
-      title={t('assign')}
+      title={word('assign')}
       form={form}
       onSave={(body) => assign.mutateAsync({ params: { id }, body })}
       onClose={onClose}
     >
-      <TextField name="plate" label={t('plate')} dir="auto" data-autofocus />
-      <TextField name="model" label={t('model')} />
+      <TextField name="plate" label={word('plate')} dir="auto" data-autofocus />
+      <TextField name="model" label={word('model')} />
     </FormDialog>
   );
 }
 
 export function VehicleButton({ group: { id, vehicle } }: { group: CarShareGroupView }): ReactNode {
-  const t = useText(messages);
+  const word = useText(carShareWords);
   const confirm = useConfirm();
   const remove = useAction(carShareApi.removeVehicle);
   const [assigning, setAssigning] = useState(false);
   const isLent = vehicle?.kind === 'company';
   const askToTakeBack = (): void =>
     confirm({
-      title: t('takeBack'),
-      body: t('takeBackBody'),
-      confirmLabel: t('takeBack'),
+      title: word('takeBack'),
+      body: word('takeBackBody'),
+      confirmLabel: word('takeBack'),
       danger: true,
       onConfirm: () => remove.mutateAsync({ params: { id } }),
     });
@@ -64,7 +64,7 @@ export function VehicleButton({ group: { id, vehicle } }: { group: CarShareGroup
         variant={vehicle ? 'default' : 'filled'}
         onClick={isLent ? askToTakeBack : () => setAssigning(true)}
       >
-        {t(isLent ? 'takeBack' : 'assign')}
+        {word(isLent ? 'takeBack' : 'assign')}
       </Button>
       {assigning && <VehicleDialog id={id} onClose={() => setAssigning(false)} />}
     </>

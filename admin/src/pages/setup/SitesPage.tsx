@@ -145,7 +145,12 @@ function Sites({ city, sites }: { city: CityName; sites: SiteView[] }): ReactNod
         </Stack>
       </Grid.Col>
       <Grid.Col span={{ base: 12, lg: 4.5 }}>
-        <MapView city={city} points={points} fitKey={points.map(({ lat }) => lat).join()} />
+        <MapView
+          city={city}
+          closest="district"
+          points={points}
+          fitKey={points.map(({ lat }) => lat).join()}
+        />
       </Grid.Col>
     </Grid>
   );
