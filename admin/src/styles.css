@@ -30,7 +30,7 @@ body {
 
 .mantine-Modal-title,
 .mantine-Drawer-title {
-  font-size: 18px;
+  font-size: 1.125rem;
   font-weight: 700;
 }
 
@@ -48,7 +48,7 @@ body {
 
 .mantine-Table-th {
   color: var(--console-muted);
-  font-size: 12px;
+  font-size: 0.75rem;
   font-weight: 600;
   white-space: nowrap;
 }
@@ -95,7 +95,7 @@ body {
   border: 1px solid transparent;
   border-radius: 12px;
   color: var(--mantine-color-dark-1);
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
   text-decoration: none;
 }
@@ -108,6 +108,21 @@ body {
   border-color: var(--console-border);
   background-color: var(--console-card);
   color: var(--mantine-color-blue-4);
+}
+
+.next-step {
+  display: block;
+  margin-bottom: 0.5rem;
+  padding: 0.5rem 0.75rem 0.75rem;
+  border: 1px solid var(--console-primary);
+  border-radius: 12px;
+  background-color: color-mix(in srgb, var(--console-primary) 14%, transparent);
+  color: inherit;
+  text-decoration: none;
+}
+
+.next-step:hover {
+  background-color: color-mix(in srgb, var(--console-primary) 24%, transparent);
 }
 
 .sidebar-foot {
@@ -150,7 +165,7 @@ body {
   width: 100%;
   padding: 0 4px;
   border-radius: 4px;
-  font-size: 11px;
+  font-size: 0.6875rem;
   text-align: start;
   text-overflow: ellipsis;
   white-space: nowrap;

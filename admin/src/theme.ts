@@ -1,4 +1,9 @@
-import { createTheme, type CSSVariablesResolver, type MantineColorsTuple } from '@mantine/core';
+import {
+  createTheme,
+  rem,
+  type CSSVariablesResolver,
+  type MantineColorsTuple,
+} from '@mantine/core';
 
 /** Every colour of the console. */
 export const colors = {
@@ -62,7 +67,7 @@ export const theme = createTheme({
   fontFamily: 'Cairo, system-ui, sans-serif',
   headings: {
     fontWeight: '700',
-    sizes: { h1: { fontSize: '26px' }, h2: { fontSize: '18px' }, h3: { fontSize: '16px' } },
+    sizes: { h1: { fontSize: rem(26) }, h2: { fontSize: rem(18) }, h3: { fontSize: rem(16) } },
   },
   primaryColor: 'blue',
   primaryShade: 6,

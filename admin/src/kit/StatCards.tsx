@@ -21,7 +21,7 @@ export function StatCards({ stats }: { stats: Stat[] }): ReactNode {
           {value === undefined ? (
             <Skeleton h={30} w={72} my={6} />
           ) : (
-            <Text component="div" fz={32} fw={700} lh="42px" c={tone && toneColors[tone]}>
+            <Text component="div" fz={32} fw={700} lh={1.3} c={tone && toneColors[tone]}>
               {value}
             </Text>
           )}

@@ -4,6 +4,7 @@ import {
   Chip,
   Group,
   Input,
+  rem,
   Select,
   Switch,
   TextInput,
@@ -97,10 +98,10 @@ export const weekOrder = [6, 0, 1, 2, 3, 4, 5];
 
 const dayChip = {
   width: '100%',
-  height: 34,
+  height: rem(34),
   paddingInline: 0,
   justifyContent: 'center',
-  fontSize: 12,
+  fontSize: rem(12),
 };
 
 export function DaysField({ name, label }: { name: string; label: string }): ReactNode {

@@ -1,4 +1,5 @@
-import { useText } from '@fleet/client';
+import { useFormat, useText } from '@fleet/client';
+import { cityLabels, cityNames, type CityName } from '@fleet/contracts';
 import { Button } from '@mantine/core';
 import { IconPlus } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -26,6 +27,11 @@ export function useSearchedList(): SearchedList {
     searchBox: <SearchBox value={search} onChange={setSearch} />,
     empty: (state) => (search ? { title: t('noMatch'), hint: t('noMatchHint') } : state),
   };
+}
+
+export function useCityChoices(): { value: CityName; label: string }[] {
+  const format = useFormat();
+  return cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }));
 }
 
 export function AddButton({

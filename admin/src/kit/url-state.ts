@@ -20,6 +20,12 @@ export function useUrlState<Value extends string = string>(
   return [given && (choices?.includes(given) ?? true) ? given : fallback, set];
 }
 
+/** A page's Add dialog. `?add=1` opens it, so that another page can lead straight to it. */
+export function useAddDialog(): [isOpen: boolean, { open: () => void; close: () => void }] {
+  const [flag, setFlag] = useUrlState('add', '');
+  return [Boolean(flag), { open: () => setFlag('1'), close: () => setFlag(null) }];
+}
+
 export interface Paging {
   /** Spread this into a paged route's query. */
   query: { offset: number; limit: number };

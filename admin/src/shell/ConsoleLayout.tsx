@@ -3,14 +3,22 @@ import { Alert, AppShell, Box, Burger, Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { IconLock, IconMapOff, IconWifiOff } from '@tabler/icons-react';
 import { Suspense, type ReactNode } from 'react';
-import { Navigate, Route, Routes, useLocation } from 'react-router';
+import { Link, Navigate, Route, Routes, useLocation } from 'react-router';
 import { Boundary } from '../kit/Boundary';
 import { EmptyState, LoadingState } from '../kit/states';
+import { useFirstSteps } from '../pages/start/useFirstSteps';
 import { colors } from '../theme';
 import { Brand } from './Brand';
 import { messages } from './messages';
 import { listRoutesFor } from './routes';
 import { Sidebar } from './Sidebar';
+
+/** A new account lands on its first steps. */
+function Landing({ home }: { home: string }): ReactNode {
+  const steps = useFirstSteps();
+  if (!steps) return <LoadingState />;
+  return <Navigate to={steps.every(({ isDone }) => isDone) ? home : '/start'} replace />;
+}
 
 export function ConsoleLayout(): ReactNode {
   const t = useText(messages);
@@ -69,7 +77,7 @@ export function ConsoleLayout(): ReactNode {
                 {routes.map(({ path, page }) => (
                   <Route key={path} path={path} Component={page} />
                 ))}
-                <Route index element={home ? <Navigate to={home.path} replace /> : noAccess} />
+                <Route index element={home ? <Landing home={home.path} /> : noAccess} />
                 <Route
                   path="*"
                   element={
@@ -78,6 +86,11 @@ export function ConsoleLayout(): ReactNode {
                         icon={IconMapOff}
                         title={t('notFound')}
                         hint={t('notFoundHint')}
+                        action={
+                          <Button component={Link} to="/" variant="default">
+                            {t('goHome')}
+                          </Button>
+                        }
                       />
                     ) : (
                       noAccess

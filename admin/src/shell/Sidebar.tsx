@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { NavLink, useNavigate } from 'react-router';
 import { navGroups, type ConsoleRoute } from '../kit/console-route';
 import { joinDetails, TwoLines } from '../kit/labels';
+import { NextStepLink } from '../pages/start/NextStepLink';
 import { Brand, LanguageSwitch } from './Brand';
 import { Inbox } from './Inbox';
 import { messages } from './messages';
@@ -35,6 +36,7 @@ export function Sidebar({
         <Inbox />
       </Group>
       <AppShell.Section grow px="sm" style={{ overflowY: 'auto' }}>
+        <NextStepLink onClick={onNavigate} />
         {navGroups.map((group) => {
           const links = routes.flatMap(({ path, nav }) =>
             nav?.group === group ? { path, ...nav } : [],

@@ -7,6 +7,7 @@ import { linesRoutes } from '../pages/lines/routes';
 import { reportsRoutes } from '../pages/reports/routes';
 import { requestsRoutes } from '../pages/requests/routes';
 import { setupRoutes } from '../pages/setup/routes';
+import { startRoutes } from '../pages/start/routes';
 import { studioRoutes } from '../pages/studio/routes';
 
 const groupOrder = ({ nav }: ConsoleRoute): number =>
@@ -22,6 +23,7 @@ const routes = [
   ...reportsRoutes,
   ...historyRoutes,
   ...setupRoutes,
+  ...startRoutes,
 ].sort((a, b) => groupOrder(a) - groupOrder(b));
 
 export const listRoutesFor = (me: Me): ConsoleRoute[] =>

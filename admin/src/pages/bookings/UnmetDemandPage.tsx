@@ -1,6 +1,5 @@
 import { useEndpoint, useFormat, useText } from '@fleet/client';
 import {
-  cityLabels,
   cityNames,
   minuteToClock,
   seatReportsApi,
@@ -15,6 +14,7 @@ import {
   Page,
   QueryTable,
   Section,
+  useCityChoices,
   useUrlState,
   type MapPoint,
   type MapRoute,
@@ -53,6 +53,7 @@ function draw(
 
 export function UnmetDemandPage(): ReactNode {
   const t = useText(messages);
+  const cities = useCityChoices();
   const format = useFormat();
   const [city, setCity] = useUrlState<CityName>('city', 'cairo', cityNames);
   const [days, setDays] = useUrlState('days', '30', periods);
@@ -65,12 +66,7 @@ export function UnmetDemandPage(): ReactNode {
 
   const filters = (
     <Group>
-      <SegmentedControl
-        aria-label={t('city')}
-        value={city}
-        onChange={setCity}
-        data={cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }))}
-      />
+      <SegmentedControl aria-label={t('city')} value={city} onChange={setCity} data={cities} />
       <SegmentedControl
         aria-label={t('period')}
         value={days}

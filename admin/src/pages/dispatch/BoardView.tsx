@@ -96,7 +96,7 @@ export function BoardView({ board, search }: { board: LiveBoard; search: string 
                 component="span"
                 fz={32}
                 fw={700}
-                lh="40px"
+                lh={1.25}
                 c={name === 'attention' && count > 0 ? toneColors.danger : undefined}
               >
                 {count}

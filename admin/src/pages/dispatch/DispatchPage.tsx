@@ -1,5 +1,5 @@
 import { useFormat, useMe, useText } from '@fleet/client';
-import { cairoDate, cityLabels, cityNames } from '@fleet/contracts';
+import { cairoDate, cityNames } from '@fleet/contracts';
 import { SegmentedControl } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
@@ -11,6 +11,7 @@ import {
   Page,
   SearchBox,
   StatusPill,
+  useCityChoices,
   useUrlDate,
   useUrlState,
 } from '../../kit';
@@ -21,6 +22,7 @@ import { useLiveBoard } from './useLiveBoard';
 
 export function DispatchPage(): ReactNode {
   const t = useText(messages);
+  const cities = useCityChoices();
   const format = useFormat();
   const navigate = useNavigate();
   const { roles } = useMe();
@@ -38,11 +40,7 @@ export function DispatchPage(): ReactNode {
       actions={
         <>
           {roles.includes('operator') && (
-            <SegmentedControl
-              value={city}
-              onChange={setCity}
-              data={cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }))}
-            />
+            <SegmentedControl value={city} onChange={setCity} data={cities} />
           )}
           <SearchBox value={search} onChange={setSearch} />
           <DateFilter aria-label={t('date')} value={date} onChange={setDate} />

@@ -1,15 +1,15 @@
-import { useAction, useDtoForm, useFormat, useMe, useText } from '@fleet/client';
-import {
-  calendarApi,
-  CalendarEntryDto,
-  calendarKinds,
-  cityLabels,
-  cityNames,
-  type ServiceDate,
-} from '@fleet/contracts';
+import { useAction, useDtoForm, useMe, useText } from '@fleet/client';
+import { calendarApi, CalendarEntryDto, calendarKinds, type ServiceDate } from '@fleet/contracts';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { DateField, FormDialog, kitMessages, SelectField, TextField } from '../../kit';
+import {
+  DateField,
+  FormDialog,
+  kitMessages,
+  SelectField,
+  TextField,
+  useCityChoices,
+} from '../../kit';
 import { calendarMessages } from './messages';
 
 export interface EntryDraft {
@@ -25,8 +25,8 @@ export function CalendarEntryDialog({
   onClose: () => void;
 }): ReactNode {
   const t = useText(calendarMessages);
+  const cities = useCityChoices();
   const kit = useText(kitMessages);
-  const format = useFormat();
   const forCity = useMe().roles.includes('operator');
   const add = useAction(calendarApi.add);
   const form = useDtoForm<CalendarEntryDto>(CalendarEntryDto, {
@@ -51,13 +51,7 @@ export function CalendarEntryDialog({
         label={t('kind')}
         data={calendarKinds.map((value) => ({ value, label: t(value) }))}
       />
-      {forCity && (
-        <SelectField
-          name="city"
-          label={t('city')}
-          data={cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }))}
-        />
-      )}
+      {forCity && <SelectField name="city" label={t('city')} data={cities} />}
       <Group grow align="flex-start">
         <DateField name="fromDate" label={t('fromDate')} />
         <DateField name="toDate" label={t('toDate')} />

@@ -1,6 +1,5 @@
-import { useAction, useDtoForm, useEndpoint, useFormat, useText } from '@fleet/client';
-import { cityLabels, companiesApi, companyKinds, CreateCompanyDto } from '@fleet/contracts';
-import { useDisclosure } from '@mantine/hooks';
+import { useAction, useDtoForm, useText } from '@fleet/client';
+import { companiesApi, companyKinds, CreateCompanyDto } from '@fleet/contracts';
 import { IconBuilding } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import {
@@ -8,15 +7,13 @@ import {
   FormDialog,
   kitMessages,
   Page,
-  QueryTable,
-  Section,
   SelectField,
   TextField,
-  TwoLines,
-  useSearchedList,
+  useAddDialog,
 } from '../../kit';
+import { CityAndAdminFields } from './CityAndAdminFields';
 import { messages } from './operator-messages';
-import { AdminsCell, CityAndAdminFields, OrganisationMenu } from './organisation-parts';
+import { OrganisationTable } from './OrganisationTable';
 
 function NewCompanyDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useText(messages);
@@ -45,40 +42,18 @@ function NewCompanyDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 export function CompaniesPage(): ReactNode {
   const t = useText(messages);
-  const kit = useText(kitMessages);
-  const format = useFormat();
-  const { query, paging, searchBox, empty } = useSearchedList();
-  const companies = useEndpoint(companiesApi.list, { query });
-  const [adding, dialog] = useDisclosure();
+  const [adding, dialog] = useAddDialog();
   return (
     <Page
       title={t('companies')}
       subtitle={t('companiesHint')}
       actions={<AddButton onClick={dialog.open}>{t('addCompany')}</AddButton>}
     >
-      <Section flush actions={searchBox}>
-        <QueryTable
-          query={companies}
-          paging={paging}
-          rowKey={({ id }) => id}
-          empty={empty({ icon: IconBuilding, title: t('noCompanies'), hint: t('noCompaniesHint') })}
-          columns={[
-            {
-              title: kit('name'),
-              cell: ({ name, kind }) => <TwoLines main={name} detail={t(kind)} />,
-            },
-            { title: t('city'), cell: ({ city }) => format.name(cityLabels[city]) },
-            { title: t('admins'), cell: ({ admins }) => <AdminsCell admins={admins} /> },
-            { title: t('sites'), align: 'end', cell: ({ sites }) => sites },
-            { title: t('activeLines'), align: 'end', cell: ({ activeLines }) => activeLines },
-            {
-              title: '',
-              width: 60,
-              cell: (company) => <OrganisationMenu api={companiesApi} organisation={company} />,
-            },
-          ]}
-        />
-      </Section>
+      <OrganisationTable
+        api={companiesApi}
+        countTitle={t('sites')}
+        none={{ icon: IconBuilding, title: t('noCompanies'), hint: t('noCompaniesHint') }}
+      />
       {adding && <NewCompanyDialog onClose={dialog.close} />}
     </Page>
   );

@@ -7,11 +7,13 @@ import {
   type DriverView,
 } from '@fleet/contracts';
 import { Button, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { IconSteeringWheel } from '@tabler/icons-react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   AddButton,
   FormDialog,
+  joinDetails,
   kitMessages,
   Page,
   QueryTable,
@@ -19,6 +21,7 @@ import {
   Section,
   TextField,
   TwoLines,
+  useAddDialog,
   useConfirm,
   useSearchedList,
 } from '../../kit';
@@ -66,7 +69,8 @@ export function DriversPage(): ReactNode {
   const phone = useEndpoint(partnerApi.get).data?.dispatchPhone ?? '';
   const add = useAction(driversApi.add);
   const remove = useAction(driversApi.remove);
-  const [dialog, setDialog] = useState<'add' | 'phone' | null>(null);
+  const [adding, addDialog] = useAddDialog();
+  const [editingPhone, phoneDialog] = useDisclosure();
   const askToRemove = ({ id, name }: DriverView): void =>
     confirm({
       title: t('removeAsk', { name }),
@@ -80,7 +84,7 @@ export function DriversPage(): ReactNode {
     <Page
       title={t('drivers')}
       subtitle={t('driversHint')}
-      actions={<AddButton onClick={() => setDialog('add')}>{t('addDriver')}</AddButton>}
+      actions={<AddButton onClick={addDialog.open}>{t('addDriver')}</AddButton>}
     >
       <Section
         flush
@@ -89,7 +93,7 @@ export function DriversPage(): ReactNode {
         actions={
           <>
             <Text fw={700}>{phone ? format.contact(phone) : '—'}</Text>
-            <Button size="xs" variant="default" onClick={() => setDialog('phone')}>
+            <Button size="xs" variant="default" onClick={phoneDialog.open}>
               {kit('edit')}
             </Button>
           </>
@@ -111,7 +115,7 @@ export function DriversPage(): ReactNode {
               title: t('contact'),
               cell: (driver) => format.contact(driver.phone ?? driver.email ?? ''),
             },
-            { title: t('lines'), cell: ({ lines }) => lines.join(' · ') || '—' },
+            { title: t('lines'), cell: ({ lines }) => joinDetails(lines) || '—' },
             {
               title: '',
               width: 60,
@@ -127,14 +131,14 @@ export function DriversPage(): ReactNode {
           ]}
         />
       </Section>
-      {dialog === 'add' && (
+      {adding && (
         <InviteDialog
           title={t('addDriver')}
           onSave={(body) => add.mutateAsync({ body })}
-          onClose={() => setDialog(null)}
+          onClose={addDialog.close}
         />
       )}
-      {dialog === 'phone' && <DispatchPhoneDialog phone={phone} onClose={() => setDialog(null)} />}
+      {editingPhone && <DispatchPhoneDialog phone={phone} onClose={phoneDialog.close} />}
     </Page>
   );
 }

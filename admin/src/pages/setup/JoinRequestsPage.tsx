@@ -22,7 +22,7 @@ import {
 } from '../../kit';
 import { AcceptRequestDialog } from './AcceptRequestDialog';
 import { messages } from './company-messages';
-import { PersonCell } from './organisation-parts';
+import { PersonCell } from './PersonCell';
 
 function RequestButtons({ request }: { request: CompanyRequestView }): ReactNode {
   const t = useText(messages);

@@ -1,21 +1,11 @@
-import { useAction, useDtoForm, useEndpoint, useFormat, useText } from '@fleet/client';
-import { cityLabels, CreatePartnerDto, partnersApi } from '@fleet/contracts';
-import { useDisclosure } from '@mantine/hooks';
+import { useAction, useDtoForm, useText } from '@fleet/client';
+import { CreatePartnerDto, partnersApi } from '@fleet/contracts';
 import { IconBuildingWarehouse } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import {
-  AddButton,
-  FormDialog,
-  kitMessages,
-  Page,
-  QueryTable,
-  Section,
-  TextField,
-  TwoLines,
-  useSearchedList,
-} from '../../kit';
+import { AddButton, FormDialog, kitMessages, Page, TextField, useAddDialog } from '../../kit';
+import { CityAndAdminFields } from './CityAndAdminFields';
 import { messages } from './operator-messages';
-import { AdminsCell, CityAndAdminFields, OrganisationMenu } from './organisation-parts';
+import { OrganisationTable } from './OrganisationTable';
 
 function NewPartnerDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useText(messages);
@@ -39,45 +29,18 @@ function NewPartnerDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 export function PartnersPage(): ReactNode {
   const t = useText(messages);
-  const kit = useText(kitMessages);
-  const format = useFormat();
-  const { query, paging, searchBox, empty } = useSearchedList();
-  const partners = useEndpoint(partnersApi.list, { query });
-  const [adding, dialog] = useDisclosure();
+  const [adding, dialog] = useAddDialog();
   return (
     <Page
       title={t('partners')}
       subtitle={t('partnersHint')}
       actions={<AddButton onClick={dialog.open}>{t('addPartner')}</AddButton>}
     >
-      <Section flush actions={searchBox}>
-        <QueryTable
-          query={partners}
-          paging={paging}
-          rowKey={({ id }) => id}
-          empty={empty({
-            icon: IconBuildingWarehouse,
-            title: t('noPartners'),
-            hint: t('noPartnersHint'),
-          })}
-          columns={[
-            {
-              title: kit('name'),
-              cell: ({ name, city }) => (
-                <TwoLines main={name} detail={format.name(cityLabels[city])} />
-              ),
-            },
-            { title: t('admins'), cell: ({ admins }) => <AdminsCell admins={admins} /> },
-            { title: t('vehicles'), align: 'end', cell: ({ vehicles }) => vehicles },
-            { title: t('activeLines'), align: 'end', cell: ({ activeLines }) => activeLines },
-            {
-              title: '',
-              width: 60,
-              cell: (partner) => <OrganisationMenu api={partnersApi} organisation={partner} />,
-            },
-          ]}
-        />
-      </Section>
+      <OrganisationTable
+        api={partnersApi}
+        countTitle={t('vehicles')}
+        none={{ icon: IconBuildingWarehouse, title: t('noPartners'), hint: t('noPartnersHint') }}
+      />
       {adding && <NewPartnerDialog onClose={dialog.close} />}
     </Page>
   );

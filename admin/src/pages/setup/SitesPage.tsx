@@ -22,6 +22,7 @@ import {
   RowMenu,
   Section,
   TwoLines,
+  useAddDialog,
   useConfirm,
   type MapPoint,
 } from '../../kit';
@@ -160,7 +161,7 @@ export function SitesPage(): ReactNode {
   const t = useText(messages);
   const company = useEndpoint(companyApi.get);
   const sites = useEndpoint(sitesApi.list);
-  const [adding, dialog] = useDisclosure();
+  const [adding, dialog] = useAddDialog();
   return (
     <Page
       title={t('sites')}

@@ -3,9 +3,11 @@ import { vehicleCategories, VehicleDto, vehiclesApi, type VehicleView } from '@f
 import { Button, Group } from '@mantine/core';
 import { IconBus } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
 import {
   AddButton,
   FormDialog,
+  joinDetails,
   kitMessages,
   NumberField,
   Page,
@@ -17,6 +19,7 @@ import {
   SwitchField,
   TextField,
   TwoLines,
+  useAddDialog,
   useSearchedList,
 } from '../../kit';
 import { messages } from './partner-messages';
@@ -84,12 +87,13 @@ export function VehiclesPage(): ReactNode {
   const word = useText(words);
   const { query, paging, searchBox, empty } = useSearchedList();
   const vehicles = useEndpoint(vehiclesApi.list, { query });
-  const [dialog, setDialog] = useState<{ vehicle?: VehicleView } | null>(null);
+  const [adding, dialog] = useAddDialog();
+  const [edited, setEdited] = useState<VehicleView | null>(null);
   return (
     <Page
       title={t('vehicles')}
       subtitle={t('vehiclesHint')}
-      actions={<AddButton onClick={() => setDialog({})}>{t('addVehicle')}</AddButton>}
+      actions={<AddButton onClick={dialog.open}>{t('addVehicle')}</AddButton>}
     >
       <Section flush actions={searchBox}>
         <QueryTable
@@ -104,7 +108,7 @@ export function VehiclesPage(): ReactNode {
               cell: ({ category, model }) => <TwoLines main={word(category)} detail={model} />,
             },
             { title: t('seats'), cell: ({ seats }) => seats },
-            { title: t('lines'), cell: ({ lines }) => lines.join(' · ') || '—' },
+            { title: t('lines'), cell: ({ lines }) => joinDetails(lines) || '—' },
             {
               title: kit('status'),
               cell: ({ active }) => (
@@ -117,15 +121,26 @@ export function VehiclesPage(): ReactNode {
               title: '',
               align: 'end',
               cell: (vehicle) => (
-                <Button size="xs" variant="default" onClick={() => setDialog({ vehicle })}>
-                  {kit('edit')}
-                </Button>
+                <Group gap="xs" justify="flex-end" wrap="nowrap">
+                  <Button
+                    component={Link}
+                    to={`/history?vehicle=${vehicle.id}`}
+                    size="xs"
+                    variant="default"
+                  >
+                    {t('trips')}
+                  </Button>
+                  <Button size="xs" variant="default" onClick={() => setEdited(vehicle)}>
+                    {kit('edit')}
+                  </Button>
+                </Group>
               ),
             },
           ]}
         />
       </Section>
-      {dialog && <VehicleDialog vehicle={dialog.vehicle} onClose={() => setDialog(null)} />}
+      {adding && <VehicleDialog onClose={dialog.close} />}
+      {edited && <VehicleDialog vehicle={edited} onClose={() => setEdited(null)} />}
     </Page>
   );
 }

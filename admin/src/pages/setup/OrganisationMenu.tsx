@@ -1,64 +1,9 @@
-import { useAction, useFormat, useText } from '@fleet/client';
-import {
-  cityLabels,
-  cityNames,
-  type ColleagueView,
-  type companiesApi,
-  type partnersApi,
-} from '@fleet/contracts';
-import { Stack } from '@mantine/core';
+import { useAction, useText } from '@fleet/client';
+import type { ColleagueView, companiesApi, partnersApi } from '@fleet/contracts';
 import { useState, type ReactNode } from 'react';
-import {
-  RenameDialog,
-  RowMenu,
-  SelectField,
-  StatusPill,
-  TextField,
-  TwoLines,
-  useConfirm,
-} from '../../kit';
+import { RenameDialog, RowMenu, useConfirm } from '../../kit';
 import { InviteDialog } from './InviteDialog';
 import { messages } from './operator-messages';
-
-export function PersonCell({ person }: { person: ColleagueView }): ReactNode {
-  const format = useFormat();
-  return (
-    <TwoLines main={person.name} detail={format.contact(person.phone ?? person.email ?? '')} />
-  );
-}
-
-export function AdminsCell({ admins }: { admins: ColleagueView[] }): ReactNode {
-  const t = useText(messages);
-  if (admins.length === 0) return <StatusPill tone="warning">{t('noAdmins')}</StatusPill>;
-  return (
-    <Stack gap={4}>
-      {admins.map((admin) => (
-        <PersonCell key={admin.id} person={admin} />
-      ))}
-    </Stack>
-  );
-}
-
-export function CityAndAdminFields(): ReactNode {
-  const t = useText(messages);
-  const format = useFormat();
-  return (
-    <>
-      <SelectField
-        name="city"
-        label={t('city')}
-        data={cityNames.map((value) => ({ value, label: format.name(cityLabels[value]) }))}
-      />
-      <TextField name="admin.name" label={t('adminName')} />
-      <TextField
-        name="admin.contact"
-        label={t('adminContact')}
-        description={t('inviteHint')}
-        dir="ltr"
-      />
-    </>
-  );
-}
 
 interface MenuProps {
   api: typeof companiesApi | typeof partnersApi;
