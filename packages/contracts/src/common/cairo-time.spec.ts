@@ -38,6 +38,12 @@ it('reads back every time after the first hour of any day', () => {
   );
 });
 
+it("agrees with the engine's own clock for Cairo in every hour of a year", () => {
+  const clock = new Intl.DateTimeFormat('en-GB', { timeZone: 'Africa/Cairo', timeStyle: 'short' });
+  const hours = Array.from({ length: 8760 }, (_, hour) => new Date(Date.UTC(2027, 0, 1, hour, 59)));
+  expect(hours.map(cairoClock)).toEqual(hours.map((hour) => clock.format(hour)));
+});
+
 it('reads clock times as typed, and only real dates', () => {
   expect(['7:30', '٠٧.٣٠', '24:00', '7:3'].map(parseClock)).toEqual(['07:30', '07:30', null, null]);
   expect(['2028-02-29', '2027-02-29', '2027-13-01'].map(isServiceDate)).toEqual([

@@ -1,7 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
 import { latinDigits } from './digits';
-
-export const timeZone = 'Africa/Cairo';
 
 /** `YYYY-MM-DD`. A trip belongs to a service date and may run past its midnight. */
 export type ServiceDate = string;
@@ -10,7 +7,16 @@ export const minutesPerDay = 1440;
 const minuteMs = 60_000;
 const dayMs = minutesPerDay * minuteMs;
 
-const offsetMs = (instantMs: number): number => tzOffset(timeZone, new Date(instantMs)) * minuteMs;
+const cairoHour = new Intl.DateTimeFormat('en-US', { timeZone: 'Africa/Cairo', hour: 'numeric' });
+
+/**
+ * Cairo is two or three whole hours ahead, so its hour on any dial gives the offset. Time zone
+ * libraries ask `Intl` for a `longOffset`, which Hermes, the phones' engine, does not have.
+ */
+function offsetMs(instantMs: number): number {
+  const hoursAhead = parseInt(cairoHour.format(instantMs), 10) - new Date(instantMs).getUTCHours();
+  return ((hoursAhead + 24) % 12) * 60 * minuteMs;
+}
 
 /** What Cairo's clocks show at an instant, as an ISO string. */
 function wallClock(instant: Date | string): string {
