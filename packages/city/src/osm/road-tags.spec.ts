@@ -1,6 +1,6 @@
 import { BACKWARD, DRIVABLE, FORWARD, LOCAL_ONLY, RAMP, STOPPABLE, WALKABLE } from '../road-map';
 import { readHouseNumber, readName } from './name-tags';
-import { blocksVehicles, readRoadRules } from './road-tags';
+import { blocksVehicles, readRestrictionKind, readRoadRules } from './road-tags';
 
 const KERB = WALKABLE | STOPPABLE;
 
@@ -19,6 +19,14 @@ it.each([
   [{ highway: 'residential', access: 'private', motorcar: 'yes' }, DRIVABLE | KERB],
   [{ highway: 'residential', motor_vehicle: 'destination' }, DRIVABLE | KERB | LOCAL_ONLY],
   [{ highway: 'service', service: 'driveway' }, DRIVABLE | WALKABLE],
+  [{ highway: 'primary', maxheight: '2.8' }, WALKABLE],
+  [{ highway: 'primary', 'maxheight:physical': '3,2 m' }, WALKABLE],
+  [{ highway: 'primary', maxheight: `11'0"` }, WALKABLE],
+  [{ highway: 'primary', maxheight: `12'` }, DRIVABLE | KERB],
+  [{ highway: 'primary', maxheight: 'default', maxwidth: '2.5' }, DRIVABLE | KERB],
+  [{ highway: 'residential', maxwidth: '2' }, WALKABLE],
+  [{ highway: 'residential', smoothness: 'impassable' }, WALKABLE],
+  [{ highway: 'residential', tourist_bus: 'no' }, WALKABLE],
   [{ highway: 'steps' }, WALKABLE],
   [{ highway: 'construction' }, undefined],
   [{ highway: 'constructor' }, undefined],
@@ -37,10 +45,23 @@ it.each([
 it.each([
   [{ barrier: 'gate' }, false],
   [{ barrier: 'gate', access: 'private' }, true],
+  [{ barrier: 'gate', access: 'destination', locked: 'yes' }, true],
+  [{ barrier: 'checkpoint' }, false],
+  [{ barrier: 'height_restrictor', maxheight: '2.2' }, true],
+  [{ barrier: 'planter' }, true],
   [{ barrier: 'bollard' }, true],
   [{ barrier: 'bollard', motor_vehicle: 'yes' }, false],
 ])('reads the barrier %j', (tags, isBlocked) => {
   expect(blocksVehicles(tags)).toBe(isBlocked);
+});
+
+it.each([
+  [{ restriction: 'no_left_turn', except: 'psv' }, 'no'],
+  [{ restriction: 'no_left_turn', except: 'bicycle;motor_vehicle' }, null],
+  [{ 'restriction:motorcar': 'only_straight_on' }, 'only'],
+  [{ 'restriction:hgv': 'no_u_turn' }, null],
+])('reads the restriction %j', (tags, kind) => {
+  expect(readRestrictionKind({ type: 'restriction', ...tags })).toBe(kind);
 });
 
 it('sorts names by their script, and reads Arabic house numbers', () => {

@@ -33,11 +33,12 @@ const classByHighway = new Map<string, RoadClass>([
 ]);
 
 const OPEN = new Set(['yes', 'designated', 'permissive']);
-const LOCAL = new Set(['destination', 'customers']);
+const LOCAL = new Set(['destination', 'customers', 'discouraged']);
 const CLOSED = new Set([
   'no',
   'private',
   'permit',
+  'residents',
   'agricultural',
   'forestry',
   'delivery',
@@ -46,21 +47,30 @@ const CLOSED = new Set([
   'psv',
   'bus',
 ]);
-const SOLID_BARRIERS = new Set([
-  'block',
-  'bollard',
-  'bus_trap',
-  'chain',
-  'cycle_barrier',
-  'debris',
-  'fence',
-  'jersey_barrier',
-  'kissing_gate',
-  'rope',
-  'stile',
-  'turnstile',
-  'wall',
+/** The wiki's rule is that a barrier not known to let vehicles through stops them. */
+const PASSABLE_BARRIERS = new Set([
+  'arch',
+  'border_control',
+  'bump_gate',
+  'cattle_grid',
+  'checkpoint',
+  'entrance',
+  'gate',
+  'hampshire_gate',
+  'height_restrictor',
+  'kerb',
+  'lift_gate',
+  'no',
+  'sally_port',
+  'sliding_beam',
+  'sliding_gate',
+  'spikes',
+  'swing_gate',
+  'toll_booth',
 ]);
+/** One map serves every vehicle, so a route has to suit the largest. */
+const BUS_SIZE_M = { maxheight: 3.5, maxwidth: 2.5 };
+const METRES_PER_INCH = 0.0254;
 const KMH_PER_MPH = 1.609344;
 
 const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
@@ -73,6 +83,21 @@ function motorAccess(tags: Tags): 'open' | 'local' | 'closed' | undefined {
   if (values.some((part) => OPEN.has(part))) return 'open';
   if (values.some((part) => LOCAL.has(part))) return 'local';
   return values.some((part) => CLOSED.has(part)) ? 'closed' : undefined;
+}
+
+/** Metres unless written as feet and inches. NaN for `default`, `none` and the like. */
+function readMetres(text = ''): number {
+  const imperial = /^(\d+)' ?(?:(\d+)")?$/.exec(text);
+  if (imperial) return (12 * Number(imperial[1]) + Number(imperial[2] ?? 0)) * METRES_PER_INCH;
+  return Number(/^(\d+(?:[.,]\d+)?) ?m?$/.exec(text)?.[1].replace(',', '.'));
+}
+
+function stopsBuses(tags: Tags): boolean {
+  const isTooSmall = Object.entries(BUS_SIZE_M).some(
+    ([key, neededM]) => readMetres(tags[key] ?? tags[`${key}:physical`]) < neededM,
+  );
+  const isImpassable = tags.impassable === 'yes' || tags.smoothness === 'impassable';
+  return isTooSmall || isImpassable || tags.tourist_bus === 'no';
 }
 
 const isRoundabout = (tags: Tags): boolean =>
@@ -127,7 +152,8 @@ export function readRoadRules(tags: Tags): RoadRules | null {
   if (!roadClass) return null;
   const access = motorAccess(tags);
   const isClosed = roadClass === 'footway' || access === 'closed' || tags.area === 'yes';
-  let flags = isClosed || tags.service === 'emergency_access' ? 0 : directions(tags);
+  let flags =
+    isClosed || stopsBuses(tags) || tags.service === 'emergency_access' ? 0 : directions(tags);
   if (access === 'local') flags |= LOCAL_ONLY;
   if (highway.endsWith('_link')) flags |= RAMP;
   if (isWalkable(tags, roadClass)) flags |= WALKABLE;
@@ -140,14 +166,15 @@ export function readRoadRules(tags: Tags): RoadRules | null {
 /** Gates are taken to open unless their tags say otherwise. */
 export function blocksVehicles(tags: Tags): boolean {
   if (tags.barrier === undefined) return false;
+  if (tags.locked === 'yes' || stopsBuses(tags)) return true;
   const access = motorAccess(tags);
   if (access) return access === 'closed';
-  return tags.locked === 'yes' || (SOLID_BARRIERS.has(tags.barrier) && tags.bollard !== 'rising');
+  return !PASSABLE_BARRIERS.has(tags.barrier) && tags.bollard !== 'rising';
 }
 
 export function readRestrictionKind(tags: Tags): TurnRestriction['kind'] | null {
   if (!tags.type?.startsWith('restriction')) return null;
-  if (tags.except?.split(';').some((vehicle) => vehicle.trim() === 'motorcar')) return null;
+  if (/\bmotor(car|_vehicle)\b/.test(tags.except ?? '')) return null;
   const general = tags.type === 'restriction' ? tags.restriction : undefined;
   const value = tags['restriction:motorcar'] ?? tags['restriction:motor_vehicle'] ?? general ?? '';
   // This one only says to wait for the green light.
