@@ -20,6 +20,17 @@ beforeAll(async () => {
       ]);
       return [200, { data: Object.fromEntries(receipts) }];
     }
+    const tokens = body.map(({ to }) => to);
+    const [ours, theirs] = [false, true].map((isForeign) =>
+      tokens.filter((to) => to.includes('foreign') === isForeign),
+    );
+    if (theirs.length && ours.length) {
+      return [
+        400,
+        { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', details: { ours, theirs } }] },
+      ];
+    }
+    if (theirs.length) return [403, { errors: [{ code: 'UNAUTHORIZED' }] }];
     sends.push(body);
     const tickets = body.map(({ to }) =>
       to.includes('dead') ? gone : { status: 'ok', id: to + randomUUID() },
@@ -44,6 +55,10 @@ async function notify(person, notice = {}, count = 1) {
   const subject = { type: 'trip', id: randomUUID() };
   const one = { userId: person.id, kind: 'anyKind', values: { name: 'Salma' }, subject, ...notice };
   await app.get(InboxService).notify(Array(count).fill(one));
+  await pushesToGo();
+}
+
+async function pushesToGo() {
   await waitFor(async () => {
     await app.settle();
     return isDown || !(await app.db.notification.count({ where: { pushBy: { not: null } } }));
@@ -60,7 +75,7 @@ it('sends a notice once, to the inbox, the socket and the phone, with no names i
   expect(await rider.call(inboxApi.list)).toMatchObject({ total: 1, unread: 1 });
   expect(live).toHaveLength(1);
   expect(sends).toMatchObject([
-    [{ to: 'ExponentPushToken[one]', data: { subject: { type: 'trip' } } }],
+    [{ to: 'ExponentPushToken[one]', channelId: 'default', data: { subject: { type: 'trip' } } }],
   ]);
   expect(JSON.stringify(sends)).not.toContain('Salma');
   socket.close();
@@ -90,6 +105,15 @@ it('sends after an outage what is still fresh', async () => {
   isDown = false;
   await app.runJob('send-pushes');
   expect(sends.flat()).toMatchObject([{ ttl: 480 }]);
+});
+
+it("lets no token of another project hold up everyone's alerts", async () => {
+  const people = [await withPhone('foreign'), await withPhone('ours')];
+  await app
+    .get(InboxService)
+    .notify(people.map(({ id }) => ({ userId: id, kind: 'childBoarded' })));
+  await pushesToGo();
+  expect(sends.flat().map(({ to }) => to)).toEqual(['ExponentPushToken[ours]']);
 });
 
 it('sends nothing after sign-out, or to a sample account', async () => {

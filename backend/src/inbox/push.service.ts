@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Language } from '@fleet/contracts';
+import { type Language, pushChannelId } from '@fleet/contracts';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
+import { Expo, type ExpoPushReceipt } from 'expo-server-sdk';
 import { SessionsService } from '../auth/sessions.service';
 import { Clock } from '../common/clock';
 import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { Settings } from '../settings/settings';
 import { pushText } from './push-text';
+import { type PushMessage, getTickets } from './push-tickets';
 
 const pushJob = 'send-pushes';
 
@@ -55,13 +56,14 @@ export class PushService implements OnModuleInit {
     if (this.isOn) this.jobs.wake(pushJob);
   }
 
-  /** A batch that fails stays owed, and is tried again until it goes stale. */
+  /** A batch that Expo is too busy for stays owed, and is tried again until it goes stale. */
   private async sendOwed(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
       const owed = await this.listOwed();
       if (owed.length === 0) return;
       const messages = owed.flatMap((push) => this.toMessages(push));
-      for (const chunk of this.expo.chunkPushNotifications(messages)) await this.sendChunk(chunk);
+      for (const chunk of this.expo.chunkPushNotifications(messages))
+        await this.sendChunk(chunk as PushMessage[]);
       await this.prisma.db.notification.updateMany({
         where: { id: { in: owed.map(({ id }) => id) } },
         data: { pushBy: null },
@@ -80,7 +82,7 @@ export class PushService implements OnModuleInit {
       WHERE n."pushBy" IS NOT NULL ORDER BY n."pushBy" LIMIT ${Expo.pushNotificationChunkSizeLimit}`;
   }
 
-  private toMessages({ subjectType: type, subjectId: id, ...push }: OwedPush): ExpoPushMessage[] {
+  private toMessages({ subjectType: type, subjectId: id, ...push }: OwedPush): PushMessage[] {
     const ttl = Math.floor((push.pushBy.getTime() - this.clock.now().getTime()) / 1000);
     if (ttl <= 0) return [];
     const data = { noticeId: push.id, subject: type && id ? { type, id } : null };
@@ -92,12 +94,12 @@ export class PushService implements OnModuleInit {
       ttl,
       sound: 'default',
       priority: 'high',
+      channelId: pushChannelId,
     }));
   }
 
-  private async sendChunk(chunk: ExpoPushMessage[]): Promise<void> {
-    const tickets = await this.expo.sendPushNotificationsAsync(chunk);
-    const sent = tickets.map((outcome, index) => ({ outcome, token: chunk[index].to as string }));
+  private async sendChunk(chunk: PushMessage[]): Promise<void> {
+    const sent = await getTickets(this.expo, chunk);
     await this.prisma.db.pushTicket.createMany({
       skipDuplicates: true,
       data: sent.flatMap(({ outcome, token }) =>
@@ -129,11 +131,13 @@ export class PushService implements OnModuleInit {
     results: { outcome: ExpoPushReceipt; token: string }[],
   ): Promise<void> {
     const dead: string[] = [];
+    const faults = new Set<string>();
     for (const { outcome, token } of results) {
       if (outcome.status === 'ok') continue;
       if (outcome.details?.error === 'DeviceNotRegistered') dead.push(token);
-      else this.logger.warn(`A push failed: ${outcome.details?.error}`);
+      else faults.add(outcome.details?.error ?? outcome.message);
     }
+    if (faults.size) this.logger.warn(`Pushes failed: ${[...faults].join(', ')}`);
     await this.sessions.forgetPushTokens(dead);
   }
 }

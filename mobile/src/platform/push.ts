@@ -1,4 +1,4 @@
-import type { NoticeSubject } from '@fleet/contracts';
+import { type NoticeSubject, pushChannelId } from '@fleet/contracts';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 
@@ -17,7 +17,7 @@ export async function findPushToken(channelName: string): Promise<string | null>
   const projectId: unknown = Constants.expoConfig?.extra?.pushProjectId;
   if (typeof projectId !== 'string') return null;
   // Android 13 asks for the permission only once a channel exists.
-  await Notifications.setNotificationChannelAsync('default', {
+  await Notifications.setNotificationChannelAsync(pushChannelId, {
     name: channelName,
     importance: Notifications.AndroidImportance.HIGH,
   });

@@ -36,6 +36,9 @@ export class RegisterDeviceDto {
   @IsText({ max: 200 }) token!: string;
 }
 
+/** Android files a push that names no channel under "Miscellaneous", and not under the app's own. */
+export const pushChannelId = 'default';
+
 export const noticeEvent = serverEvent<NoticeView>('notice');
 
 export const inboxApi = {
