@@ -3,8 +3,10 @@ import {
   chatApi,
   citiesApi,
   drivingApi,
+  historyApi,
   inboxApi,
   requestsApi,
+  trackingApi,
   tripControlApi,
   tripsApi,
 } from '@fleet/contracts';
@@ -205,4 +207,31 @@ it("cancels a deleted account's request, and keeps neither its rider nor its pla
   const trip = await app.db.trip.findUnique({ where: { id: tripId }, include: { stops: true } });
   expect([request.state, trip.state]).toEqual(['cancelled', 'cancelled']);
   expect(JSON.stringify([request, trip])).not.toMatch(new RegExp(`${rider.id}|Roxy|Ramses`));
+});
+
+it("erases the road and points of a deleted account's trip once it is over, late ones too", async () => {
+  const { rider, driver, dispatcher, drive, tripId } = await reach('assigned');
+  const report = ({ lat, lng }) =>
+    driver.call(trackingApi.send, {
+      body: { tripId, lat, lng, speedKmh: 30, at: app.clock.now().toISOString() },
+    });
+  const replay = async () => {
+    await app.runJob('erase-one-off-trips');
+    return dispatcher.call(historyApi.replay, { params: { id: tripId } });
+  };
+  const { routeId } = await app.db.trip.findUnique({ where: { id: tripId } });
+  await drive(drivingApi.start);
+  await report(pickup);
+  await app.get(UsersService).erase(rider.id);
+  expect((await replay()).points).toHaveLength(1);
+
+  app.clock.advance(1200);
+  await drive(drivingApi.end);
+  const erased = await replay();
+  expect(erased).toMatchObject({ state: 'completed', maxSpeedKmh: 30, points: [] });
+  expect([...erased.stops, ...erased.path].map(({ lat }) => lat)).toEqual([30.1, 30.1, 30.1, 30.1]);
+  expect(await app.db.tripRoute.count({ where: { id: routeId } })).toBe(0);
+
+  await report(dropoff);
+  expect((await replay()).points).toEqual([]);
 });

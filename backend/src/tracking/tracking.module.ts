@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TripsModule } from '../trips/trips.module';
+import { OneOffErasure } from './one-off-erasure';
 import { PointIntake } from './point-intake';
 import { PointWriter } from './point-writer';
 import { TrackService } from './track.service';
@@ -10,7 +11,7 @@ import { TripCourses } from './trip-courses';
 @Module({
   imports: [TripsModule],
   controllers: [TrackingController],
-  providers: [PointIntake, PointWriter, TrackService, TripAlerts, TripCourses],
+  providers: [OneOffErasure, PointIntake, PointWriter, TrackService, TripAlerts, TripCourses],
   exports: [TrackService],
 })
 export class TrackingModule {}
