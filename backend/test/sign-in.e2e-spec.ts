@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { authApi, interestApi, meApi, roomCommands } from '@fleet/contracts';
+import { CodeSender } from '../src/auth/code-sender';
+import { ApiError } from '../src/common/api-error';
 import { ApiCaller, TestApp, sendOver, waitFor } from './support';
 
 let app: TestApp;
@@ -59,6 +61,19 @@ describe('codes', () => {
     await expect(
       verify('someone@example.com', app.codes.get('someone@example.com')),
     ).rejects.toMatchObject({ code: 'codeExpired' });
+  });
+
+  it('charges a failed send to nobody: the last code still works, and a retry is allowed', async () => {
+    const phone = newPhone();
+    await ask(phone);
+    app.clock.advance(30);
+    const send = jest.spyOn(app.nest.get(CodeSender), 'send');
+    send.mockRejectedValue(new ApiError('codeNotSent'));
+    for (let tries = 0; tries < 6; tries++) {
+      await expect(ask(phone)).rejects.toMatchObject({ code: 'codeNotSent' });
+    }
+    send.mockRestore();
+    expect((await verify(phone, app.codes.get(phone))).user.phone).toBe(phone);
   });
 
   it('sends one contact a code every 30 s, and five an hour', async () => {

@@ -1,10 +1,8 @@
 import { type ResultOf, type Tokens, authApi } from '@fleet/contracts';
 import { Controller, Res } from '@nestjs/common';
 import type { Response } from 'express';
-import { Events } from '../common/events';
 import { type Call, Handles } from '../http/handles.decorator';
 import { PrismaService } from '../prisma/prisma.service';
-import { contactVerified } from '../users/user-events';
 import { UsersService } from '../users/users.service';
 import { CodesService } from './codes.service';
 import { clearRefreshCookie, deliverTokens, readRefreshCookie } from './refresh-cookie';
@@ -17,7 +15,6 @@ export class AuthController {
     private readonly sessions: SessionsService,
     private readonly users: UsersService,
     private readonly prisma: PrismaService,
-    private readonly events: Events,
   ) {}
 
   @Handles(authApi.requestCode)
@@ -36,7 +33,6 @@ export class AuthController {
     await this.codes.redeem(contact, code);
     const tokens = await this.prisma.transaction(async () => {
       const { id: userId } = await this.users.ensure(contact);
-      await this.events.emit(contactVerified, { userId, contact });
       const user = await this.users.update(userId, { language: language ?? undefined });
       return this.sessions.open(user, deviceId);
     });

@@ -52,10 +52,14 @@ export class CodesService implements OnModuleInit {
     language: Language,
   ): Promise<{ expiresInS: number; resendInS: number }> {
     const code = String(randomInt(1_000_000)).padStart(6, '0');
-    await this.withLatest(contact, (latest) => this.store(contact, code, latest));
+    const before = await this.withLatest(contact, async (latest) => {
+      await this.store(contact, code, latest);
+      return latest;
+    });
     try {
       await this.sender.send({ contact, code, language });
     } catch (error) {
+      await this.takeBack(contact, code, before);
       if (error instanceof ApiError) throw error;
       // The gateway's error holds the code and its token, so only its message is logged.
       this.logger.error(`A code was not sent: ${(error as Error).message}`);
@@ -111,6 +115,19 @@ export class CodesService implements OnModuleInit {
       windowSends: window.windowSends + 1,
     };
     await this.prisma.db.signInCode.upsert({ where: { contact }, create: row, update: row });
+  }
+
+  /**
+   * A code that never left costs its owner neither a send nor the code before it. One that has been
+   * guessed at stands, or an outage would give unlimited guesses.
+   */
+  private async takeBack(contact: string, code: string, before: SignInCode | null): Promise<void> {
+    await this.withLatest(contact, async (latest) => {
+      if (latest?.hash !== this.hash(contact, code) || latest.tries > 0) return;
+      const { signInCode } = this.prisma.db;
+      const where = { contact };
+      await (before ? signInCode.update({ where, data: before }) : signInCode.delete({ where }));
+    });
   }
 
   private hash(contact: string, code: string): string {

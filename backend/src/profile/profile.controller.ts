@@ -2,17 +2,14 @@ import { profileApi } from '@fleet/contracts';
 import { Controller } from '@nestjs/common';
 import { CodesService } from '../auth/codes.service';
 import { ApiError } from '../common/api-error';
-import { Events } from '../common/events';
 import { type Call, Handles } from '../http/handles.decorator';
 import { PrismaService } from '../prisma/prisma.service';
-import { contactVerified } from '../users/user-events';
 import { UsersService } from '../users/users.service';
 
 @Controller()
 export class ProfileController {
   constructor(
     private readonly prisma: PrismaService,
-    private readonly events: Events,
     private readonly codes: CodesService,
     private readonly users: UsersService,
   ) {}
@@ -33,7 +30,6 @@ export class ProfileController {
       const holder = await this.users.findByContact(phone);
       if (holder && holder.id !== actor.id) throw new ApiError('phoneTaken');
       await this.users.update(actor.id, { phone });
-      await this.events.emit(contactVerified, { userId: actor.id, contact: phone });
     });
   }
 

@@ -1,8 +1,5 @@
 import { defineEvent } from '../common/events';
 
-/** A person has proved that a phone or an email address is theirs. */
-export const contactVerified = defineEvent<{ userId: string; contact: string }>('contactVerified');
-
 /** A person's name or chosen name has changed. */
 export const userRenamed = defineEvent<{ userId: string }>('userRenamed');
 
