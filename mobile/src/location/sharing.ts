@@ -12,7 +12,7 @@ import { fixEveryMs } from './fixes';
 import { createTracker } from './tracker';
 import type { Fix, SharingNotice } from './types';
 
-export type LocationBlock = 'denied' | 'off';
+type LocationBlock = 'denied' | 'approximate' | 'off';
 
 /** The driver's own last position, and why there will be no more, if so. */
 export const useSharing = create<{ fix?: Fix; block?: LocationBlock }>(() => ({}));
@@ -28,9 +28,9 @@ function findRunningTrip(): DriverTrip | undefined {
   return trips.find((trip) => trip.state === 'started');
 }
 
-function share(trip: DriverTrip, fix: Fix): void {
-  const last = useSharing.getState().fix;
-  if (last && Math.abs(fix.atMs - last.atMs) < leastGapMs) return;
+function share(fix: Fix): void {
+  const [trip, last] = [findRunningTrip(), useSharing.getState().fix];
+  if (!trip || (last && Math.abs(fix.atMs - last.atMs) < leastGapMs)) return;
   useSharing.setState({ fix });
   const { lat, lng, speedKmh, heading } = fix;
   const at = new Date(fix.atMs + serverNowMs() - Date.now()).toISOString();
@@ -39,17 +39,25 @@ function share(trip: DriverTrip, fix: Fix): void {
   if (event) queueAction('passStop', { tripId: trip.id, stopId: currentStop(trip).stopId, event });
 }
 
+let retriedAtMs = 0;
+
+/**
+ * Android pauses timers behind other apps, so fixes stand in for the socket's own retry. A try
+ * ends the one before, and iOS reports every second: on a slow network none would ever finish.
+ */
+function retryConnection(): void {
+  if (AppState.currentState === 'active' || client.live.status.getState() === 'online') return;
+  if (Math.abs(Date.now() - retriedAtMs) < leastGapMs) return;
+  retriedAtMs = Date.now();
+  client.live.reconnect();
+}
+
 const tracker = createTracker(async (fixes) => {
   // The system may have started the app for this alone.
   await client.session.restore();
-  for (const fix of fixes) {
-    const trip = findRunningTrip();
-    if (!trip) return stopSharing();
-    share(trip, fix);
-  }
-  // Android pauses timers behind other apps, so each fix stands in for the socket's own retry.
-  const isBehind = AppState.currentState !== 'active';
-  if (isBehind && client.live.status.getState() !== 'online') client.live.reconnect();
+  if (!findRunningTrip()) return stopSharing();
+  fixes.forEach(share);
+  retryConnection();
 });
 
 client.session.state.subscribe(({ status }) => {
@@ -57,9 +65,12 @@ client.session.state.subscribe(({ status }) => {
 });
 
 async function findBlock(
-  permission: Promise<{ granted: boolean }>,
+  permission: Promise<Location.LocationPermissionResponse>,
 ): Promise<LocationBlock | undefined> {
-  if (!(await permission).granted) return 'denied';
+  const { granted, android, ios } = await permission;
+  if (!granted) return 'denied';
+  // "Approximate" counts as granted, and gives a position that is kilometres out.
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
   return (await Location.hasServicesEnabledAsync()) ? undefined : 'off';
 }
 
@@ -67,6 +78,7 @@ async function findBlock(
 export async function askForLocation(): Promise<boolean> {
   const asked = findBlock(Location.requestForegroundPermissionsAsync());
   const block = await asked.catch(() => 'off' as const);
+  if (!block) await tracker.askToShowNotice();
   useSharing.setState({ block });
   return !block;
 }

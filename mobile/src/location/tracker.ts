@@ -1,7 +1,9 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { serverNowMs } from '../api/server-clock';
 import { colors } from '../theme';
-import { fixEveryMs, toFix } from './fixes';
+import { fixEveryMs, isUsable, onPhoneClock, toFix } from './fixes';
 import type { Fix, Tracker } from './types';
 
 const taskName = 'share-trip-position';
@@ -14,9 +16,18 @@ export function createTracker(onFixes: (fixes: Fix[]) => Promise<void>): Tracker
   defineTask<{ locations: Location.LocationObject[] }>(taskName, async ({ data, error }) => {
     // A failed reading is a gap in the points, which riders see as "signal lost".
     if (error) return;
-    await onFixes(data.locations.map(({ coords, timestamp }) => toFix(coords, timestamp)));
+    const readings = data.locations.filter(({ coords }) => isUsable(coords));
+    await onFixes(
+      readings.map(({ coords, timestamp }) =>
+        toFix(coords, onPhoneClock(timestamp, Date.now(), serverNowMs())),
+      ),
+    );
   });
   return {
+    async askToShowNotice() {
+      if (Platform.OS !== 'android' || Platform.Version < 33) return;
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    },
     start: ({ title, body }) =>
       Location.startLocationUpdatesAsync(taskName, {
         accuracy: Location.Accuracy.Highest,

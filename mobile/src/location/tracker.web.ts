@@ -11,6 +11,7 @@ export function createTracker(onFixes: (fixes: Fix[]) => Promise<void>): Tracker
       { enableHighAccuracy: true, timeout: fixEveryMs },
     );
   return {
+    askToShowNotice: async () => undefined,
     async start() {
       clearInterval(timer);
       timer = setInterval(read, fixEveryMs);

@@ -17,6 +17,8 @@ export interface SharingNotice {
 }
 
 export interface Tracker {
+  /** From Android 13 the notice is hidden unless alerts are allowed. Sharing works either way. */
+  askToShowNotice(): Promise<void>;
   start(notice: SharingNotice): Promise<void>;
   stop(): Promise<void>;
 }

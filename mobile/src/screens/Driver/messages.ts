@@ -77,6 +77,8 @@ export const messages = defineMessages({
     locationTitle: 'Location is needed',
     denied:
       'Riders follow the bus by your location, so a trip cannot run without it. It is shared only while the trip runs.',
+    approximate:
+      'This app is allowed only your approximate location. Turn on precise location so that riders can follow the bus.',
     off: 'Location is switched off on this phone. Switch it on so that riders can follow the bus.',
     openSettings: 'Open settings',
     checkAgain: 'Check again',
@@ -162,6 +164,7 @@ export const messages = defineMessages({
     locationTitle: 'نحتاج إذن الموقع',
     denied:
       'الركاب يتابعون الأتوبيس من موقعك، فلا يمكن تشغيل الرحلة بدونه. نشاركه أثناء الرحلة فقط.',
+    approximate: 'التطبيق مسموح له بموقعك التقريبي فقط. شغّل الموقع الدقيق ليتابع الركاب الأتوبيس.',
     off: 'خدمة الموقع مغلقة على هذا الموبايل. شغّلها ليتابع الركاب الأتوبيس.',
     openSettings: 'افتح الإعدادات',
     checkAgain: 'حاول مرة أخرى',
