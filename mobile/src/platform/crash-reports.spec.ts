@@ -12,6 +12,9 @@ it('is off without a DSN, and with one names the user by id only', () => {
   reportCrashes({ session: { state } } as never, 'https://key@sentry.example/1');
   state.setState({ user: { id: 'user', name: 'Salma' } });
   expect(Sentry.setUser).toHaveBeenCalledWith({ id: 'user' });
+  expect(Sentry.init).toHaveBeenCalledWith(
+    expect.objectContaining({ beforeSend: scrub, enableNative: false }),
+  );
 });
 
 it('sends no text that a person wrote', () => {

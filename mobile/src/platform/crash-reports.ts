@@ -1,5 +1,6 @@
 import type { FleetClient } from '@fleet/client';
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 /** Keeps where an error was thrown and whose app it was. An error's own text may quote a message. */
 export function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
@@ -29,6 +30,9 @@ export function reportCrashes(client: FleetClient, dsn = process.env.EXPO_PUBLIC
   if (!dsn) return;
   Sentry.init({
     dsn,
+    release: Constants.expoConfig?.version,
+    // The native SDKs skip `beforeSend`, add the device's details, and keep what they cannot send.
+    enableNative: false,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,

@@ -1,9 +1,14 @@
 import type { FileReply } from '@fleet/contracts';
 import { getDocumentAsync } from 'expo-document-picker';
+import { requireSize } from './file-size';
 
-export async function pickFile(): Promise<{ name: string; bytes: Uint8Array } | null> {
+export async function pickFile(
+  maxBytes: number,
+): Promise<{ name: string; bytes: Uint8Array } | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
-  return file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null;
+  if (!file) return null;
+  requireSize(file.size, maxBytes);
+  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 }
 
 /** A browser downloads it. */

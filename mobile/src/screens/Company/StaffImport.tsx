@@ -27,7 +27,7 @@ export function StaffImport({ siteId }: { siteId: string }): ReactElement {
   const upload = useAction(rosterApi.upload, { onSuccess: setPreview, refreshes: [] });
 
   async function choose(): Promise<void> {
-    const file = await pickFile();
+    const file = await pickFile(rosterApi.upload.upload.maxBytes);
     if (file) upload.mutate({ params, query: { fileName: file.name }, file: file.bytes });
   }
   return (
