@@ -46,6 +46,12 @@ body {
   text-box-trim: none;
 }
 
+/* A label that holds somebody's long name ends in an ellipsis, where Mantine would cut both ends. */
+.mantine-Button-label > bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
 .mantine-Table-th {
   color: var(--console-muted);
   font-size: 0.75rem;
@@ -127,6 +133,16 @@ body {
 
 .sidebar-foot {
   border-top: 1px solid var(--console-border);
+}
+
+.form-foot {
+  position: sticky;
+  z-index: 1;
+  bottom: 0;
+  margin-block: -0.5rem calc(-1 * var(--app-shell-padding));
+  padding-block: 0.75rem;
+  border-top: 1px solid var(--console-border);
+  background-color: var(--console-page);
 }
 
 .skip-link {

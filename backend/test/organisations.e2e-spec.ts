@@ -13,6 +13,7 @@ import {
 } from '@fleet/contracts';
 import { Events } from '../src/common/events';
 import { companyRequestAccepted } from '../src/organisations/organisation-events';
+import { UsersService } from '../src/users/users.service';
 import { TestApp } from './support';
 import { addCommute, addOrganisations } from './support/commute';
 
@@ -150,6 +151,19 @@ describe('a company', () => {
     await admin.call(companyRequestsApi.remove, { params: { id } });
     expect((await rider.call(meApi.get)).companyId).toBeNull();
     await refused(rider.call(companyRequestsApi.create, { body }), 'companyRequestRefused');
+  });
+
+  it('is asked again by someone who has since left through the staff list', async () => {
+    const { admin, company } = await addOrganisations(app);
+    const rider = await app.person();
+    const body = { code: company.joinCode };
+    const { id } = await rider.call(companyRequestsApi.create, { body });
+    await admin.call(companyRequestsApi.answer, { params: { id }, body: { accept: true } });
+    expect((await rider.call(companyRequestsApi.create, { body })).state).toBe('accepted');
+
+    await app.get(UsersService).update(rider.id, { companyId: null });
+    expect((await rider.call(companyRequestsApi.create, { body })).state).toBe('pending');
+    expect((await admin.call(inboxApi.list)).total).toBe(2);
   });
 
   it('stops the old code when it is renewed', async () => {

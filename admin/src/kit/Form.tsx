@@ -3,7 +3,7 @@ import { Alert, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 
-interface Props<Values extends FieldValues> {
+export interface FormProps<Values extends FieldValues> {
   form: DtoForm<Values>;
   onSave: (values: Values) => Promise<unknown>;
   /** Under the fields, and under a refusal that belongs to no field. */
@@ -16,7 +16,7 @@ export function Form<Values extends FieldValues>({
   onSave,
   buttons,
   children,
-}: Props<Values>): ReactNode {
+}: FormProps<Values>): ReactNode {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   return (
     <FormProvider {...form}>

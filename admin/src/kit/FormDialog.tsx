@@ -64,13 +64,7 @@ export function FormDialog<Values extends FieldValues>({
     );
 
   return (
-    <Modal
-      opened
-      title={title}
-      size={size}
-      onClose={dismiss}
-      closeButtonProps={{ 'aria-label': word('close') }}
-    >
+    <Modal opened title={title} size={size} onClose={dismiss}>
       <Form form={form} onSave={(values) => onSave(values).then(onClose)} buttons={buttons}>
         {hint && (
           <Text component="div" size="sm" c="dimmed">

@@ -21,7 +21,7 @@ export function Page({ title, subtitle, badge, back, actions, children }: PagePr
   useDocumentTitle(`${title} · ${t('product')}`);
   return (
     <Stack gap="lg">
-      <Group justify="space-between" align="flex-end">
+      <Group component="header" justify="space-between" align="flex-end">
         <Box flex="1 1 280px" miw={0}>
           {back && (
             <Anchor

@@ -60,14 +60,7 @@ interface Props {
 }
 
 /** Search, click the map or drag the pin. */
-export function PlacePicker({
-  city,
-  label,
-  value,
-  onChange,
-  error,
-  height = 280,
-}: Props): ReactNode {
+function PlacePicker({ city, label, value, onChange, error, height = 280 }: Props): ReactNode {
   const t = useText(kitMessages);
   const format = useFormat();
   const client = useClient();

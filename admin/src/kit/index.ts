@@ -12,6 +12,7 @@ export * from './map/MapView';
 export * from './map/types';
 export * from './messages';
 export * from './Page';
+export * from './PageForm';
 export * from './PlacePicker';
 export * from './StatCards';
 export * from './states';

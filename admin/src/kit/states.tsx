@@ -45,13 +45,7 @@ export function LoadingState(): ReactNode {
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => unknown;
-}): ReactNode {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   const t = useText(kitMessages);
   const errorText = useErrorText();
   return (

@@ -1,12 +1,11 @@
 import {
   useAction,
   useClient,
-  useServerEvent,
   useEndpoint,
   useFormat,
   useMe,
+  useServerEvent,
   useText,
-  words,
 } from '@fleet/client';
 import { describeNotice, inboxApi, linesApi, noticeEvent, type NoticeView } from '@fleet/contracts';
 import {
@@ -33,7 +32,6 @@ const PAGE_SIZE = 20;
 
 export function Inbox(): ReactNode {
   const t = useText(messages);
-  const word = useText(words);
   const format = useFormat();
   const navigate = useNavigate();
   const routes = listRoutesFor(useMe());
@@ -74,12 +72,7 @@ export function Inbox(): ReactNode {
           <IconBell size={20} />
         </ActionIcon>
       </Indicator>
-      <Drawer
-        opened={opened}
-        onClose={drawer.close}
-        title={t('inbox')}
-        closeButtonProps={{ 'aria-label': word('close') }}
-      >
+      <Drawer opened={opened} onClose={drawer.close} title={t('inbox')}>
         <Loaded query={inbox}>
           {({ items, total }) => (
             <Stack gap={4}>

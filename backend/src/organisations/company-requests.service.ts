@@ -19,6 +19,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
 import { accountDeleted } from '../users/user-events';
 import { UsersService } from '../users/users.service';
+import { listAdminIds } from './overseers';
 import { companyRequestAccepted, companyRiderRemoved } from './organisation-events';
 import { SetupLog } from './setup-log.service';
 import { toColleague } from './views';
@@ -62,19 +63,23 @@ export class CompanyRequestsService implements OnModuleInit {
       const earlier = await db.companyRequest.findUnique({ where: { userId_companyId: key } });
       if (earlier?.state === 'declined' || earlier?.state === 'removed')
         throw new ApiError('companyRequestRefused', { company: company.name });
-      const { id, state } =
-        earlier ??
-        (await db.companyRequest.create({ data: { ...key, note, requestedAt: this.clock.now() } }));
-      if (!earlier) {
-        const admins = await db.user.findMany({ where: { managedCompanyId: company.id } });
-        await this.inbox.notify(
-          admins.map((admin) => ({ userId: admin.id, kind: 'companyRequested' })),
-        );
-        this.realtime.refresh(
-          admins.map((admin) => userRoom(admin.id)),
-          ['/company'],
-        );
-      }
+      // Someone who was accepted may since have left through the staff list.
+      const hasLeft =
+        earlier?.state === 'accepted' && (await this.users.get(userId)).companyId !== company.id;
+      if (earlier && !hasLeft)
+        return { id: earlier.id, state: earlier.state, companyName: company.name };
+
+      const asked = { note, state: 'pending' as const, requestedAt: this.clock.now() };
+      const { id, state } = await db.companyRequest.upsert({
+        where: { userId_companyId: key },
+        create: { ...key, ...asked },
+        update: asked,
+      });
+      const adminIds = await listAdminIds(db, { companyId: company.id });
+      await this.inbox.notify(
+        adminIds.map((adminId) => ({ userId: adminId, kind: 'companyRequested' })),
+      );
+      this.realtime.refresh(adminIds.map(userRoom), ['/company']);
       return { id, state, companyName: company.name };
     });
   }

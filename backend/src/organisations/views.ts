@@ -8,11 +8,12 @@ import type {
 } from '@fleet/contracts';
 import type { Company, Partner, Shift, Site, User, Vehicle } from '../generated/prisma/client';
 
+/** One way to reach them is enough, and anyone can be invited, so the email stays private beside a phone. */
 export const toColleague = ({ id, name, phone, email }: User): ColleagueView => ({
   id,
   name,
   phone,
-  email,
+  email: phone ? null : email,
 });
 
 export const toCompany = ({ id, name, kind, city, joinCode }: Company): CompanyView => ({

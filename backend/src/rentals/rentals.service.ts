@@ -23,7 +23,7 @@ import { ownCompanyId } from '../organisations/own-organisation';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
-import { listOperatorIds } from '../requests/operators';
+import { listOperatorIds } from '../organisations/overseers';
 
 const stillOpen = { in: ['submitted', 'offered'] } satisfies Prisma.EnumRentalStateFilter;
 

@@ -16,7 +16,7 @@ import type { Prisma, VehicleRequest } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
-import { listOperatorIds } from './operators';
+import { listOperatorIds } from '../organisations/overseers';
 
 type Change = Prisma.VehicleRequestUpdateManyMutationInput & { state: RequestState };
 

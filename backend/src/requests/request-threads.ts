@@ -4,7 +4,7 @@ import { type Actor, isOperator } from '../common/actor';
 import { distinct } from '../common/collections';
 import { PrismaService } from '../prisma/prisma.service';
 import { TripAccess } from '../trips/trip-access';
-import { listOperatorIds } from './operators';
+import { listOperatorIds } from '../organisations/overseers';
 import { titleOf } from './request-rows';
 
 /** A request's chat: its rider and the operator from the start, then its partner and driver too. */

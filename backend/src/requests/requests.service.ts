@@ -17,7 +17,7 @@ import type { VehicleRequest } from '../generated/prisma/client';
 import { PaymentsService } from '../payments/payments.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { TripStore } from '../trips/trip-store';
-import { listOperatorIds } from './operators';
+import { listOperatorIds } from '../organisations/overseers';
 import { RequestRates } from './request-rates';
 import { paymentRefOf } from './request-rows';
 import { RequestStore } from './request-store';

@@ -9,7 +9,7 @@ import {
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FormDialog, MoneyField, NumberField, SelectField } from '../../kit';
-import { bookingMessages } from '../lines/messages';
+import { bookingMessages } from '../lines/booking-messages';
 import { messages } from './messages';
 
 export function BookingSettings({

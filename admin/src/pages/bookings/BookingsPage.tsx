@@ -13,7 +13,7 @@ import {
   useUrlDate,
   useUrlState,
 } from '../../kit';
-import { bookingMessages } from '../lines/messages';
+import { bookingMessages } from '../lines/booking-messages';
 import { BookingSettings } from './BookingSettings';
 import { LineLoad } from './LineLoad';
 import { messages } from './messages';

@@ -3,7 +3,16 @@ import { historyApi, type TripReplay } from '@fleet/contracts';
 import { Button, Group, Slider, Text } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { useParams } from 'react-router';
-import { DataTable, Loaded, MapView, Page, Section, StatCards, StatusPill } from '../../kit';
+import {
+  DataTable,
+  joinDetails,
+  Loaded,
+  MapView,
+  Page,
+  Section,
+  StatCards,
+  StatusPill,
+} from '../../kit';
 
 const statusTones = {
   pending: 'neutral',
@@ -52,10 +61,9 @@ function ReplayMap({ trip }: { trip: TripReplay }): ReactNode {
             label={null}
             thumbLabel={t('time')}
           />
-          <Text
-            fw={700}
-            w={170}
-          >{`${format.time(point.at)} · ${format.speed(point.speedKmh ?? 0)}`}</Text>
+          <Text fw={700} w={170}>
+            {joinDetails([format.time(point.at), format.speed(point.speedKmh ?? 0)])}
+          </Text>
         </Group>
       )}
     </Section>
@@ -113,7 +121,7 @@ export function ReplayPage(): ReactNode {
   return (
     <Page
       title={trip?.name ?? t('trip')}
-      subtitle={facts?.filter(Boolean).join(' · ')}
+      subtitle={facts && joinDetails(facts)}
       back={{ to: '/history', label: t('history') }}
     >
       <Loaded query={query}>{(loaded) => <Details trip={loaded} />}</Loaded>

@@ -4,7 +4,7 @@ import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Facts, Section } from '../../kit';
-import { bookingMessages } from './messages';
+import { bookingMessages } from './booking-messages';
 
 export function BookingRulesCard({ line }: { line: LineDetail }): ReactNode {
   const t = useText(bookingMessages);

@@ -10,7 +10,7 @@ import {
   TextField,
   useCityChoices,
 } from '../../kit';
-import { calendarMessages } from './messages';
+import { calendarMessages } from './calendar-messages';
 
 export interface EntryDraft {
   date: ServiceDate;

@@ -22,7 +22,7 @@ import {
   useUrlMonth,
 } from '../../kit';
 import { CalendarEntryDialog, type EntryDraft } from './CalendarEntryDialog';
-import { calendarMessages } from './messages';
+import { calendarMessages } from './calendar-messages';
 import { kindTones, MonthGrid } from './MonthGrid';
 
 function EntryRow({ entry }: { entry: CalendarEntry }): ReactNode {

@@ -1,18 +1,27 @@
 import { useErrorText, useText, words } from '@fleet/client';
 import { driversApi, vehiclesApi } from '@fleet/contracts';
+import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { joinDetails, SelectField, useAllPages } from '../../kit';
+import { Link } from 'react-router';
+import { joinDetails, kitMessages, SelectField, useAllPages } from '../../kit';
 import { messages } from './messages';
 
 /** The `vehicleId` and `driverId` of a form, from the partner's own fleet. Busy ones name their lines. */
 export function CrewFields(): ReactNode {
   const t = useText(messages);
+  const kit = useText(kitMessages);
   const word = useText(words);
   const errorText = useErrorText();
   const vehicles = useAllPages(vehiclesApi.list);
   const drivers = useAllPages(driversApi.list);
   const whyEmpty = ({ error, isPending }: { error: unknown; isPending: boolean }): string =>
-    error ? errorText(error) : isPending ? word('loading') : t('noCrew');
+    error ? errorText(error) : isPending ? word('loading') : kit('noMatch');
+  const inService = vehicles.data?.filter(({ active }) => active);
+  const linkTo = (page: string, text: string): ReactNode => (
+    <Anchor component={Link} to={`${page}?add=1`} inherit underline="always">
+      {text}
+    </Anchor>
+  );
   return (
     <>
       <SelectField
@@ -20,18 +29,18 @@ export function CrewFields(): ReactNode {
         label={t('vehicle')}
         searchable
         nothingFoundMessage={whyEmpty(vehicles)}
-        data={vehicles.data
-          ?.filter(({ active }) => active)
-          .map(({ id, plate, seats, lines }) => ({
-            value: id,
-            label: joinDetails([plate, word('seats', { count: seats }), ...lines]),
-          }))}
+        description={inService?.length === 0 && linkTo('/vehicles', t('noVehicles'))}
+        data={inService?.map(({ id, plate, seats, lines }) => ({
+          value: id,
+          label: joinDetails([plate, word('seats', { count: seats }), ...lines]),
+        }))}
       />
       <SelectField
         name="driverId"
         label={t('driver')}
         searchable
         nothingFoundMessage={whyEmpty(drivers)}
+        description={drivers.data?.length === 0 && linkTo('/drivers', t('noDrivers'))}
         data={drivers.data?.map(({ id, name, lines }) => ({
           value: id,
           label: joinDetails([name, ...lines]),

@@ -1,10 +1,10 @@
 import { useAction, useDtoForm, useEndpoint, useFormat, useText, words } from '@fleet/client';
 import { linesApi, RouteStopsDto, type LineDetail } from '@fleet/contracts';
-import { Button, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router';
-import { Form, LeaveGuard, Loaded, Page } from '../../kit';
-import { drawMessages, messages } from './messages';
+import { Loaded, Page, PageForm } from '../../kit';
+import { drawMessages } from './draw-messages';
+import { messages } from './messages';
 import { StopsEditor } from './StopsEditor';
 
 function EditStops({ line }: { line: LineDetail }): ReactNode {
@@ -26,20 +26,9 @@ function EditStops({ line }: { line: LineDetail }): ReactNode {
     setStops.mutateAsync({ params: { id: line.id }, body }).then(() => navigate(back));
   return (
     <Page title={t('editStops')} subtitle={draw('editHint')} back={{ to: back, label: line.name }}>
-      <Form
-        form={form}
-        onSave={save}
-        buttons={(busy) => (
-          <Group>
-            <Button type="submit" loading={busy}>
-              {word('save')}
-            </Button>
-          </Group>
-        )}
-      >
-        <LeaveGuard />
+      <PageForm form={form} onSave={save} saveLabel={word('save')}>
         <StopsEditor city={line.city} />
-      </Form>
+      </PageForm>
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useAction, useDtoForm, useEndpoint, useMe, useText } from '@fleet/client';
+import { useAction, useDtoForm, useEndpoint, useFormat, useMe, useText } from '@fleet/client';
 import {
   AssignCrewDto,
   linesApi,
@@ -9,7 +9,7 @@ import {
 import { Button, type ButtonProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { FormDialog, MoneyField, SelectField } from '../../kit';
+import { Facts, FormDialog, joinDetails, MoneyField, SelectField } from '../../kit';
 import { CrewFields } from './CrewFields';
 import { messages } from './messages';
 
@@ -43,7 +43,7 @@ function OfferDialog({ line, onClose }: DialogProps): ReactNode {
         description={partners?.length === 0 && t('noPartners')}
         data={partners?.map(({ id, name, vehicles }) => ({
           value: id,
-          label: `${name} · ${t('fleet', { count: vehicles })}`,
+          label: joinDetails([name, t('fleet', { count: vehicles })]),
         }))}
       />
       <MoneyField name="ratePiastres" label={t('rate')} />
@@ -51,20 +51,38 @@ function OfferDialog({ line, onClose }: DialogProps): ReactNode {
   );
 }
 
+const hasCrew = (line: LineListing): boolean => Boolean(line.vehicleId && line.driverId);
+
+const assignLabel = (line: LineListing): 'changeCrew' | 'acceptOffer' | 'assign' =>
+  hasCrew(line) ? 'changeCrew' : line.companyName ? 'acceptOffer' : 'assign';
+
 function AssignDialog({ line, onClose }: DialogProps): ReactNode {
   const t = useText(messages);
+  const format = useFormat();
   const assign = useAction(linesApi.assign);
   const form = useDtoForm(AssignCrewDto, {
     defaultValues: { vehicleId: line.vehicleId ?? '', driverId: line.driverId ?? '' },
   });
   return (
     <FormDialog
-      title={line.name}
+      title={t(assignLabel(line))}
       hint={t('assignHint')}
       form={form}
       onSave={(body) => assign.mutateAsync({ params: { id: line.id }, body })}
       onClose={onClose}
     >
+      <Facts
+        facts={[
+          { label: t('line'), value: <bdi>{line.name}</bdi> },
+          { label: t('company'), value: line.companyName && <bdi>{line.companyName}</bdi> },
+          { label: t('leaves'), value: line.departTime },
+          { label: t('seats'), value: line.seats },
+          {
+            label: t('rate'),
+            value: line.ratePiastres !== null && format.money(line.ratePiastres),
+          },
+        ].filter(({ value }) => value)}
+      />
       <CrewFields />
     </FormDialog>
   );
@@ -86,8 +104,6 @@ export function LineNextStep({
   const mayOffer =
     line.isOwner && line.companyName && roles.includes('companyAdmin') && line.status !== 'active';
   const isOffered = line.partnerId && line.offerState !== 'declined';
-  const isAssigned = line.vehicleId && line.driverId;
-  const assignLabel = isAssigned ? 'changeCrew' : line.companyName ? 'acceptOffer' : 'assign';
   return (
     <>
       {mayOffer && (
@@ -96,8 +112,12 @@ export function LineNextStep({
         </Button>
       )}
       {line.isPartner && (
-        <Button size={size} variant={isAssigned ? 'default' : 'filled'} onClick={assignDialog.open}>
-          {t(assignLabel)}
+        <Button
+          size={size}
+          variant={hasCrew(line) ? 'default' : 'filled'}
+          onClick={assignDialog.open}
+        >
+          {t(assignLabel(line))}
         </Button>
       )}
       {offering && <OfferDialog line={line} onClose={offerDialog.close} />}

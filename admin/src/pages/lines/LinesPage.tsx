@@ -1,9 +1,9 @@
 import { useEndpoint, useMe, useText } from '@fleet/client';
 import { linesApi, lineStatuses, type LineListing } from '@fleet/contracts';
-import { Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Button, Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
 import { IconRoute } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { useNavigate } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import {
   AddButton,
   joinDetails,
@@ -64,14 +64,30 @@ export function LinesPage(): ReactNode {
   const lines = useEndpoint(linesApi.list, {
     query: { ...query, status: filter === 'current' ? undefined : filter },
   });
-  const mayDraw = me.managedCompanyId || me.roles.includes('partner');
+  const role = me.managedCompanyId
+    ? 'companyAdmin'
+    : me.roles.includes('partner')
+      ? 'partner'
+      : 'operator';
+  const noLines = {
+    icon: IconRoute,
+    title: t('noLines'),
+    hint: t(`${role}Empty`),
+    action: role === 'companyAdmin' && (
+      <Button component={Link} to="/roster" variant="default">
+        {t('importStaff')}
+      </Button>
+    ),
+  };
 
   return (
     <Page
       title={t('lines')}
       subtitle={t('linesHint')}
       actions={
-        mayDraw && <AddButton onClick={() => navigate('/lines/new')}>{t('drawLine')}</AddButton>
+        role !== 'operator' && (
+          <AddButton onClick={() => navigate('/lines/new')}>{t('drawLine')}</AddButton>
+        )
       }
     >
       <Section
@@ -92,7 +108,7 @@ export function LinesPage(): ReactNode {
           paging={paging}
           rowKey={({ id }) => id}
           onRowClick={({ id }) => navigate(`/lines/${id}`)}
-          empty={empty({ icon: IconRoute, title: t('noLines'), hint: t('noLinesHint') })}
+          empty={empty(filter === 'current' ? noLines : { icon: IconRoute, title: t('noneHere') })}
           columns={[
             {
               title: t('line'),

@@ -12,28 +12,29 @@ import {
   Optional,
   partnerApi,
   RouteStopsDto,
+  sitesApi,
   type CityName,
   type DepartureDto,
   type LineKind,
 } from '@fleet/contracts';
-import { Button, Group, Stack } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import {
   DaysField,
-  Form,
   kitMessages,
-  LeaveGuard,
   Loaded,
   NumberField,
   Page,
+  PageForm,
   Section,
   SelectField,
   TextField,
   TimeField,
   type Loadable,
 } from '../../kit';
-import { drawMessages, messages } from './messages';
+import { drawMessages } from './draw-messages';
+import { messages } from './messages';
 import { StopsEditor } from './StopsEditor';
 
 /** A new line starts with one departure each way. More are added on its page. */
@@ -55,6 +56,7 @@ export function NewLinePage(): ReactNode {
   const company = useEndpoint(companyApi.get, isCompany ? {} : null);
   const partner = useEndpoint(partnerApi.get, isCompany ? null : {});
   const owner: Loadable<{ city: CityName }> = isCompany ? company : partner;
+  const sites = useEndpoint(sitesApi.list, isCompany ? {} : null).data;
   const create = useAction(linesApi.create);
   const form = useDtoForm<NewLineForm>(NewLineForm, {
     defaultValues: {
@@ -89,19 +91,8 @@ export function NewLinePage(): ReactNode {
     >
       <Loaded query={owner}>
         {({ city }) => (
-          <Form
-            form={form}
-            onSave={save}
-            buttons={(busy) => (
-              <Group>
-                <Button type="submit" loading={busy}>
-                  {t('create')}
-                </Button>
-              </Group>
-            )}
-          >
-            <LeaveGuard />
-            <StopsEditor city={city}>
+          <PageForm form={form} onSave={save} saveLabel={t('create')}>
+            <StopsEditor city={city} sites={sites}>
               <Section>
                 <Stack gap="sm">
                   <TextField name="name" label={kit('name')} />
@@ -121,7 +112,7 @@ export function NewLinePage(): ReactNode {
                 </Stack>
               </Section>
             </StopsEditor>
-          </Form>
+          </PageForm>
         )}
       </Loaded>
     </Page>

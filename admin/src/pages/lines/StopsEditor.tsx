@@ -7,22 +7,28 @@ import {
   type CityName,
   type LatLng,
   type RouteStopsDto,
+  type SiteView,
 } from '@fleet/contracts';
-import { ActionIcon, Badge, Grid, Group, Stack, Text } from '@mantine/core';
+import { ActionIcon, Badge, Button, Grid, Group, Stack, Text } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { IconArrowDown, IconArrowUp, IconX } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { kitMessages, MapView, PlaceSearch, Section, TextField } from '../../kit';
+import { joinDetails, kitMessages, MapView, PlaceSearch, Section, TextField } from '../../kit';
 import { colors } from '../../theme';
-import { drawMessages } from './messages';
+import { drawMessages } from './draw-messages';
+
+const SITES_OFFERED = 4;
 
 /** Edits the `stops` of the form around it, on a map and in a list. Its children go under the list. */
 export function StopsEditor({
   city,
+  sites = [],
   children,
 }: {
   city: CityName;
+  /** Offered as the destination. */
+  sites?: SiteView[];
   children?: ReactNode;
 }): ReactNode {
   const t = useText(drawMessages);
@@ -46,6 +52,11 @@ export function StopsEditor({
   );
   const route = points.length > 1 ? preview.data : undefined;
 
+  // A saved stop or a site at the end is the line's destination, and stays there.
+  const last = stops.at(-1);
+  const hasDestination =
+    Boolean(last?.id) || sites.some(({ lat, lng }) => lat === last?.lat && lng === last.lng);
+
   function accepts(point: LatLng): boolean {
     const served = isServed(point, city);
     setRefusal(served ? undefined : describeError({ code: 'outsideServiceArea' }, format.language));
@@ -53,8 +64,7 @@ export function StopsEditor({
   }
   function add({ lat, lng }: LatLng, label: string): void {
     if (stops.length >= maxStops || !accepts({ lat, lng })) return;
-    // A saved stop at the end is the line's destination, and stays there.
-    const index = stops.length - (stops.at(-1)?.id ? 1 : 0);
+    const index = stops.length - (hasDestination ? 1 : 0);
     insert(index, { lat, lng, label }, { shouldFocus: false });
   }
   function addAt(point: LatLng): void {
@@ -77,16 +87,14 @@ export function StopsEditor({
   }
 
   const colorOf = (index: number): string =>
-    index > 0 && index === stops.length - 1 ? colors.success : colors.accent;
+    (index > 0 || hasDestination) && index === stops.length - 1 ? colors.success : colors.accent;
   const summary =
     route &&
-    [
+    joinDetails([
       format.distance(route.distanceM),
       format.duration(route.durationS),
       route.estimated && t('estimated'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   return (
     <Grid>
       <Grid.Col span={{ base: 12, md: 5.4 }}>
@@ -138,6 +146,24 @@ export function StopsEditor({
                   setFound(place);
                 }}
               />
+              {!hasDestination && sites.length > 0 && (
+                <Group gap="xs">
+                  {sites.slice(0, SITES_OFFERED).map((site) => (
+                    <Button
+                      key={site.id}
+                      size="compact-sm"
+                      variant="default"
+                      maw="100%"
+                      onClick={() => {
+                        add(site, site.name);
+                        setFound(site);
+                      }}
+                    >
+                      <bdi>{t('endAt', { site: site.name })}</bdi>
+                    </Button>
+                  ))}
+                </Group>
+              )}
               {stops.length < 2 && (
                 <Text size="sm" c={errors.stops ? 'red.4' : 'dimmed'}>
                   {t('needsStops')}

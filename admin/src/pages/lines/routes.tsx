@@ -9,7 +9,7 @@ export const linesRoutes: ConsoleRoute[] = [
     roles,
     page: lazyPage(() => import('./LinesPage'), 'LinesPage'),
     nav: { group: 'run', icon: IconRoute, label: { en: 'Lines', ar: 'الخطوط' } },
-    opens: ['kind:lineAccepted', 'kind:lineDeclined'],
+    opens: ['kind:lineAccepted', 'kind:lineDeclined', 'kind:memberJoined', 'kind:memberApplied'],
   },
   {
     path: '/lines/new',

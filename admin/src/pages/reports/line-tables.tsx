@@ -3,9 +3,19 @@ import type { LineFigures, MonthReport } from '@fleet/contracts';
 import { Button, Group, Progress, Stack, Text, Tooltip } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { DataTable, joinDetails, RowLink, Section, TwoLines, usePaging } from '../../kit';
+import {
+  DataTable,
+  joinDetails,
+  RowLink,
+  Section,
+  TwoLines,
+  usePaging,
+  type Column,
+} from '../../kit';
 import { countLost } from './DayChart';
 import { messages } from './messages';
+
+const HINTS_SHOWN = 5;
 
 const keyOf = ({ lineId, partnerName, ratePiastres }: LineFigures): string =>
   `${lineId} ${partnerName} ${ratePiastres}`;
@@ -48,7 +58,9 @@ export function ReplanHints({ lines }: { lines: LineFigures[] }): ReactNode {
   const t = useText(messages);
   const format = useFormat();
   const mayPlan = useMe().roles.includes('companyAdmin');
-  const halfEmpty = lines.filter(({ suggestsReplan }) => suggestsReplan);
+  const halfEmpty = lines
+    .filter(({ suggestsReplan }) => suggestsReplan)
+    .sort((a, b) => (a.occupancy ?? 0) - (b.occupancy ?? 0));
   if (halfEmpty.length === 0) return null;
   return (
     <Section
@@ -63,7 +75,7 @@ export function ReplanHints({ lines }: { lines: LineFigures[] }): ReactNode {
       }
     >
       <Stack gap="xs">
-        {halfEmpty.map((line) => (
+        {halfEmpty.slice(0, HINTS_SHOWN).map((line) => (
           <TwoLines
             key={keyOf(line)}
             main={line.name}
@@ -74,8 +86,33 @@ export function ReplanHints({ lines }: { lines: LineFigures[] }): ReactNode {
             })}
           />
         ))}
+        {halfEmpty.length > HINTS_SHOWN && (
+          <Text size="sm" c="dimmed">
+            {t('halfEmptyMore', { total: halfEmpty.length, shown: HINTS_SHOWN })}
+          </Text>
+        )}
       </Stack>
     </Section>
+  );
+}
+
+/** A row for each line, named in the first column. */
+function LineTable({
+  lines,
+  columns,
+}: {
+  lines: LineFigures[];
+  columns: Column<LineFigures>[];
+}): ReactNode {
+  const t = useText(messages);
+  return (
+    <DataTable
+      rows={lines}
+      paging={usePaging()}
+      rowKey={keyOf}
+      empty={{ title: t('noTrips') }}
+      columns={[{ title: t('line'), cell: (line) => <LineCell line={line} /> }, ...columns]}
+    />
   );
 }
 
@@ -83,13 +120,9 @@ export function PerformanceTable({ lines }: { lines: LineFigures[] }): ReactNode
   const t = useText(messages);
   return (
     <Section flush>
-      <DataTable
-        rows={lines}
-        paging={usePaging()}
-        rowKey={keyOf}
-        empty={{ title: t('noTrips') }}
+      <LineTable
+        lines={lines}
         columns={[
-          { title: t('line'), cell: (line) => <LineCell line={line} /> },
           {
             title: t('punctuality'),
             cell: ({ punctuality }) => <ShareBar share={punctuality} goodFrom={90} />,
@@ -127,13 +160,9 @@ export function StatementTable({ report: { lines, total } }: { report: MonthRepo
       title={t('total', { amount: format.money(total.amountPiastres) })}
       hint={t('statementHint')}
     >
-      <DataTable
-        rows={lines}
-        paging={usePaging()}
-        rowKey={keyOf}
-        empty={{ title: t('noTrips') }}
+      <LineTable
+        lines={lines}
         columns={[
-          { title: t('line'), cell: (line) => <LineCell line={line} /> },
           ...(['planned', 'extra', 'upcoming'] as const).map((key) => ({
             title: t(key),
             align: 'end' as const,

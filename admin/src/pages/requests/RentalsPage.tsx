@@ -45,7 +45,11 @@ export function RentalsPage(): ReactNode {
           query={rentals}
           paging={paging}
           rowKey={({ id }) => id}
-          empty={{ icon: IconKey, title: t('none') }}
+          empty={{
+            icon: IconKey,
+            title: t('none'),
+            hint: t(isOperator ? 'operatorNone' : 'companyNone'),
+          }}
           columns={[
             {
               title: t('category'),

@@ -81,7 +81,7 @@ export function RequestsPage(): ReactNode {
           query={requests}
           paging={paging}
           rowKey={({ id }) => id}
-          empty={{ icon: IconCar, title: t('none') }}
+          empty={{ icon: IconCar, title: t('none'), hint: t('noneHint') }}
           columns={[
             {
               title: t('when'),

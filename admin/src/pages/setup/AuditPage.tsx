@@ -1,29 +1,15 @@
 import { useEndpoint, useFormat, useText } from '@fleet/client';
 import { auditApi, type AuditView } from '@fleet/contracts';
-import { Code, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { IconHistory } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { Page, QueryTable, Section, TwoLines, usePaging } from '../../kit';
+import { joinDetails, Page, QueryTable, Section, TwoLines, usePaging } from '../../kit';
+import { describeDetails } from './audit-details';
 import { messages } from './operator-messages';
 
 function subjectOf({ details }: AuditView): string | undefined {
   return [details.name, details.line, details.plate, details.organisation].find(
     (value) => typeof value === 'string',
-  );
-}
-
-function Details({ details }: Pick<AuditView, 'details'>): ReactNode {
-  const t = useText(messages);
-  if (Object.keys(details).length === 0) return null;
-  return (
-    <details>
-      <Text component="summary" size="sm" c="dimmed" style={{ cursor: 'pointer' }}>
-        {t('details')}
-      </Text>
-      <Code block dir="ltr" maw={340} mah={240} mt={4}>
-        {JSON.stringify(details, null, 2)}
-      </Code>
-    </details>
   );
 }
 
@@ -59,8 +45,7 @@ export function AuditPage(): ReactNode {
             },
             {
               title: t('details'),
-              width: 240,
-              cell: ({ details }) => <Details details={details} />,
+              cell: (entry) => joinDetails(describeDetails(entry, format)) || '—',
             },
           ]}
         />

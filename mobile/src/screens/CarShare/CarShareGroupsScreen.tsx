@@ -1,4 +1,12 @@
-import { useAction, useDtoForm, useEndpoint, useFormat, useText, words } from '@fleet/client';
+import {
+  carShareWords,
+  useAction,
+  useDtoForm,
+  useEndpoint,
+  useFormat,
+  useText,
+  words,
+} from '@fleet/client';
 import { type CarShareGroupView, CarShareVehicleDto, carShareApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import {
@@ -15,7 +23,7 @@ import { GroupCard } from './GroupCard';
 import { messages } from './messages';
 
 function VehicleDialog({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
-  const t = useText(messages);
+  const shared = useText(carShareWords);
   const word = useText(words);
   const assign = useAction(carShareApi.assignVehicle, { onSuccess: onClose });
   const { control, submit } = useDtoForm(CarShareVehicleDto, {
@@ -23,9 +31,9 @@ function VehicleDialog({ id, onClose }: { id: string; onClose: () => void }): Re
   });
   const send = submit((body) => assign.mutateAsync({ params: { id }, body }));
   return (
-    <Dialog title={t('assign')} onClose={onClose}>
-      <TextField control={control} name="plate" label={t('plate')} />
-      <TextField control={control} name="model" label={t('model')} />
+    <Dialog title={shared('assign')} onClose={onClose}>
+      <TextField control={control} name="plate" label={shared('plate')} />
+      <TextField control={control} name="model" label={shared('model')} />
       <FormError control={control} />
       <Button label={word('save')} busy={assign.isPending} onPress={send} />
     </Dialog>
@@ -33,14 +41,16 @@ function VehicleDialog({ id, onClose }: { id: string; onClose: () => void }): Re
 }
 
 function ManagedGroup({ group }: { group: CarShareGroupView }): ReactElement {
-  const t = useText(messages);
+  const shared = useText(carShareWords);
   const remove = useAction(carShareApi.removeVehicle);
   const [assigning, setAssigning] = useState(false);
   const isLent = group.vehicle?.kind === 'company';
 
   async function askToTakeBack(): Promise<void> {
-    const label = t('takeBack');
-    if (await ask({ title: label, body: t('takeBackBody'), confirmLabel: label, danger: true }))
+    const label = shared('takeBack');
+    if (
+      await ask({ title: label, body: shared('takeBackBody'), confirmLabel: label, danger: true })
+    )
       remove.mutate({ params: { id: group.id } });
   }
 
@@ -50,7 +60,7 @@ function ManagedGroup({ group }: { group: CarShareGroupView }): ReactElement {
       <Button
         small
         kind="secondary"
-        label={t(isLent ? 'takeBack' : 'assign')}
+        label={shared(isLent ? 'takeBack' : 'assign')}
         busy={remove.isPending}
         onPress={isLent ? askToTakeBack : () => setAssigning(true)}
       />
@@ -61,6 +71,7 @@ function ManagedGroup({ group }: { group: CarShareGroupView }): ReactElement {
 
 export function CarShareGroupsScreen(): ReactElement {
   const t = useText(messages);
+  const shared = useText(carShareWords);
   const format = useFormat();
   const groups = useEndpoint(carShareApi.groups, { query: { limit: 200 } });
   const unmatched = groups.data?.unmatched;
@@ -76,7 +87,7 @@ export function CarShareGroupsScreen(): ReactElement {
         <EmptyState
           icon="people"
           accent="carShare"
-          title={t('noGroups')}
+          title={shared('noGroups')}
           body={t('noGroupsBody')}
         />
       }

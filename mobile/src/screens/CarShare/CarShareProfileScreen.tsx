@@ -1,4 +1,4 @@
-import { useAction, useDtoForm, useEndpoint, useText, words } from '@fleet/client';
+import { carShareWords, useAction, useDtoForm, useEndpoint, useText, words } from '@fleet/client';
 import { CarShareProfileDto, carShareApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import {
@@ -19,6 +19,7 @@ export function CarShareProfileScreen({
   navigation,
 }: ScreenProps<'CarShareProfile'>): ReactElement {
   const t = useText(messages);
+  const shared = useText(carShareWords);
   const word = useText(words);
   const { offices = [], profile } = useEndpoint(carShareApi.mine).data ?? {};
   const save = useAction(carShareApi.save);
@@ -38,7 +39,7 @@ export function CarShareProfileScreen({
   return (
     <Page
       title={t('details')}
-      badge={t('title')}
+      badge={shared('title')}
       accent="carShare"
       footer={<Button label={word('save')} busy={formState.isSubmitting} onPress={send} />}
     >

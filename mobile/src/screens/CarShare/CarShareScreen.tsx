@@ -1,4 +1,4 @@
-import { useAction, useEndpoint, useText } from '@fleet/client';
+import { carShareWords, useAction, useEndpoint, useText } from '@fleet/client';
 import { type MyCarShare, carShareApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorNote, Loaded, Page, ask } from '../../components';
@@ -38,10 +38,10 @@ function NextSteps({ offices, profile }: MyCarShare): ReactElement {
 }
 
 export function CarShareScreen(): ReactElement {
-  const t = useText(messages);
+  const shared = useText(carShareWords);
   const mine = useEndpoint(carShareApi.mine);
   return (
-    <Page title={t('title')} footer={mine.data && <NextSteps {...mine.data} />}>
+    <Page title={shared('title')} footer={mine.data && <NextSteps {...mine.data} />}>
       <Loaded query={mine}>{(data) => <Standing {...data} />}</Loaded>
     </Page>
   );

@@ -1,16 +1,22 @@
-import { useFormat, useText } from '@fleet/client';
+import { carShareWords, useFormat, useText } from '@fleet/client';
 import type { CarShareGroupView } from '@fleet/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, Card, Divider, ListRow, PlateBadge, Text, ValueRow } from '../../components';
 import { messages } from './messages';
 
 function VehicleRow({ vehicle }: Pick<CarShareGroupView, 'vehicle'>): ReactElement {
-  const t = useText(messages);
-  if (!vehicle) return <ValueRow label={t('vehicle')} value={t('noVehicle')} color="warning" />;
+  const shared = useText(carShareWords);
+  if (!vehicle)
+    return <ValueRow label={shared('vehicle')} value={shared('noVehicle')} color="warning" />;
   if (vehicle.kind === 'member')
-    return <ValueRow label={t('vehicle')} value={t('ownCar', { name: vehicle.ownerName })} />;
+    return (
+      <ValueRow label={shared('vehicle')} value={shared('ownCar', { name: vehicle.ownerName })} />
+    );
   return (
-    <ValueRow label={vehicle.model ?? t('vehicle')} value={<PlateBadge plate={vehicle.plate} />} />
+    <ValueRow
+      label={vehicle.model ?? shared('vehicle')}
+      value={<PlateBadge plate={vehicle.plate} />}
+    />
   );
 }
 

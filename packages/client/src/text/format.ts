@@ -7,9 +7,11 @@ import {
   formatContact,
   serviceDaysBetween,
 } from '@fleet/contracts';
-import { format, parseISO } from 'date-fns';
+// Metro keeps all of a package's index, so each function comes from its own file.
+import { format } from 'date-fns/format';
 import { arEG } from 'date-fns/locale/ar-EG';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 import { defineMessages } from './messages';
 
 const units = defineMessages({
