@@ -60,14 +60,14 @@ interface ValueRowProps {
 
 export function ValueRow({ label, value, color }: ValueRowProps): ReactElement {
   return (
-    <Row spread gap={16}>
-      <Text color="secondary" style={styles.label}>
+    <Row spread wrap style={styles.pair}>
+      <Text color="secondary" style={styles.shrink}>
         {label}
       </Text>
       {typeof value === 'object' ? (
         value
       ) : (
-        <Text variant="strong" color={color} style={styles.value}>
+        <Text variant="strong" color={color} style={styles.shrink}>
           {value}
         </Text>
       )}
@@ -93,11 +93,13 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile name={icon} color={props.accent} size={props.bare ? 38 : 44} />}
-      <Column grow gap={0}>
-        <Text variant={props.bare ? 'strong' : 'section'}>{title}</Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
-      </Column>
-      {props.end}
+      <Row grow wrap spread style={styles.ends}>
+        <Column least={96} gap={0}>
+          <Text variant={props.bare ? 'strong' : 'section'}>{title}</Text>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+        </Column>
+        {props.end}
+      </Row>
       {onPress && <Icon name="chevron-forward" size={18} color="hint" />}
     </>
   );
@@ -141,8 +143,9 @@ const styles = StyleSheet.create({
   compact: { borderRadius: radii.list },
   chosen: { backgroundColor: colors.chosen, borderColor: colors.lines },
   live: { borderColor: colors.lines },
-  label: { flexShrink: 0, maxWidth: '72%' },
-  value: { flexShrink: 1 },
+  pair: { columnGap: 16, rowGap: 2 },
+  shrink: { flexShrink: 1 },
+  ends: { columnGap: space.gap, rowGap: 6 },
   listRow: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: sizes.touch },
   listCard: { padding: space.gap },
   callout: { borderRadius: radii.list, padding: 14 },

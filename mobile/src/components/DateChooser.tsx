@@ -22,6 +22,8 @@ export interface DateChooserProps extends FieldFrameProps {
   onChange: (date: ServiceDate) => void;
   min?: ServiceDate;
   max?: ServiceDate;
+  /** Opens its calendar below itself, where it is in a dialog already. */
+  inline?: boolean;
 }
 
 /** Egypt's week starts on Saturday. */
@@ -56,7 +58,7 @@ function MonthGrid({ value, onChange, min, max }: DateChooserProps): ReactElemen
           onPress={() => setFirst(next)}
         />
       </Row>
-      <Row wrap gap={0}>
+      <Row wrap gap={0} style={styles.grid}>
         {week.map((day) => (
           <Text
             key={day}
@@ -64,6 +66,7 @@ function MonthGrid({ value, onChange, min, max }: DateChooserProps): ReactElemen
             variant="chip"
             color="hint"
             numberOfLines={1}
+            maxFontSizeMultiplier={1}
             style={styles.column}
           >
             {/* Arabic calendars drop the article to fit. */}
@@ -86,7 +89,12 @@ function MonthGrid({ value, onChange, min, max }: DateChooserProps): ReactElemen
               isOutside(date) && styles.outside,
             ]}
           >
-            <Text center variant="strong" color={date === today ? 'lines' : 'text'}>
+            <Text
+              center
+              variant="strong"
+              maxFontSizeMultiplier={1.5}
+              color={date === today ? 'lines' : 'text'}
+            >
               {Number(date.slice(8))}
             </Text>
           </Tappable>
@@ -110,9 +118,10 @@ export function DateChooser(props: DateChooserProps): ReactElement {
         {...props}
         icon="calendar-outline"
         text={props.value ? format.date(props.value) : undefined}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpen(!open)}
       />
-      {open && (
+      {open && props.inline && <MonthGrid {...props} onChange={choose} />}
+      {open && !props.inline && (
         <Dialog title={props.label} onClose={() => setOpen(false)}>
           <MonthGrid {...props} onChange={choose} />
         </Dialog>
@@ -144,6 +153,8 @@ export function DayStrip(
 }
 
 const styles = StyleSheet.create({
+  // Seven days at 44 points need the dialog's padding too, on a narrow phone.
+  grid: { marginHorizontal: -10 },
   column: { width: '14.28%' },
   day: { height: sizes.touch, justifyContent: 'center', borderRadius: radii.small },
   chosen: { backgroundColor: colors.chosen, borderColor: colors.lines, borderWidth: 1 },

@@ -14,8 +14,8 @@ import { OfflineStrip } from './states';
 
 interface MapPageProps {
   map: MapContent;
-  /** Floats at the start of the top bar, in place of the back button. */
-  lead?: ReactNode;
+  /** On a tab, in place of the back button. */
+  menu?: ReactNode;
   /** Float at the end of the top bar. */
   actions?: ReactNode;
   /** The share of the height that the sheet rests at. */
@@ -58,7 +58,7 @@ export function MapPage({ rest = 0.55, ...props }: MapPageProps): ReactElement {
         <View style={[styles.through, { paddingTop: insets.top }]}>
           <OfflineStrip />
           <Row spread style={[styles.bar, styles.through]}>
-            {props.lead ??
+            {props.menu ??
               (goBack && <IconButton icon="arrow-back" label={t('back')} onPress={goBack} />)}
             <Row gap={8}>
               {props.actions}

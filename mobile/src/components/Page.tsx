@@ -20,6 +20,8 @@ export interface PageProps {
   /** The service's name, in a pill of its accent. */
   badge?: string;
   accent?: ColorName;
+  /** On a tab, in place of the back button. */
+  menu?: ReactNode;
   /** Buttons at the end of the top bar. */
   actions?: ReactNode;
   /** Stays above the keyboard and the home bar: the page's one main button. */
@@ -39,11 +41,12 @@ export function useGoBack(): (() => void) | undefined {
 /** The top bar, footer and safe areas of a page, around content that scrolls by itself. */
 export function PageFrame({
   lead,
+  menu,
   actions,
   footer,
   onBack,
   children,
-}: Pick<PageProps, 'actions' | 'footer' | 'onBack' | 'children'> & {
+}: Pick<PageProps, 'menu' | 'actions' | 'footer' | 'onBack' | 'children'> & {
   lead?: ReactNode;
 }): ReactElement {
   const t = useText(messages);
@@ -56,7 +59,7 @@ export function PageFrame({
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <OfflineStrip />
       <Row style={styles.bar}>
-        {back && <IconButton icon="arrow-back" label={t('back')} onPress={back} />}
+        {menu ?? (back && <IconButton icon="arrow-back" label={t('back')} onPress={back} />)}
         <Row grow>{lead}</Row>
         {actions}
       </Row>
@@ -85,7 +88,11 @@ const badgeOf = ({ badge, accent }: PageProps): ReactNode =>
 export function Page(props: PageProps): ReactElement {
   return (
     <PageFrame {...props} lead={badgeOf(props)}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <Column>
           {props.hero}
           <Heading {...props} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-import { colors, sizes } from '../theme';
-import { Column, Row } from './layout';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, sizes, space } from '../theme';
+import { Column, Tappable } from './layout';
 import { Text } from './Text';
 
 export interface SwitchRowProps {
@@ -11,21 +11,34 @@ export interface SwitchRowProps {
   onChange: (on: boolean) => void;
 }
 
+/** The whole row is the switch, since the switch alone is too small for a thumb. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
   return (
-    <Row style={{ minHeight: sizes.touch }}>
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={!!value}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Column grow gap={0}>
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </Column>
-      <Switch
-        aria-label={label}
-        value={!!value}
-        onValueChange={onChange}
-        trackColor={{ false: colors.borderStrong, true: colors.driver }}
-        thumbColor={colors.text}
-        {...{ activeThumbColor: colors.text }}
-      />
-    </Row>
+      <View aria-hidden {...{ inert: true }} style={styles.picture}>
+        <Switch
+          value={!!value}
+          trackColor={{ false: colors.borderStrong, true: colors.driver }}
+          thumbColor={colors.text}
+          {...{ activeThumbColor: colors.text }}
+        />
+      </View>
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: sizes.touch },
+  picture: { pointerEvents: 'none' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeProps } from 'react-native';
 import { type ColorName, colors, typeScale } from '../theme';
 import { useDirection } from './direction';
+import { scalableText } from './text-size';
 
 export interface TextProps extends NativeProps {
   variant?: keyof typeof typeScale;
@@ -16,6 +17,9 @@ export interface TextProps extends NativeProps {
 /** Phones read `left` as the start of the line; a browser starts there unless told otherwise. */
 const lineStart = Platform.OS === 'web' ? undefined : 'left';
 
+/** Reading sizes double with the person's text size. Titles are large already, and grow less. */
+const mostGrowth = (fontSize: number): number => Math.max(1.25, Math.min(2, 30 / fontSize));
+
 export function Text({
   variant = 'body',
   color = variant === 'detail' ? 'secondary' : 'text',
@@ -23,17 +27,19 @@ export function Text({
   grow,
   ownDirection,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactElement {
   const readers = useDirection();
   const dir = ownDirection ? 'auto' : readers;
+  const growth = maxFontSizeMultiplier ?? mostGrowth(typeScale[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={growth}
       {...props}
       {...{ dir }}
       style={[
-        typeScale[variant],
+        scalableText(typeScale[variant], growth),
         { color: colors[color], textAlign: center ? 'center' : lineStart, writingDirection: dir },
         grow && { flex: 1 },
         style,

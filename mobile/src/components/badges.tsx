@@ -31,7 +31,7 @@ export function PlateBadge({ plate }: { plate: string }): ReactElement {
   const t = useText(messages);
   return (
     <View role="img" aria-label={t('plate', { plate })} accessible style={styles.plate}>
-      <Text variant="section" color="onLight" numberOfLines={1}>
+      <Text variant="section" color="onLight" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {`\u2068${plate}\u2069`}
       </Text>
     </View>

@@ -34,10 +34,33 @@ export function TextField<Form extends FieldValues>({
         ref={field.ref}
         invalid={fieldState.invalid}
         value={String(field.value ?? '')}
-        onChangeText={field.onChange}
+        onChangeText={(text) => {
+          field.onChange(text);
+          input.onChangeText?.(text);
+        }}
         onBlur={field.onBlur}
       />
     </FieldFrame>
+  );
+}
+
+const codeLength = 6;
+
+/** A six-character code, which is sent as soon as its last character is typed or pasted. */
+export function CodeField<Form extends FieldValues>({
+  onComplete,
+  ...props
+}: Bound<Form> & InputProps & { onComplete: () => unknown }): ReactElement {
+  const { isSubmitting } = useFormState({ control: props.control });
+  const send = (): void => void (isSubmitting || onComplete());
+  return (
+    <TextField
+      code
+      autoFocus
+      {...props}
+      onChangeText={(text) => text.replace(/[\s-]/g, '').length === codeLength && send()}
+      onSubmitEditing={send}
+    />
   );
 }
 

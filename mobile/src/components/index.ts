@@ -1,11 +1,12 @@
-export { Badge, Chip, type Choice, Choices, PlateBadge } from './badges';
-export { Button, type ButtonProps, CountBubble, IconButton } from './Button';
+export { Badge, Chip, Choices, PlateBadge } from './badges';
+export { Button, CountBubble, IconButton } from './Button';
 export { Callout, Card, ListRow, SectionTitle, ValueRow } from './Card';
 export { DateChooser, DayStrip } from './DateChooser';
 export { Backdrop, Dialog } from './Dialog';
 export { Directed, useDirection } from './direction';
 export {
   ChoiceField,
+  CodeField,
   DateField,
   FormError,
   PlaceField,
@@ -14,18 +15,17 @@ export {
   TimeField,
 } from './fields';
 export { Icon, type IconName, IconTile } from './Icon';
-export { FieldFrame, Input, PickerBox } from './Input';
+export { FieldFrame, Input } from './Input';
 export { LanguageButton } from './LanguageButton';
 export { Column, Divider, Row, Tappable } from './layout';
 export { CityMap, type MapContent } from './map/CityMap';
-export type { MapPin, MapRoute, MapStop, MapVehicle } from './map/types';
 export { MapPage } from './MapPage';
 export { ListPage, Page, PageFrame } from './Page';
 export { PinPicker } from './place/PinPicker';
 export { PlaceChooser } from './place/PlaceChooser';
 export type { Place } from './place/types';
 export { Prompts, ask, showToast } from './prompts';
-export { EmptyState, ErrorNote, ErrorState, type Fetched, Loaded, Loading } from './states';
+export { EmptyState, ErrorNote, type Fetched, Loaded, Loading } from './states';
 export { StopTimeline, type TimelineStop } from './StopTimeline';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

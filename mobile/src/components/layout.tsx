@@ -9,14 +9,24 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, space } from '../theme';
+import { scalableWidth } from './text-size';
 
 interface GroupProps extends ViewProps {
   gap?: number;
   grow?: boolean;
+  /** Grows, and in a wrapping row keeps this width, more with large text, before its neighbour wraps. */
+  least?: number;
 }
 
-export function Column({ gap = space.gap, grow, style, ...props }: GroupProps): ReactElement {
-  return <View {...props} style={[{ gap }, grow && styles.grow, style]} />;
+export function Column({
+  gap = space.gap,
+  grow,
+  least,
+  style,
+  ...props
+}: GroupProps): ReactElement {
+  const room = least ? [styles.roomy, { flexBasis: scalableWidth(least) }] : grow && styles.grow;
+  return <View {...props} style={[{ gap }, room, style]} />;
 }
 
 export function Row({
@@ -50,6 +60,7 @@ export function Tappable({
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  roomy: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },

@@ -7,7 +7,7 @@ import {
   isSignalLost,
 } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Badge, Column, Icon, IconTile, PlateBadge, Row, Text } from '../components';
+import { Badge, Column, Icon, ListRow, PlateBadge, Row, Text } from '../components';
 import { useServerNow } from '../hooks/useServerNow';
 import { messages } from './messages';
 import { dueMs, rideProgress, walkS } from './ride-progress';
@@ -125,14 +125,14 @@ export function CrewRow({ crew }: { crew: CrewView }): ReactElement {
   const word = useText(words);
   const about = [t('driver'), crew.vehicleCategory && word(crew.vehicleCategory)];
   return (
-    <Row>
-      <IconTile name="person" color="secondary" />
-      <Column grow gap={0}>
-        <Text variant="section">{crew.driverName ?? t('noDriver')}</Text>
-        {crew.driverName ? <Text variant="detail">{about.filter(Boolean).join(' · ')}</Text> : null}
-      </Column>
-      {crew.plate ? <PlateBadge plate={crew.plate} /> : null}
-    </Row>
+    <ListRow
+      bare
+      icon="person"
+      accent="secondary"
+      title={crew.driverName ?? t('noDriver')}
+      detail={crew.driverName ? about.filter(Boolean).join(' · ') : undefined}
+      end={crew.plate ? <PlateBadge plate={crew.plate} /> : null}
+    />
   );
 }
 

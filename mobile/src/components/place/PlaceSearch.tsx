@@ -1,17 +1,19 @@
 import { useEndpoint, useLanguage, useText } from '@fleet/client';
 import { citiesApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCity } from '../../hooks/useCity';
 import { useSettled } from '../../hooks/useSettled';
 import { space } from '../../theme';
 import { ListRow } from '../Card';
 import type { IconName } from '../Icon';
 import { Input } from '../Input';
+import { Column } from '../layout';
 import { messages } from '../messages';
 import { PageFrame } from '../Page';
 import { EmptyState, Loaded } from '../states';
 import { Text } from '../Text';
+import { MyLocationRow } from './MyLocationRow';
 import type { Place } from './types';
 
 interface PlaceSearchProps {
@@ -30,16 +32,19 @@ function Results({ text, onChoose }: { text: string } & PlaceSearchProps): React
     <Loaded query={places}>
       {(found) =>
         found.length ? (
-          found.map((place, index) => (
-            <ListRow
-              key={index}
-              bare
-              icon="location-outline"
-              accent="secondary"
-              title={place.label[language]}
-              onPress={() => onChoose({ ...place, label: place.label[language] })}
-            />
-          ))
+          <Column role="list">
+            {found.map((place, index) => (
+              <View key={index} role="listitem">
+                <ListRow
+                  bare
+                  icon="location-outline"
+                  accent="secondary"
+                  title={place.label[language]}
+                  onPress={() => onChoose({ ...place, label: place.label[language] })}
+                />
+              </View>
+            ))}
+          </Column>
         ) : (
           <EmptyState icon="search" title={t('noPlaces')} body={t('noPlacesBody')} />
         )
@@ -68,16 +73,19 @@ export function PlaceSearch(props: PlaceSearchProps): ReactElement {
         {text ? (
           <Results {...props} text={text} />
         ) : (
-          props.saved?.map((place) => (
-            <ListRow
-              key={place.title}
-              bare
-              icon={place.icon}
-              title={place.title}
-              detail={place.label}
-              onPress={() => props.onChoose(place)}
-            />
-          ))
+          <>
+            <MyLocationRow onChoose={props.onChoose} />
+            {props.saved?.map((place) => (
+              <ListRow
+                key={place.title}
+                bare
+                icon={place.icon}
+                title={place.title}
+                detail={place.label}
+                onPress={() => props.onChoose(place)}
+              />
+            ))}
+          </>
         )}
       </ScrollView>
     </PageFrame>

@@ -1,6 +1,7 @@
 import { useText } from '@fleet/client';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { sizes } from '../../theme';
 import { Tappable } from '../layout';
 import { messages } from '../messages';
 import { type SheetProps, sheetStyles, useScrollReset } from './shared';
@@ -40,5 +41,12 @@ export function Sheet({ heights, scrollKey, children }: SheetProps): ReactElemen
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', bottom: 0, start: 0, end: 0 },
-  grip: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  // It reaches over the map's edge, to be tall enough for a thumb.
+  grip: {
+    height: sizes.touch,
+    marginTop: -16,
+    paddingTop: 16,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

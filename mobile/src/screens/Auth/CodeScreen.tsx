@@ -1,7 +1,7 @@
 import { useAction, useClient, useDtoForm, useFormat, useNow, useText } from '@fleet/client';
 import { IsCode, authApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { Button, ErrorNote, FormError, Page, TextField, showToast } from '../../components';
+import { Button, ErrorNote, FormError, Page, CodeField, showToast } from '../../components';
 import { messages } from './messages';
 
 export interface SentCode {
@@ -39,15 +39,13 @@ export function CodeScreen({ sent, onBack }: { sent: SentCode; onBack: () => voi
       onBack={onBack}
       footer={<Button label={t('signIn')} busy={form.formState.isSubmitting} onPress={verify} />}
     >
-      <TextField
-        code
-        autoFocus
+      <CodeField
         control={form.control}
         name="code"
         label={t('code')}
         inputMode="numeric"
         autoComplete="one-time-code"
-        onSubmitEditing={() => verify()}
+        onComplete={verify}
       />
       <FormError control={form.control} />
       <ErrorNote error={resend.error} />

@@ -2,6 +2,7 @@ import { useEndpoint, useText } from '@fleet/client';
 import { companyApi, sitesApi, type SiteView } from '@fleet/contracts';
 import { useState, type ReactElement } from 'react';
 import { Choices, EmptyState, ListRow, Loaded, Page } from '../../components';
+import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
 import { SitePlans } from './SitePlans';
@@ -30,7 +31,7 @@ export function CompanyTabScreen(): ReactElement {
     );
   }
   return (
-    <Page title={t('title')} subtitle={company.data?.name}>
+    <Page menu={<MenuButton />} title={t('title')} subtitle={company.data?.name}>
       <ListRow
         icon="bus-outline"
         accent="rentals"

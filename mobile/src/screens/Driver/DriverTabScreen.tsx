@@ -1,17 +1,17 @@
-import { useEndpoint, useFormat, useText, words } from '@fleet/client';
-import { type DriverTrip, inboxApi } from '@fleet/contracts';
+import { useFormat, useText, words } from '@fleet/client';
+import type { DriverTrip } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import {
   Card,
   Column,
   EmptyState,
-  IconButton,
   ListPage,
   PlateBadge,
   Row,
   SectionTitle,
   Text,
 } from '../../components';
+import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { TripBadges, TripStateBadge, useTripTitle } from '../../trips/parts';
 import { dueMs } from '../../trips/ride-progress';
@@ -58,28 +58,12 @@ function TripCard({ trip }: { trip: DriverTrip }): ReactElement {
 export function DriverTabScreen(): ReactElement {
   const t = useText(messages);
   const format = useFormat();
-  const navigation = useAppNavigation();
   const query = useDriverTrips();
-  const unread = useEndpoint(inboxApi.list).data?.unread;
   const trips = query.data ?? [];
   return (
     <ListPage
       title={t('title')}
-      actions={
-        <>
-          <IconButton
-            icon="notifications"
-            label={t('inbox')}
-            count={unread}
-            onPress={() => navigation.navigate('Inbox')}
-          />
-          <IconButton
-            icon="person"
-            label={t('profile')}
-            onPress={() => navigation.navigate('Profile')}
-          />
-        </>
-      }
+      menu={<MenuButton />}
       query={query}
       items={trips}
       keyOf={(trip) => trip.id}

@@ -3,8 +3,6 @@ import { defineMessages } from '@fleet/client';
 export const messages = defineMessages({
   en: {
     title: 'Your trips',
-    inbox: 'Inbox',
-    profile: 'Profile',
     noTrips: 'No trips today or tomorrow',
     noTripsBody: 'We will tell you when your dispatcher gives you one.',
     gone: 'This trip is no longer on your list',
@@ -92,8 +90,6 @@ export const messages = defineMessages({
   },
   ar: {
     title: 'رحلاتك',
-    inbox: 'التنبيهات',
-    profile: 'حسابي',
     noTrips: 'لا توجد رحلات اليوم أو غدًا',
     noTripsBody: 'سنخبرك عندما يكلّفك مسؤول التشغيل برحلة.',
     gone: 'هذه الرحلة لم تعد في قائمتك',

@@ -2,6 +2,7 @@ import { useEndpoint, useText } from '@fleet/client';
 import { type ChildView, childrenApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, ListPage, ListRow } from '../../components';
+import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
 import { useChildDay } from './useChildDay';
@@ -27,8 +28,7 @@ export function ParentTabScreen(): ReactElement {
   return (
     <ListPage
       title={t('children')}
-      badge={t('school')}
-      accent="school"
+      menu={<MenuButton />}
       query={children}
       items={children.data}
       keyOf={({ id }) => id}

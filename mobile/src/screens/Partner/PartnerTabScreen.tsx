@@ -2,6 +2,7 @@ import { historyMessages, useText, words } from '@fleet/client';
 import { type VehicleListing, vehiclesApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import { EmptyState, ListPage, ListRow, PlateBadge } from '../../components';
+import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { usePagedList } from './usePagedList';
 
@@ -14,7 +15,7 @@ export function PartnerTabScreen(): ReactElement {
       {...usePagedList<VehicleListing>(vehiclesApi.list)}
       title={t('vehicles')}
       subtitle={t('historyHint')}
-      badge={word('partner')}
+      menu={<MenuButton />}
       keyOf={({ id }) => id}
       renderItem={({ id, plate, category, seats, lines }) => (
         <ListRow

@@ -1,7 +1,7 @@
 import { useAction, useDtoForm, useFormat, useText, words } from '@fleet/client';
 import { ConfirmPhoneDto, NewPhoneDto, profileApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { Button, Dialog, FormError, Text, TextField } from '../../components';
+import { Button, CodeField, Dialog, FormError, Text, TextField } from '../../components';
 import { messages } from './messages';
 
 function CodeStep({ phone, onDone }: { phone: string; onDone: () => void }): ReactElement {
@@ -10,22 +10,20 @@ function CodeStep({ phone, onDone }: { phone: string; onDone: () => void }): Rea
   const format = useFormat();
   const confirm = useAction(profileApi.confirmPhone, { onSuccess: onDone });
   const form = useDtoForm(ConfirmPhoneDto, { defaultValues: { phone, code: '' } });
+  const send = form.submit((body) => confirm.mutateAsync({ body }));
   return (
     <>
       <Text color="secondary">{t('codeSent', { phone: format.contact(phone) })}</Text>
-      <TextField
-        code
-        keyboardType="number-pad"
+      <CodeField
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onComplete={send}
         control={form.control}
         name="code"
         label={t('code')}
       />
       <FormError control={form.control} />
-      <Button
-        label={word('confirm')}
-        busy={confirm.isPending}
-        onPress={form.submit((body) => confirm.mutateAsync({ body }))}
-      />
+      <Button label={word('confirm')} busy={confirm.isPending} onPress={send} />
     </>
   );
 }

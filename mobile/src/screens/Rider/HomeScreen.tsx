@@ -1,8 +1,10 @@
-import { useEndpoint, useText } from '@fleet/client';
-import { inboxApi, membersApi, tripsApi } from '@fleet/contracts';
-import { type ReactElement, useState } from 'react';
-import { IconButton, Loaded, MapPage } from '../../components';
+import { useEndpoint } from '@fleet/client';
+import { membersApi, tripsApi } from '@fleet/contracts';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Loaded, MapPage } from '../../components';
 import { useServerNow } from '../../hooks/useServerNow';
+import { MenuButton } from '../../navigation/MenuButton';
 import { findNextTrip } from '../../trips/ride-progress';
 import { tripMap } from '../../trips/trip-map';
 import { useLiveTrip } from '../../trips/useLiveTrip';
@@ -10,17 +12,12 @@ import { HomeBookingCard } from '../Booking/HomeBookingCard';
 import { HomeRequestCard } from '../Requests/HomeRequestCard';
 import { Invitations, UnconfirmedHomes, WaitingRequests } from './home/Invitations';
 import { MyLines, NoLinesCard } from './home/lines';
-import { MenuDrawer } from './home/MenuDrawer';
-import { messages } from './home/messages';
 import { NextTripCard } from './home/NextTripCard';
 import { ServiceTiles } from './home/ServiceTiles';
 import { wayMap } from './line/parts';
 
 export function HomeScreen(): ReactElement {
-  const t = useText(messages);
   const nowMs = useServerNow();
-  const [menuOpen, setMenuOpen] = useState(false);
-  const unread = useEndpoint(inboxApi.list).data?.unread ?? 0;
   const memberships = useEndpoint(membersApi.mine);
   // Children have their own tab, and a requested vehicle its own card.
   const places = memberships.data?.filter((place) => !place.childId) ?? [];
@@ -28,39 +25,30 @@ export function HomeScreen(): ReactElement {
     (trip) => trip.lineId && !trip.ride.childId,
   );
   const next = findNextTrip(trips ?? [], nowMs);
+  const isShown = useIsFocused();
   // Fetching it here also saves it, so that it opens at the stop with no connection.
-  const live = useLiveTrip(next?.ride.seatState === 'held' ? next.id : undefined).data;
+  const live = useLiveTrip(isShown && next?.ride.seatState === 'held' ? next.id : undefined).data;
   const lineMap = places.length ? wayMap(places[0].line.ways.toSite, places[0].stopId) : {};
 
   return (
-    <>
-      <MapPage
-        map={live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap}
-        lead={
-          <IconButton
-            icon="menu"
-            label={t('menu')}
-            count={unread}
-            onPress={() => setMenuOpen(true)}
-          />
-        }
-      >
-        <Invitations />
-        {next ? (
-          <NextTripCard trip={next} position={live?.position ?? null} />
-        ) : (
-          <Loaded query={memberships}>
-            {() => (places.length ? <MyLines places={places} /> : <NoLinesCard />)}
-          </Loaded>
-        )}
-        <WaitingRequests />
-        <UnconfirmedHomes />
-        <HomeBookingCard />
-        <HomeRequestCard />
-        <ServiceTiles />
-        {next && <MyLines places={places} />}
-      </MapPage>
-      {menuOpen && <MenuDrawer unread={unread} onClose={() => setMenuOpen(false)} />}
-    </>
+    <MapPage
+      map={live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap}
+      menu={<MenuButton />}
+    >
+      <Invitations />
+      {next ? (
+        <NextTripCard trip={next} position={live?.position ?? null} />
+      ) : (
+        <Loaded query={memberships}>
+          {() => (places.length ? <MyLines places={places} /> : <NoLinesCard />)}
+        </Loaded>
+      )}
+      <WaitingRequests />
+      <UnconfirmedHomes />
+      <HomeBookingCard />
+      <HomeRequestCard />
+      <ServiceTiles />
+      {next && <MyLines places={places} />}
+    </MapPage>
   );
 }

@@ -7,7 +7,7 @@ import {
   membersApi,
 } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { Button, ErrorNote, FormError, Page, TextField, showToast } from '../../components';
+import { Button, ErrorNote, FormError, Page, CodeField, showToast } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { LinePreview } from './line/LinePreview';
 import { messages } from './line/messages';
@@ -63,14 +63,7 @@ export function JoinLineScreen({ navigation }: ScreenProps<'JoinLine'>): ReactEl
       badge={t('lines')}
       footer={<Button label={t('find')} busy={isSubmitting} onPress={find} />}
     >
-      <TextField
-        code
-        autoFocus
-        control={form.control}
-        name="code"
-        label={t('code')}
-        onSubmitEditing={() => find()}
-      />
+      <CodeField control={form.control} name="code" label={t('code')} onComplete={find} />
       <FormError control={form.control} />
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useFormat, useText } from '@fleet/client';
 import type { DoorToDoorOffer, SeatOffer } from '@fleet/contracts';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ReactElement } from 'react';
 import { Badge } from '../../../components';
 import { searchMessages } from '../search-messages';

@@ -1,6 +1,6 @@
 import { useFormat, useText } from '@fleet/client';
 import type { CancelRules, Journey } from '@fleet/contracts';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { searchMessages } from '../search-messages';
 

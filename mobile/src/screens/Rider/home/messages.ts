@@ -2,7 +2,6 @@ import { defineMessages } from '@fleet/client';
 
 export const messages = defineMessages({
   en: {
-    menu: 'Menu',
     todaysTrip: "Today's trip",
     nextTrip: 'Next trip',
     allTrips: 'All trips',
@@ -16,7 +15,8 @@ export const messages = defineMessages({
     carShareAbout: 'One car, with colleagues',
     cab: 'Cab',
     soon: 'Coming soon',
-    cabSoon: 'Cabs are not running yet. Until they are, you can request a vehicle for any trip.',
+    cabSoon:
+      'Cabs, and hailing the vehicle of your choice on the spot, are not running yet. Until they are, you can request a vehicle for any trip.',
     myLines: 'My lines',
     invited: '%{company} has a seat for you',
     invitedBody: 'You are on the list for %{site}, as %{name}. Is that you?',
@@ -29,7 +29,6 @@ export const messages = defineMessages({
     confirmHomeAbout: 'So that %{company} plans your stop near you',
   },
   ar: {
-    menu: 'القائمة',
     todaysTrip: 'رحلة اليوم',
     nextTrip: 'الرحلة القادمة',
     allTrips: 'كل الرحلات',
@@ -43,7 +42,8 @@ export const messages = defineMessages({
     carShareAbout: 'سيارة واحدة مع زملائك',
     cab: 'تاكسي',
     soon: 'قريبًا',
-    cabSoon: 'خدمة التاكسي لم تبدأ بعد. وحتى تبدأ، يمكنك طلب مركبة لأي مشوار.',
+    cabSoon:
+      'التاكسي وطلب المركبة التي تختارها في الحال لم يبدآ بعد. وحتى يبدآ، يمكنك طلب مركبة لأي مشوار.',
     myLines: 'خطوطي',
     invited: 'لك مقعد مع %{company}',
     invitedBody: 'أنت في قائمة %{site} باسم %{name}. هل هذا أنت؟',

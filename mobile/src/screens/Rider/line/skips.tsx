@@ -45,8 +45,8 @@ export function SkipDialog({ place, firstDate, onClose }: SkipDialogProps): Reac
   const body = { fromDate, toDate, direction: way === 'both' ? undefined : way };
   return (
     <Dialog title={t('notRiding')} body={t('notRidingBody')} onClose={onClose}>
-      <DateChooser label={t('from')} min={today} value={fromDate} onChange={setFromDate} />
-      <DateChooser label={t('to')} min={fromDate} value={toDate} onChange={setLastDate} />
+      <DateChooser inline label={t('from')} min={today} value={fromDate} onChange={setFromDate} />
+      <DateChooser inline label={t('to')} min={fromDate} value={toDate} onChange={setLastDate} />
       {place.line.ways.toHome.stops.length > 0 && (
         <Choices<Direction | 'both'>
           label={t('direction')}

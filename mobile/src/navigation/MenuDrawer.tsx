@@ -16,12 +16,12 @@ import {
   Row,
   Text,
   ask,
-} from '../../../components';
-import { useCity } from '../../../hooks/useCity';
-import { messages } from '../../../navigation/messages';
-import { useAppNavigation } from '../../../navigation/types';
-import { useOutboxEntries } from '../../../outbox/app-outbox';
-import { type ColorName, colors, sizes, space } from '../../../theme';
+} from '../components';
+import { useCity } from '../hooks/useCity';
+import { messages } from './messages';
+import { useAppNavigation } from './types';
+import { useOutboxEntries } from '../outbox/app-outbox';
+import { type ColorName, colors, sizes, space } from '../theme';
 
 const width = 304;
 
