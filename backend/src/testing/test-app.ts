@@ -68,6 +68,8 @@ export interface TestAppOptions {
   /** Settings. With `DATABASE_URL` the app runs on that PostgreSQL instead of in memory. */
   env?: Record<string, string>;
   extraModules?: Type[];
+  /** An embedded database that already holds data. */
+  database?: PGlite;
 }
 
 /** The real server on loopback. Jobs run when woken or through `runJob`, never on a timer. */
@@ -86,7 +88,7 @@ export class TestApp {
     this.anonymous = new ApiCaller(url);
   }
 
-  static async start({ now, env, extraModules }: TestAppOptions = {}): Promise<TestApp> {
+  static async start({ now, env, extraModules, database }: TestAppOptions = {}): Promise<TestApp> {
     const settings = readSettings('test', {
       FLEET_SECRET: testSecret,
       // Nothing is written there; it only keeps a checkout's street packs out of tests.
@@ -97,7 +99,7 @@ export class TestApp {
     });
     const connection = await (settings.env.DATABASE_URL
       ? openDatabase(settings)
-      : adoptEmbedded(await PGlite.create()));
+      : adoptEmbedded(database ?? (await PGlite.create())));
     const [clock, codeSender] = [new TestClock(), new CodeRecorder()];
     if (now) clock.set(now);
     const nest = await createApp({ settings, connection, clock, codeSender }, extraModules);
