@@ -1,5 +1,5 @@
 import { type City, tileAt, tileZooms } from '@fleet/city';
-import { type CityName, type LatLng, cityNames, isServed } from '@fleet/contracts';
+import { type CityName, type LatLng, cityNames, isServed, serviceAreas } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Settings } from '../settings/settings';
@@ -9,6 +9,8 @@ import { openConfiguredCity } from './open-city';
 function warmUp(city: City): void {
   const { centre } = city.info;
   city.search(city.describe(centre).ar);
+  // A corner of the service area has no streets, so this also sets up the outline that stands in there.
+  for (const to of [centre, serviceAreas[city.info.city][0]]) city.route(centre, to, 'day');
   city.tile(tileZooms.max, ...tileAt(centre, tileZooms.max));
 }
 

@@ -1,9 +1,8 @@
 import Flatbush from 'flatbush';
 import type { MapName, NameData, NamedStreet } from '../map-data';
-import { allNames, splitType } from './name-forms';
+import { allNames, bareSpelling, splitType } from './name-forms';
 import { gapM, toSpot, toSpots, type Spot } from './plane';
 import type { Kind } from './section';
-import { spell } from './spelling';
 
 export interface Entry {
   kind: Kind;
@@ -57,7 +56,7 @@ export function indexSegments(segments: ArrayLike<number>): Flatbush | null {
 
 export function streetKey(name: string): string {
   const { type, words } = splitType(name);
-  return `${type || 'شارع'} ${spell(words).replace(/^ال/, '')}`;
+  return `${type || 'شارع'} ${bareSpelling(words)}`;
 }
 
 function joinWays(ways: NamedStreet[]): Entry[] {

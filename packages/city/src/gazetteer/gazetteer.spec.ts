@@ -214,3 +214,17 @@ describe('names that are only alike', () => {
     expect(quarter.geocode('شارع فوزي معاذ').best).toBeNull();
   });
 });
+
+it('takes a Latin name as mapped over one that sounds like it, but not over its namesake', () => {
+  const named = (ar, en, lat) => ({ ...street(ar, lat, 31.3), name: { ar, en } });
+  const streets = [
+    named('شارع حسين عمر', 'Hussein Omar Street', 30),
+    named('شارع حسين عامر', 'Hussein Amer Street', 30.05),
+    named('شارع البغدادي', 'Boghdadi Street', 30.1),
+    named('شارع البغدادى', 'Al Baghdady Street', 30.15),
+  ];
+  const map = open({ streets, boundaries: [], places: [] });
+  expect(map.geocode('Hussein Omar Street').best.lat).toBeCloseTo(30);
+  expect(map.geocode('Hussein Amer St').best.lat).toBeCloseTo(30.05);
+  expect(map.geocode('Boghdadi Street').best).toBeNull();
+});

@@ -3,6 +3,7 @@ import { readAddress } from './address';
 import { REACH_M, type Atlas } from './atlas';
 import type { Labels } from './labels';
 import type { Mentions } from './mentions';
+import { bareSpelling, splitType } from './name-forms';
 import { findPastedPosition } from './pasted-position';
 import { gapM, toSpot } from './plane';
 import { listReadings, type Reading } from './readings';
@@ -25,10 +26,18 @@ function isSamePlace(atlas: Atlas, a: Reading, b: Reading): boolean {
   return gapM(a.spot, b.spot) < Math.min(reachM(a), reachM(b));
 }
 
+/** A name typed letter for letter as the map has it is not put in doubt by others that sound like it. */
+function onlySoundsAlike(atlas: Atlas, best: Reading, other: Reading): boolean {
+  const keyOf = ({ entry }: Reading): string =>
+    bareSpelling(splitType(atlas.names(entry).ar).words);
+  return best.nameCost === 0 && other.nameCost > 0 && keyOf(best) !== keyOf(other);
+}
+
 /** With no area given, a house number is too weak to choose: the other street may be unnumbered. */
 function isRival(atlas: Atlas, best: Reading, other: Reading): boolean {
   if (other.contradicted) return false;
   const areStreets = [best, other].every(({ entry }) => atlas.kind(entry) === 'street');
+  if (areStreets && onlySoundsAlike(atlas, best, other)) return false;
   const isNamesake = other.nameCost - best.nameCost < NAMESAKE_COST;
   if (areStreets && isNamesake && !best.located && other.entry !== best.entry)
     return other.cost - best.cost < 0.7;

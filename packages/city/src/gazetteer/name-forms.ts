@@ -18,7 +18,10 @@ export function splitType(name: string): { type: string; words: Word[] } {
   return { type: words[at].text, words: words.toSpliced(at, 1) };
 }
 
-export interface Form {
+/** A name without its article, which mappers write or leave out at will. */
+export const bareSpelling = (words: Word[]): string => spell(words).replace(/^ال/, '');
+
+interface Form {
   spelling: string;
   latin: boolean;
   short: boolean;
