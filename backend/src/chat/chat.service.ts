@@ -1,6 +1,6 @@
 import {
   type MessageView,
-  type SendMessageDto,
+  type NewMessageDto,
   messageEvent,
   shownName,
   threadRoom,
@@ -44,7 +44,7 @@ export class ChatService implements OnModuleInit {
     });
   }
 
-  send(actor: Actor, { threadId, clientId, text }: SendMessageDto): Promise<MessageView> {
+  send(actor: Actor, { threadId, clientId, text }: NewMessageDto): Promise<MessageView> {
     return this.prisma.transaction(async () => {
       const { message: messages } = this.prisma.db;
       const place = await this.access.get(actor, threadId);

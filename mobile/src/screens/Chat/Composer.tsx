@@ -1,5 +1,5 @@
 import { useFormat, useText } from '@fleet/client';
-import { SendMessageDto, checkDto, maxMessageLength } from '@fleet/contracts';
+import { NewMessageDto, checkDto, maxMessageLength } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, IconButton, Input, Row, Text, useDiscardGuard } from '../../components';
@@ -21,7 +21,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
   const format = useFormat();
   const [text, setText] = useState('');
   const drives = useDriverTrips().data?.some((trip) => (trip.requestId ?? trip.id) === threadId);
-  const valid = !checkDto(SendMessageDto, { threadId, clientId: threadId, text }).faults;
+  const valid = !checkDto(NewMessageDto, { threadId, clientId: threadId, text }).faults;
   const { length } = [...text.trim()];
   useDiscardGuard(length > 0);
 

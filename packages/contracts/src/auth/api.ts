@@ -58,13 +58,13 @@ export class DeviceDto {
   @Optional() @IsFlag() useCookie?: boolean;
 }
 
-export class VerifyCodeDto extends DeviceDto {
+export class CodeSignInDto extends DeviceDto {
   @IsContact() contact!: string;
   @IsCode() code!: string;
   @Optional() @IsOneOf(languages) language?: Language;
 }
 
-export class RefreshDto extends DeviceDto {
+export class TokenRenewalDto extends DeviceDto {
   @Optional() @IsText({ max: 200 }) refreshToken?: string;
 }
 
@@ -82,7 +82,7 @@ export const authApi = {
     path: '/auth/otp/verify',
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
-    body: VerifyCodeDto,
+    body: CodeSignInDto,
     limit: { count: 6000, perS: 3600 },
   }).returns<Tokens>(),
   refresh: endpoint({
@@ -90,7 +90,7 @@ export const authApi = {
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
-    body: RefreshDto,
+    body: TokenRenewalDto,
   }).returns<Tokens>(),
   signOut: endpoint({
     method: 'POST',

@@ -20,7 +20,7 @@ export interface MessageView {
 
 export const messageEvent = serverEvent<MessageView>('message');
 
-export class SendMessageDto {
+export class NewMessageDto {
   @IsId() threadId!: string;
   /** Sending it again stores it once. */
   @IsId() clientId!: string;
@@ -43,7 +43,7 @@ export const chatApi = {
     socketEvent: 'message',
     summary: 'Send a message to a thread',
     access: 'signedIn',
-    body: SendMessageDto,
+    body: NewMessageDto,
     limit: { count: 60, perS: 60 },
   }).returns<MessageView>(),
   list: endpoint({
