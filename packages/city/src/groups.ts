@@ -1,5 +1,5 @@
 /** Items sorted by key: those with key `k` are `items[first[k]]` up to `items[first[k + 1]]`. */
-export interface Groups {
+interface Groups {
   first: Uint32Array;
   items: Uint32Array;
 }

@@ -17,7 +17,7 @@ export interface EndLeg extends Leg, Seed {
 }
 
 /** A whole trip that passes no junction. Without `along`, it does not touch a road at all. */
-export interface DirectLeg extends Leg {
+interface DirectLeg extends Leg {
   along?: [from: Access, to: Access];
 }
 

@@ -6,7 +6,7 @@ import type { EndLeg, Legs } from './legs';
 import { UNREACHED, type UpwardSearch } from './upward-search';
 
 /** By arc of the hierarchy. */
-export interface ArcTotals {
+interface ArcTotals {
   distanceM: Float32Array;
   durationS: Float32Array;
 }

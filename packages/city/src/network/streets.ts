@@ -36,7 +36,7 @@ export interface Snap extends Point {
 }
 
 /** A point on an edge, with the unit vector of the edge as drawn. */
-export interface Pose extends Point {
+interface Pose extends Point {
   dx: number;
   dy: number;
 }

@@ -16,7 +16,7 @@ export const centres: Record<CityName, LatLng> = {
   alexandria: { lat: 31.2009, lng: 29.8994 },
 };
 
-export interface MapSource {
+interface MapSource {
   centre: LatLng;
   roadMap: RoadMap;
   water: Coordinates[][];

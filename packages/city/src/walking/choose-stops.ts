@@ -19,7 +19,7 @@ interface Candidate {
   isSpent: boolean;
 }
 
-export interface ChosenStops {
+interface ChosenStops {
   spots: Spot[];
   byHome: { stop: number; walkM: number }[][];
 }
