@@ -220,6 +220,9 @@ it("erases the road and points of a deleted account's trip once it is over, late
     return dispatcher.call(historyApi.replay, { params: { id: tripId } });
   };
   const { routeId } = await app.db.trip.findUnique({ where: { id: tripId } });
+  await dispatcher.call(tripControlApi.delay, {
+    body: { tripIds: [tripId], delayMin: 5, note: 'Traffic' },
+  });
   await drive(drivingApi.start);
   await report(pickup);
   await app.get(UsersService).erase(rider.id);
@@ -231,6 +234,9 @@ it("erases the road and points of a deleted account's trip once it is over, late
   expect(erased).toMatchObject({ state: 'completed', maxSpeedKmh: 30, points: [] });
   expect([...erased.stops, ...erased.path].map(({ lat }) => lat)).toEqual([30.1, 30.1, 30.1, 30.1]);
   expect(await app.db.tripRoute.count({ where: { id: routeId } })).toBe(0);
+  expect(await app.db.auditEntry.findMany({ where: { subjectId: tripId } })).toEqual([
+    expect.objectContaining({ details: { delayMin: 5, note: 'Traffic' } }),
+  ]);
 
   await report(dropoff);
   expect((await replay()).points).toEqual([]);

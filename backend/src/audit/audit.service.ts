@@ -38,6 +38,12 @@ export class AuditService {
     });
   }
 
+  /** Takes a subject's name out of its entries, which stay. */
+  async forgetName(subjectId: string): Promise<void> {
+    await this.prisma.db
+      .$executeRaw`UPDATE "AuditEntry" SET details = details - 'name' WHERE "subjectId" = ${subjectId}`;
+  }
+
   async list(actor: Actor, query: PageQuery): Promise<Page<AuditView>> {
     const { managedCompanyId: companyId, partnerId } = actor;
     const own = [

@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AuditService } from '../audit/audit.service';
 import { Events } from '../common/events';
 import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
@@ -20,6 +21,7 @@ export class OneOffErasure implements OnModuleInit {
     private readonly prisma: PrismaService,
     private readonly events: Events,
     private readonly jobs: Jobs,
+    private readonly audit: AuditService,
     private readonly trips: TripStore,
   ) {}
 
@@ -45,6 +47,8 @@ export class OneOffErasure implements OnModuleInit {
     await db.tripProgress.deleteMany({ where });
     if (routeId === tripId) return;
 
+    // The trip was named after its destination.
+    await this.audit.forgetName(tripId);
     const path = [];
     for (const stop of await db.tripStop.findMany({ where, orderBy: { order: 'asc' } })) {
       const data = { lat: roughly(stop.lat), lng: roughly(stop.lng) };
