@@ -33,6 +33,17 @@ export function listAlighting(trip: DriverTrip, stop: TripStopView): Passenger[]
 export const listLeftUnmarked = (trip: DriverTrip, stop: TripStopView): Passenger[] =>
   trip.passengers.filter(({ fromOrder, status }) => fromOrder < stop.order && status === 'pending');
 
+export function tripTotals({
+  passengers,
+}: DriverTrip): Record<'carried' | 'noShows' | 'cashPiastres', number> {
+  return {
+    carried: passengers.filter(({ status }) => status === 'picked_up' || status === 'dropped')
+      .length,
+    noShows: passengers.filter(({ status }) => status === 'no_show').length,
+    cashPiastres: passengers.reduce((sum, one) => sum + (one.cashTaken ? one.farePiastres : 0), 0),
+  };
+}
+
 export type NextStep =
   | { step: 'arrive' | 'markEach' | 'leave' | 'end' }
   | { step: 'dropAll' | 'boardAll'; passengers: Passenger[] };

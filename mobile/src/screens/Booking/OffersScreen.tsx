@@ -1,7 +1,22 @@
 import { useEndpoint, useText } from '@fleet/client';
-import { type DoorToDoorOffer, type OfferResults, bookingsApi } from '@fleet/contracts';
+import {
+  type DoorToDoorOffer,
+  type OfferResults,
+  addServiceDays,
+  bookingsApi,
+  horizonDays,
+} from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Button, Callout, EmptyState, Loaded, Page, SectionTitle } from '../../components';
+import {
+  Button,
+  Callout,
+  DayStrip,
+  EmptyState,
+  Loaded,
+  Page,
+  SectionTitle,
+} from '../../components';
+import { useToday } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
 import { OfferCard } from './parts/OfferCard';
 import { journeyOf } from './parts/useSeatRequests';
@@ -15,6 +30,7 @@ const hasLiveSeat = (results?: OfferResults): boolean =>
 export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): ReactElement {
   const t = useText(searchMessages);
   const { query, fromLabel, toLabel } = route.params;
+  const today = useToday();
   const search = useEndpoint(
     bookingsApi.search,
     { query },
@@ -37,6 +53,13 @@ export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): Reac
       title={t('offers')}
       subtitle={t('between', { from: fromLabel, to: toLabel })}
     >
+      <DayStrip
+        label={t('day')}
+        min={today}
+        max={addServiceDays(today, horizonDays)}
+        value={query.date ?? today}
+        onChange={(date) => navigation.setParams({ query: { ...query, date } })}
+      />
       <Loaded query={search}>
         {({ offers, alternatives }) =>
           offers.length + alternatives.length === 0 ? (

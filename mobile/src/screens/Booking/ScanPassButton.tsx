@@ -30,9 +30,9 @@ function ScanPassDialog({
   const format = useFormat();
   const [typed, setTyped] = useState('');
   const [result, setResult] = useState<PassCheck<Passenger>>();
-  const [paidRefs, setPaidRefs] = useState<string[]>([]);
   const lastScanned = useRef('');
-  const passenger = result && 'passenger' in result ? result.passenger : undefined;
+  const checkedRef = result && 'passenger' in result && result.passenger.memberRef;
+  const passenger = trip.passengers.find(({ memberRef }) => memberRef === checkedRef);
 
   function check(text: string): void {
     const checked = checkPass(text, trip.passengers);
@@ -45,11 +45,6 @@ function ScanPassDialog({
   function scan(text: string): void {
     if (text !== lastScanned.current) check(text);
     lastScanned.current = text;
-  }
-
-  function takeCash(memberRef: string): void {
-    onCash(memberRef);
-    setPaidRefs([...paidRefs, memberRef]);
   }
 
   return (
@@ -67,12 +62,12 @@ function ScanPassDialog({
           kind="finish"
           icon="cash"
           label={
-            paidRefs.includes(passenger.memberRef)
+            passenger.cashTaken
               ? t('cashTaken')
               : t('takeCash', { fare: format.money(passenger.farePiastres) })
           }
-          disabled={paidRefs.includes(passenger.memberRef)}
-          onPress={() => takeCash(passenger.memberRef)}
+          disabled={passenger.cashTaken}
+          onPress={() => onCash(passenger.memberRef)}
         />
       )}
       <Input

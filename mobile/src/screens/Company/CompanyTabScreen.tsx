@@ -1,7 +1,7 @@
 import { useEndpoint, useText } from '@fleet/client';
 import { companyApi, sitesApi, type SiteView } from '@fleet/contracts';
 import { useState, type ReactElement } from 'react';
-import { Choices, EmptyState, ListRow, Loaded, Page } from '../../components';
+import { Choices, EmptyState, ListRow, Loaded, Page, SectionTitle, Text } from '../../components';
 import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
@@ -32,6 +32,20 @@ export function CompanyTabScreen(): ReactElement {
   }
   return (
     <Page menu={<MenuButton />} title={t('title')} subtitle={company.data?.name}>
+      <Loaded query={sites}>{siteSection}</Loaded>
+      <SectionTitle>{t('more')}</SectionTitle>
+      {company.data && (
+        <ListRow
+          icon="keypad-outline"
+          title={t('code')}
+          detail={t('codeHint')}
+          end={
+            <Text selectable variant="cardTitle">
+              {company.data.joinCode}
+            </Text>
+          }
+        />
+      )}
       <ListRow
         icon="bus-outline"
         accent="rentals"
@@ -44,7 +58,6 @@ export function CompanyTabScreen(): ReactElement {
         title={t('carShare')}
         onPress={() => navigation.navigate('CarShareGroups')}
       />
-      <Loaded query={sites}>{siteSection}</Loaded>
     </Page>
   );
 }

@@ -61,6 +61,9 @@ export const messages = defineMessages({
     yourHome: 'Where is your home?',
     confirmHome: 'This is my home',
     homeSaved: 'Saved. Your company plans your stop from here.',
+    more: 'More',
+    code: 'Company code',
+    codeHint: 'Staff enter it to ask for a place',
   },
   ar: {
     title: 'الشركة',
@@ -119,5 +122,8 @@ export const messages = defineMessages({
     yourHome: 'أين تسكن؟',
     confirmHome: 'هذا مكان سكني',
     homeSaved: 'تم الحفظ. ستخطّط شركتك محطتك من هذا المكان.',
+    more: 'المزيد',
+    code: 'كود الشركة',
+    codeHint: 'يُدخله الموظف ليطلب مكانًا',
   },
 });

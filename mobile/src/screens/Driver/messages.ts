@@ -87,6 +87,9 @@ export const messages = defineMessages({
     sharing: 'Sharing location',
     recording: 'Saving your route',
     finding: 'Finding your location',
+    carried: 'Riders carried',
+    noShows: 'No shows',
+    cashTotal: 'Cash taken',
   },
   ar: {
     title: 'رحلاتك',
@@ -170,5 +173,8 @@ export const messages = defineMessages({
     sharing: 'موقعك ظاهر للركاب',
     recording: 'نحفظ مسارك',
     finding: 'جارٍ تحديد موقعك',
+    carried: 'عدد الركاب',
+    noShows: 'لم يحضروا',
+    cashTotal: 'النقدية المحصّلة',
   },
 });

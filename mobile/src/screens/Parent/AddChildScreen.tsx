@@ -21,11 +21,13 @@ import type { ScreenProps } from '../../navigation/types';
 import { WayStops, wayMap } from '../Rider/line/parts';
 import { messages } from './messages';
 
-export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>): ReactElement {
+export function AddChildScreen({ navigation, route }: ScreenProps<'AddChild'>): ReactElement {
   const t = useText(messages);
   const client = useClient();
   const language = useLanguage();
-  const form = useDtoForm(ChildDetailsDto, { defaultValues: { name: '', school: '', code: '' } });
+  const form = useDtoForm(ChildDetailsDto, {
+    defaultValues: { name: '', school: '', code: '', ...route.params },
+  });
   const [found, setFound] = useState<{ details: ChildDetailsDto; line: LineView }>();
   const [stopId, setStopId] = useState<string>();
   const add = useAction(childrenApi.add);
@@ -71,7 +73,7 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>): ReactEl
   return (
     <Page
       {...look}
-      title={t('addChild')}
+      title={t(route.params ? 'joinLine' : 'addChild')}
       subtitle={t('addBody')}
       footer={<Button label={t('next')} busy={form.formState.isSubmitting} onPress={findLine} />}
     >

@@ -112,6 +112,13 @@ export function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactE
           onPress={() => navigation.navigate('LineDetail', { lineId: membership.line.id, childId })}
         />
       )}
+      {child && summary && !membership && (
+        <Button
+          icon="keypad"
+          label={t('joinLine')}
+          onPress={() => navigation.replace('AddChild', { name: child.name, school: child.school })}
+        />
+      )}
       {membership?.state === 'active' && (
         <ListRow
           icon="ticket"

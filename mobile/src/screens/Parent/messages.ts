@@ -31,6 +31,7 @@ export const messages = defineMessages({
     noEvents: 'Nothing yet. You get an alert each time they board or are dropped off.',
     remove: 'Remove this child',
     removeBody: 'Their place on the line ends, and you stop getting their alerts.',
+    joinLine: 'Join a school line',
   },
   ar: {
     school: 'المدرسة',
@@ -54,7 +55,7 @@ export const messages = defineMessages({
     no_show: 'لم يتم الصعود',
     dropped: 'تم النزول',
     statusAt: '%{status} الساعة %{time}',
-    track: 'تتبّع الباص',
+    track: 'تتبّع الأتوبيس',
     line: 'الخط والمحطة والغياب',
     lineBody: 'أبلغ عن غياب أو غيّر المحطة',
     bookSeat: 'حجز مقعد في موعد آخر',
@@ -62,5 +63,6 @@ export const messages = defineMessages({
     noEvents: 'لا شيء بعد. يصلك تنبيه عند كل صعود ونزول.',
     remove: 'حذف هذا الطفل',
     removeBody: 'ينتهي اشتراكه في الخط وتتوقف تنبيهاته.',
+    joinLine: 'الاشتراك في خط مدرسة',
   },
 });

@@ -4,7 +4,8 @@ import { ChildScreen } from './ChildScreen';
 
 declare module '../../navigation/types' {
   interface AppRoutes {
-    AddChild: undefined;
+    /** With a child's details, it asks for another line for them. */
+    AddChild: { name: string; school: string } | undefined;
     Child: { childId: string };
   }
 }

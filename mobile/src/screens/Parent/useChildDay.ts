@@ -1,5 +1,7 @@
 import { useEndpoint, useFormat, useText } from '@fleet/client';
 import { type Membership, type RiderTrip, membersApi, tripsApi } from '@fleet/contracts';
+import { useToday } from '../../hooks/useServerNow';
+import { dueMs } from '../../trips/ride-progress';
 import { messages } from './messages';
 
 interface ChildDay {
@@ -13,6 +15,7 @@ interface ChildDay {
 export function useChildDay(childId: string): ChildDay {
   const t = useText(messages);
   const format = useFormat();
+  const today = useToday();
   const memberships = useEndpoint(membersApi.mine).data;
   const trips = useEndpoint(tripsApi.mine).data;
   if (!memberships || !trips) return {};
@@ -25,17 +28,24 @@ export function useChildDay(childId: string): ChildDay {
     theirs.find(({ state }) => state === 'started') ??
     theirs.find(({ state }) => state === 'scheduled');
 
+  function findMark({ ride: { status, statusAt } }: RiderTrip): string | undefined {
+    if (status === 'pending' || !statusAt) return undefined;
+    return t('statusAt', { status: t(status), time: format.time(statusAt) });
+  }
+
   function summarise(): string {
     if (!membership) return t('noLine');
     if (membership.state !== 'active')
       return t(membership.state === 'pending' ? 'awaitingSchool' : 'waitlisted');
-    if (!trip) return t('noTrip');
-    const { status, statusAt, board } = trip.ride;
-    if (trip.state === 'scheduled')
-      return t('nextTrip', { time: format.dateTime(board.plannedAt) });
-    return status !== 'pending' && statusAt
-      ? t('statusAt', { status: t(status), time: format.time(statusAt) })
-      : t('pending');
+    if (trip?.state === 'started') return findMark(trip) ?? t('pending');
+    // That they got there stays on show for the rest of the day.
+    const ridden = theirs.findLast(
+      (each) => each.state === 'completed' && each.serviceDate === today,
+    );
+    const next = trip
+      ? t('nextTrip', { time: format.dateTime(new Date(dueMs(trip.ride.board, trip))) })
+      : t('noTrip');
+    return [ridden && findMark(ridden), next].filter(Boolean).join('\n');
   }
   return { membership, trip, summary: summarise() };
 }

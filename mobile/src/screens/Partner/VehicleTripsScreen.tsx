@@ -85,11 +85,11 @@ export function VehicleTripsScreen({
       )}
       empty={<EmptyState icon="time-outline" title={t('noTrips')} body={t('noTripsHint')} />}
     >
-      <Row>
-        <Column grow>
+      <Row wrap>
+        <Column least={190}>
           <DateChooser label={t('from')} value={fromDate} max={today} onChange={setStart} />
         </Column>
-        <Column grow>
+        <Column least={190}>
           <DateChooser
             label={t('to')}
             value={toDate}

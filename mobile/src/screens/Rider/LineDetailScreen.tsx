@@ -8,7 +8,7 @@ import { MyLine } from './line/MyLine';
 
 export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'>): ReactElement {
   const t = useText(messages);
-  const { lineId, childId = null } = route.params;
+  const { lineId, childId = null, skipDate } = route.params;
   const query = useEndpoint(membersApi.mine);
   const places = query.data?.filter((each) => each.line.id === lineId) ?? [];
   // A notice about a child's line names only the line.
@@ -16,17 +16,19 @@ export function LineDetailScreen({ route, navigation }: ScreenProps<'LineDetail'
   const { roles } = useMe();
   // The notices of a line's owners lead here too.
   const manages = roles.includes('companyAdmin') || roles.includes('partner');
-  if (place) return <MyLine place={place} />;
+  if (place) return <MyLine place={place} skipDate={skipDate} />;
   return (
     <Page title={t('line')}>
       <Loaded query={query}>
         {() => (
           <EmptyState
             icon="git-commit"
-            title={t('notMember')}
+            title={t(manages ? 'notRider' : 'notMember')}
             body={t(manages ? 'manageElsewhere' : 'notMemberBody')}
           >
-            <Button small label={t('joinTitle')} onPress={() => navigation.replace('JoinLine')} />
+            {!manages && (
+              <Button small label={t('joinTitle')} onPress={() => navigation.replace('JoinLine')} />
+            )}
           </EmptyState>
         )}
       </Loaded>

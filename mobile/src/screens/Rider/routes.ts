@@ -8,7 +8,8 @@ declare module '../../navigation/types' {
   interface AppRoutes {
     JoinLine: undefined;
     MyTrips: undefined;
-    LineDetail: { lineId: string; childId?: string };
+    /** `skipDate` opens Not riding on that day. */
+    LineDetail: { lineId: string; childId?: string; skipDate?: string };
     LiveTrip: { tripId: string; childId?: string };
   }
 }

@@ -28,6 +28,7 @@ import { MoreActions } from './MoreActions';
 import { NextStepButton, StartButton } from './NextAction';
 import { StopPassengers } from './StopPassengers';
 import { FailedActions, LocationBlocked, QueuedBadge, SharingBadge } from './sync';
+import { TripTotals } from './TripTotals';
 
 function StopHeading({ trip, stop }: { trip: DriverTrip; stop: TripStopView }): ReactElement {
   const t = useText(messages);
@@ -117,6 +118,7 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
           {t(trip.state === 'completed' ? 'ended' : 'cancelled')}
         </Text>
       ) : null}
+      {trip.state === 'completed' && !looking && <TripTotals trip={trip} />}
       {(!over || looking) && <StopHeading trip={trip} stop={stop} />}
       <Row wrap gap={6}>
         {running && !block && <SharingBadge />}

@@ -51,13 +51,19 @@ function PlaceStanding({ place }: { place: Membership }): ReactElement | null {
   ) : null;
 }
 
-export function MyLine({ place }: { place: Membership }): ReactElement {
+export function MyLine({
+  place,
+  skipDate,
+}: {
+  place: Membership;
+  skipDate?: string;
+}): ReactElement {
   const t = useText(messages);
   const word = useText(words);
   const format = useFormat();
   const navigation = useAppNavigation();
   const [direction, setDirection] = useState<Direction>('toSite');
-  const [dialog, setDialog] = useState<'stop' | 'skip'>();
+  const [dialog, setDialog] = useState<'stop' | 'skip' | undefined>(skipDate ? 'skip' : undefined);
   const leave = useAction(membersApi.leave, { onSuccess: () => navigation.goBack() });
   const { line, childId, walkM } = place;
   const trips = useEndpoint(tripsApi.mine).data ?? [];
@@ -153,7 +159,7 @@ export function MyLine({ place }: { place: Membership }): ReactElement {
       <Button kind="danger" label={t('leave')} busy={leave.isPending} onPress={confirmLeaving} />
       {dialog === 'stop' && <ChangeStopDialog place={place} onClose={close} />}
       {dialog === 'skip' && (
-        <SkipDialog place={place} firstDate={next?.serviceDate} onClose={close} />
+        <SkipDialog place={place} firstDate={skipDate ?? next?.serviceDate} onClose={close} />
       )}
     </Page>
   );

@@ -62,6 +62,7 @@ export const messages = defineMessages({
     noTripsBody: 'Trips appear here once you join a line or book a seat.',
     booked: 'Booked',
     child: 'Your child',
+    notRider: 'This line is managed from the console',
   },
   ar: {
     lines: 'الخطوط اليومية',
@@ -123,5 +124,6 @@ export const messages = defineMessages({
     noTripsBody: 'تظهر رحلاتك هنا بعد الانضمام لخط أو حجز مقعد.',
     booked: 'حجز',
     child: 'طفلك',
+    notRider: 'يُدار هذا الخط من لوحة التحكم',
   },
 });

@@ -47,6 +47,7 @@ export function LiveTripView({
   const ride = trip.rides.find((each) => each.childId === (childId ?? null)) ?? trip.rides.at(0);
   const stage = ride && rideProgress(trip, ride, position, nowMs).stage;
   const close = (): void => setDialog(undefined);
+  const isWaiting = stage === 'scheduled' || stage === 'coming' || stage === 'atStop';
   const lostTheBus = stage === 'passed' || stage === 'missed' || stage === 'cancelled';
 
   return (
@@ -64,6 +65,20 @@ export function LiveTripView({
               label={t('call')}
               name={t('callDriver')}
               onPress={() => callPhone(driverPhone)}
+            />
+          ) : null}
+          {lineId && stage === 'scheduled' && !ride?.isBooking ? (
+            <Button
+              grow
+              kind="secondary"
+              label={t('notRiding')}
+              onPress={() =>
+                navigation.replace('LineDetail', {
+                  lineId,
+                  childId: ride?.childId ?? undefined,
+                  skipDate: trip.serviceDate,
+                })
+              }
             />
           ) : null}
           {trip.canRate && <Button grow label={t('rate')} onPress={() => setDialog('rate')} />}
@@ -111,12 +126,14 @@ export function LiveTripView({
       </Column>
       {ride && (
         <Card compact>
-          <ListRow
-            bare
-            icon="walk"
-            title={t('walkThere')}
-            onPress={() => openDirections(ride.board, 'walk')}
-          />
+          {isWaiting && (
+            <ListRow
+              bare
+              icon="walk"
+              title={t('walkThere')}
+              onPress={() => openDirections(ride.board, 'walk')}
+            />
+          )}
           {lineId && !ride.isBooking ? (
             <ListRow
               bare

@@ -30,6 +30,7 @@ export const messages = defineMessages({
     vehicle: 'The vehicle',
     behaviour: 'Behaviour',
     other: 'Something else',
+    notRiding: 'Not riding',
   },
   ar: {
     title: 'تتبّع الرحلة',
@@ -66,5 +67,6 @@ export const messages = defineMessages({
     vehicle: 'حالة المركبة',
     behaviour: 'سوء معاملة',
     other: 'شيء آخر',
+    notRiding: 'اعتذار عن الركوب',
   },
 });
