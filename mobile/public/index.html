@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

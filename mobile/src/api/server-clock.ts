@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { deviceStore } from '../storage/device-store';
+import { ServiceDate, cairoDate } from '../../../packages/contracts/src';
 
 const key = 'fleet/clockOffsetMs';
 
@@ -13,6 +14,8 @@ export function serverNowMs(): number {
   offsetMs ??= deviceStore.find<number>(key) ?? 0;
   return Date.now() + offsetMs;
 }
+
+export const serverToday = (): ServiceDate => cairoDate(new Date(serverNowMs()));
 
 function learnServerTime(serverTime: string, askedAtMs: number): void {
   const roundTripMs = Date.now() - askedAtMs;

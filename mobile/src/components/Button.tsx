@@ -103,7 +103,7 @@ export function CountBubble({ count }: { count: number }): ReactElement | null {
   if (!count) return null;
   return (
     <View style={styles.bubble}>
-      <Text center variant="chip" color="onLight">
+      <Text center variant="chip" color="onLight" maxFontSizeMultiplier={1.15}>
         {Math.min(count, 99)}
       </Text>
     </View>
@@ -122,7 +122,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   lesser: { minHeight: sizes.secondaryButton, borderRadius: radii.list },
-  small: { minHeight: sizes.touch, paddingHorizontal: 12, borderRadius: radii.small, gap: 6 },
+  small: {
+    minHeight: sizes.touch,
+    minWidth: 72,
+    paddingHorizontal: 12,
+    borderRadius: radii.small,
+    gap: 6,
+  },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },

@@ -30,7 +30,7 @@ export function Card(props: CardProps): ReactElement {
   ];
   const content = (
     <>
-      {title ? <SectionTitle>{title}</SectionTitle> : null}
+      {title ? <ListHeading>{title}</ListHeading> : null}
       {props.children}
     </>
   );
@@ -43,7 +43,7 @@ export function Card(props: CardProps): ReactElement {
   );
 }
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
+export function ListHeading({ children }: { children: string }): ReactElement {
   return (
     <Text role="heading" variant="section">
       {children}

@@ -1,21 +1,16 @@
 import { useFormat, useText } from '@fleet/client';
-import {
-  type ServiceDate,
-  addServiceDays,
-  cairoDate,
-  serviceDates,
-  weekdayOf,
-} from '@fleet/contracts';
+import { type ServiceDate, addServiceDays, serviceDates, weekdayOf } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../theme';
-import { Chip } from './badges';
+import { Chip } from './Choices';
 import { IconButton } from './Button';
 import { Dialog } from './Dialog';
 import { type FieldFrameProps, PickerBox } from './Input';
 import { Column, Row, Tappable } from './layout';
 import { messages } from './messages';
 import { Text } from './Text';
+import { serverToday } from '../api/server-clock';
 
 export interface DateChooserProps extends FieldFrameProps {
   value: ServiceDate | null | undefined;
@@ -34,7 +29,7 @@ const firstOfMonth = (date: ServiceDate): ServiceDate => `${date.slice(0, 8)}01`
 function MonthGrid({ value, onChange, min, max }: DateChooserProps): ReactElement {
   const t = useText(messages);
   const format = useFormat();
-  const today = cairoDate(new Date());
+  const today = serverToday();
   const [first, setFirst] = useState(firstOfMonth(value ?? min ?? today));
   const next = firstOfMonth(addServiceDays(first, 31));
   const isOutside = (date: ServiceDate): boolean => !!((min && date < min) || (max && date > max));

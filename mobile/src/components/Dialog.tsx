@@ -28,7 +28,7 @@ export function Dialog({ title, body, onClose, children }: DialogProps): ReactEl
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap={4}>
               <Row>
-                <Text grow role="heading" variant="headline">
+                <Text grow role="heading" variant={title.length > 32 ? 'cardTitle' : 'headline'}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('close')} onPress={onClose} />

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Tappable } from './layout';
 import { messages } from './messages';
 import { Text } from './Text';
+import { scalableText } from './text-size';
 
 export interface FieldFrameProps {
   label: string;
@@ -43,6 +44,9 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** A line of typing scrolls sideways, and at twice the size too little of it shows. */
+const mostGrowth = 1.5;
+
 /** A bare text box. Forms use `TextField`. */
 export function Input({ label, invalid, ltr, code, style, ...props }: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
@@ -53,8 +57,9 @@ export function Input({ label, invalid, ltr, code, style, ...props }: InputProps
       aria-label={label}
       placeholderTextColor={colors.hint}
       selectionColor={colors.lines}
+      maxFontSizeMultiplier={mostGrowth}
       keyboardAppearance="dark"
-      {...(code && { autoCapitalize: 'characters', autoCorrect: false })}
+      {...(code && { autoCapitalize: 'characters', autoCorrect: false, placeholder: '••••••' })}
       {...props}
       {...{ dir, 'aria-invalid': invalid }}
       onFocus={() => setFocused(true)}
@@ -65,6 +70,7 @@ export function Input({ label, invalid, ltr, code, style, ...props }: InputProps
       style={[
         styles.box,
         styles.text,
+        scalableText({ fontSize: code ? 28 : 16 }, mostGrowth),
         { textAlign: readers === 'rtl' ? 'right' : 'left', writingDirection: dir },
         props.multiline && styles.multiline,
         code && styles.code,
@@ -117,14 +123,12 @@ const styles = StyleSheet.create({
   text: {
     color: colors.text,
     fontFamily: fonts.body,
-    fontSize: 16,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   code: {
     fontFamily: fonts.black,
-    fontSize: 28,
     letterSpacing: 8,
     textAlign: 'center',
     textTransform: 'uppercase',

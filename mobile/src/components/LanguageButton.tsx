@@ -1,6 +1,6 @@
 import { useClient, useLanguage } from '@fleet/client';
 import type { ReactElement } from 'react';
-import { Chip } from './badges';
+import { Chip } from './Choices';
 
 /** Names the other language in its own words, so that whoever needs it can read it. */
 export function LanguageButton(): ReactElement {

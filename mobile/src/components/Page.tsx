@@ -73,7 +73,10 @@ export function PageFrame({
 function Heading({ title, subtitle }: PageProps): ReactElement {
   return (
     <Column gap={2} style={styles.heading}>
-      <Text role="heading" variant={title.length > 20 ? 'heading' : 'title'}>
+      <Text
+        role="heading"
+        variant={title.length > 32 ? 'headline' : title.length > 20 ? 'heading' : 'title'}
+      >
         {title}
       </Text>
       {subtitle ? <Text color="secondary">{subtitle}</Text> : null}

@@ -18,7 +18,7 @@ export interface TextProps extends NativeProps {
 const lineStart = Platform.OS === 'web' ? undefined : 'left';
 
 /** Reading sizes double with the person's text size. Titles are large already, and grow less. */
-const mostGrowth = (fontSize: number): number => Math.max(1.25, Math.min(2, 30 / fontSize));
+const mostGrowth = (fontSize: number): number => Math.min(2, 0.55 + 22 / fontSize);
 
 export function Text({
   variant = 'body',

@@ -22,3 +22,6 @@ export function Directed({
     <View {...props} style={[{ direction: dir }, style]} />
   );
 }
+
+/** Keeps what people wrote in its own direction, inside text of the other script. */
+export const isolated = (text: string): string => `\u2068${text}\u2069`;

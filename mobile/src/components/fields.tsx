@@ -6,7 +6,7 @@ import {
   useController,
   useFormState,
 } from 'react-hook-form';
-import { type Choice, Choices } from './badges';
+import { type Choice, Choices } from './Choices';
 import { Callout } from './Card';
 import { DateChooser } from './DateChooser';
 import { FieldFrame, type FieldFrameProps, Input, type InputProps } from './Input';

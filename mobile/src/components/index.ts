@@ -1,9 +1,10 @@
-export { Badge, Chip, Choices, PlateBadge } from './badges';
+export { Badge, PlateBadge } from './badges';
 export { Button, CountBubble, IconButton } from './Button';
-export { Callout, Card, ListRow, SectionTitle, ValueRow } from './Card';
+export { Callout, Card, ListRow, ListHeading, ValueRow } from './Card';
+export { Chip, Choices } from './Choices';
 export { DateChooser, DayStrip } from './DateChooser';
 export { Backdrop, Dialog } from './Dialog';
-export { Directed, useDirection } from './direction';
+export { Directed, isolated, useDirection } from './direction';
 export {
   ChoiceField,
   CodeField,

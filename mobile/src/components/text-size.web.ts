@@ -4,7 +4,7 @@ import type { DimensionValue, TextStyle } from 'react-native';
 const inRem = (px: number): string => `${px / 16}rem`;
 
 export function scalableText(style: TextStyle, mostGrowth: number): TextStyle {
-  const size = (px = 0): unknown => `min(${inRem(px)}, ${px * mostGrowth}px)`;
+  const size = (px?: number): unknown => px && `min(${inRem(px)}, ${px * mostGrowth}px)`;
   return {
     ...style,
     fontSize: size(style.fontSize),

@@ -1,4 +1,3 @@
-import { type ServiceDate, cairoDate } from '@fleet/contracts';
 import { useEffect, useState } from 'react';
 import { serverNowMs } from '../api/server-clock';
 
@@ -11,6 +10,3 @@ export function useServerNow(everyMs = 5000): number {
   }, [everyMs]);
   return serverNowMs();
 }
-
-/** Today in Cairo, by the server's clock. */
-export const useToday = (): ServiceDate => cairoDate(new Date(useServerNow(60_000)));

@@ -42,7 +42,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         return (
           <Tappable key={name} role="tab" aria-selected={open} onPress={choose} style={styles.tab}>
             <Icon name={icon} size={22} color={open ? accent : 'hint'} />
-            <Text variant="chip" color={open ? 'text' : 'hint'} numberOfLines={1}>
+            <Text
+              variant="chip"
+              color={open ? 'text' : 'hint'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {t(name)}
             </Text>
           </Tappable>

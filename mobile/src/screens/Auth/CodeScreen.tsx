@@ -1,7 +1,7 @@
 import { useAction, useClient, useDtoForm, useFormat, useNow, useText } from '@fleet/client';
 import { IsCode, authApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { Button, ErrorNote, FormError, Page, CodeField, showToast } from '../../components';
+import { Button, ErrorNote, FormError, Page, Text, CodeField, showToast } from '../../components';
 import { messages } from './messages';
 
 export interface SentCode {
@@ -49,13 +49,18 @@ export function CodeScreen({ sent, onBack }: { sent: SentCode; onBack: () => voi
       />
       <FormError control={form.control} />
       <ErrorNote error={resend.error} />
-      <Button
-        kind="quiet"
-        label={waitS > 0 ? t('resendIn', { waitS }) : t('resend')}
-        disabled={waitS > 0}
-        busy={resend.isPending}
-        onPress={() => resend.mutate({ body: { contact, language } })}
-      />
+      {waitS > 0 ? (
+        <Text center color="secondary">
+          {t('resendIn', { waitS })}
+        </Text>
+      ) : (
+        <Button
+          kind="quiet"
+          label={t('resend')}
+          busy={resend.isPending}
+          onPress={() => resend.mutate({ body: { contact, language } })}
+        />
+      )}
     </Page>
   );
 }

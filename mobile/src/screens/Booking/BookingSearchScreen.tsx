@@ -4,7 +4,6 @@ import {
   addServiceDays,
   horizonDays,
   bookingsApi,
-  cairoDate,
   searchModes,
 } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
@@ -18,10 +17,10 @@ import {
   type Place,
   TimeChooser,
 } from '../../components';
-import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
 import { EndChooser } from './parts/EndChooser';
 import { searchMessages } from './search-messages';
+import { serverToday } from '../../api/server-clock';
 
 type When = 'now' | SearchMode;
 const whens: When[] = ['now', ...searchModes];
@@ -31,7 +30,7 @@ export function BookingSearchScreen({
   route,
 }: ScreenProps<'BookingSearch'>): ReactElement {
   const t = useText(searchMessages);
-  const today = cairoDate(new Date(useServerNow()));
+  const today = serverToday();
   const saved = useEndpoint(bookingsApi.places).data ?? {};
   const riders = useEndpoint(bookingsApi.children).data ?? [];
   const [chosen, setChosen] = useState<{ from?: Place; to?: Place }>({});
@@ -55,11 +54,19 @@ export function BookingSearchScreen({
       title={t('whereTo')}
       subtitle={t('searchHint')}
       actions={
-        <IconButton
-          icon="ticket-outline"
-          label={t('myBookings')}
-          onPress={() => navigation.navigate('MyBookings')}
-        />
+        <>
+          <IconButton
+            icon="swap-vertical"
+            label={t('swap')}
+            disabled={!from && !to}
+            onPress={() => setChosen({ from: to, to: from })}
+          />
+          <IconButton
+            icon="ticket-outline"
+            label={t('myBookings')}
+            onPress={() => navigation.navigate('MyBookings')}
+          />
+        </>
       }
       footer={
         <Button label={t('findSeats')} icon="search" disabled={!from || !to} onPress={search} />
@@ -78,15 +85,6 @@ export function BookingSearchScreen({
           saved={saved}
           onChange={(place) => setChosen({ ...chosen, to: place })}
         />
-        {from && to && (
-          <Button
-            small
-            kind="quiet"
-            icon="swap-vertical"
-            label={t('swap')}
-            onPress={() => setChosen({ from: to, to: from })}
-          />
-        )}
       </Card>
       <Card title={t('when')}>
         <Choices

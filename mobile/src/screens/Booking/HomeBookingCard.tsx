@@ -1,7 +1,7 @@
 import { useAction, useEndpoint, useFormat, useText } from '@fleet/client';
 import { type UsualCommute, bookingsApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Button, Card, ErrorNote, ListRow, ask, showToast } from '../../components';
+import { Button, Card, ErrorNote, ListRow, ask, isolated, showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { bookingMessages } from './booking-messages';
 import { statusColors, statusOf } from './parts/booking-status';
@@ -19,7 +19,7 @@ function UsualCommuteCard({ usual }: { usual: UsualCommute }): ReactElement {
   const book = useAction(bookingsApi.book);
 
   async function askToBook(): Promise<void> {
-    const body = [text.ends(usual), text.fare(usual), text.rules(usual, usual.rules)].join('\n');
+    const body = [text.ends(usual), text.fare(usual), text.rules(usual, usual.rules)].join('\n\n');
     if (!(await ask({ title: t('bookUsual', { time }), body, confirmLabel: t('confirm') }))) return;
     book.mutate(
       { body: { legs: [requestFor(usual)], childId: usual.childId ?? undefined } },
@@ -34,7 +34,7 @@ function UsualCommuteCard({ usual }: { usual: UsualCommute }): ReactElement {
 
   return (
     <Card compact>
-      <ListRow bare icon="repeat" title={t('usual')} detail={`${time} · ${text.ends(usual)}`} />
+      <ListRow bare icon="repeat" title={t('usual')} detail={`${time}\n${text.ends(usual)}`} />
       <ErrorNote error={book.error} />
       <Button
         small
@@ -61,7 +61,7 @@ export function HomeBookingCard(): ReactElement {
           icon="qr-code"
           accent={statusColors[statusOf(next)]}
           title={t(statusOf(next), { position: next.waitlistPosition ?? 0 })}
-          detail={`${format.dateTime(next.board.at)} · ${next.lineName}`}
+          detail={`${format.dateTime(next.board.at)}\n${isolated(next.lineName)}`}
           onPress={() => navigation.navigate('Booking', { bookingId: next.id })}
         />
       )}

@@ -7,20 +7,12 @@ import {
   horizonDays,
 } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Callout,
-  DayStrip,
-  EmptyState,
-  Loaded,
-  Page,
-  SectionTitle,
-} from '../../components';
-import { useToday } from '../../hooks/useServerNow';
+import { Button, Callout, DayStrip, EmptyState, Loaded, Page, ListHeading } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { OfferCard } from './parts/OfferCard';
 import { journeyOf } from './parts/useSeatRequests';
 import { searchMessages } from './search-messages';
+import { serverToday } from '../../api/server-clock';
 
 const liveRefreshMs = 15_000;
 
@@ -30,7 +22,7 @@ const hasLiveSeat = (results?: OfferResults): boolean =>
 export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): ReactElement {
   const t = useText(searchMessages);
   const { query, fromLabel, toLabel } = route.params;
-  const today = useToday();
+  const today = serverToday();
   const search = useEndpoint(
     bookingsApi.search,
     { query },
@@ -70,7 +62,7 @@ export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): Reac
             <>
               {offers.length === 0 && <Callout title={t('noOffers')} text={t('noOffersHint')} />}
               {offers.map(card)}
-              {alternatives.length > 0 && <SectionTitle>{t('alternatives')}</SectionTitle>}
+              {alternatives.length > 0 && <ListHeading>{t('alternatives')}</ListHeading>}
               {alternatives.map(card)}
             </>
           )

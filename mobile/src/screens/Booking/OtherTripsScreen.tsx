@@ -31,7 +31,7 @@ export function OtherTripsScreen({ navigation, route }: ScreenProps<'OtherTrips'
     const warning = seat && costsStrike(seat, serverNowMs()) ? [t('cancelLate')] : [];
     const agreed = await ask({
       title: t('moveTitle', { time: format.dateTime(offer.board.at) }),
-      body: [text.ends(offer), text.fare(offer), ...warning].join('\n'),
+      body: [text.ends(offer), text.fare(offer), ...warning].join('\n\n'),
       confirmLabel: t('moveConfirm'),
     });
     if (agreed) move.mutate({ params, body: requestFor(offer) });

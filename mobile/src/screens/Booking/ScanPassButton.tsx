@@ -72,9 +72,7 @@ function ScanPassDialog({
       )}
       <Input
         code
-        ltr
         label={t('typeCode')}
-        placeholder="A1B2C3"
         maxLength={8}
         value={typed}
         onChangeText={setTyped}

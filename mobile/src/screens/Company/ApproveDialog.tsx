@@ -1,14 +1,9 @@
 import { useAction, useEndpoint, useText } from '@fleet/client';
-import {
-  addServiceDays,
-  cairoDate,
-  partnersApi,
-  plansApi,
-  type PlanDetail,
-} from '@fleet/contracts';
+import { addServiceDays, partnersApi, plansApi, type PlanDetail } from '@fleet/contracts';
 import { useState, type ReactElement } from 'react';
 import { Button, Choices, DayStrip, Dialog, ErrorNote, showToast, Text } from '../../components';
 import { messages } from './messages';
+import { serverToday } from '../../api/server-clock';
 
 export function ApproveDialog({
   plan: { id, revision },
@@ -18,7 +13,7 @@ export function ApproveDialog({
   onClose: () => void;
 }): ReactElement {
   const t = useText(messages);
-  const tomorrow = addServiceDays(cairoDate(new Date()), 1);
+  const tomorrow = addServiceDays(serverToday(), 1);
   const [startsOn, setStartsOn] = useState(tomorrow);
   const [partnerId, setPartnerId] = useState<string | null>(null);
   const options = (useEndpoint(partnersApi.choices).data ?? []).map(({ id: value, name }) => ({

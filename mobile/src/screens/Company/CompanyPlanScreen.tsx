@@ -23,7 +23,7 @@ import { ApproveDialog } from './ApproveDialog';
 import { messages } from './messages';
 import { ProposedLine } from './ProposedLine';
 
-const UNPLACED_SHOWN = 10;
+const unplacedShown = 10;
 
 export function CompanyPlanScreen({ route }: ScreenProps<'CompanyPlan'>): ReactElement {
   const t = useText(messages);
@@ -110,7 +110,7 @@ function Overview({ plan }: { plan: PlanDetail }): ReactElement | null {
       </Card>
       {unplaced.length > 0 && (
         <Card title={`${t('notPlaced')} (${unplaced.length})`}>
-          {unplaced.slice(0, UNPLACED_SHOWN).map(({ id, reason }) => (
+          {unplaced.slice(0, unplacedShown).map(({ id, reason }) => (
             <ValueRow
               key={id}
               label={people.find((person) => person.id === id)?.name ?? ''}

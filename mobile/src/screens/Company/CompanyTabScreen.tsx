@@ -1,7 +1,7 @@
 import { useEndpoint, useText } from '@fleet/client';
 import { companyApi, sitesApi, type SiteView } from '@fleet/contracts';
 import { useState, type ReactElement } from 'react';
-import { Choices, EmptyState, ListRow, Loaded, Page, SectionTitle, Text } from '../../components';
+import { Choices, EmptyState, ListRow, Loaded, Page, ListHeading, Text } from '../../components';
 import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
@@ -33,7 +33,7 @@ export function CompanyTabScreen(): ReactElement {
   return (
     <Page menu={<MenuButton />} title={t('title')} subtitle={company.data?.name}>
       <Loaded query={sites}>{siteSection}</Loaded>
-      <SectionTitle>{t('more')}</SectionTitle>
+      <ListHeading>{t('more')}</ListHeading>
       {company.data && (
         <ListRow
           icon="keypad-outline"

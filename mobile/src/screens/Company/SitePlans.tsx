@@ -1,7 +1,7 @@
 import { isSearching, useAction, useEndpoint, useFormat, useText } from '@fleet/client';
 import { plansApi, wholePounds, type PlanSummary } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Badge, Button, ErrorNote, ListRow, Loaded, SectionTitle } from '../../components';
+import { Badge, Button, ErrorNote, ListRow, Loaded, ListHeading } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
 
@@ -50,7 +50,7 @@ export function SitePlans({ siteId }: { siteId: string }): ReactElement {
   }
   return (
     <>
-      <SectionTitle>{t('proposedLines')}</SectionTitle>
+      <ListHeading>{t('proposedLines')}</ListHeading>
       <Loaded query={plans}>{({ items }) => items.map(row)}</Loaded>
       <ErrorNote error={create.error} />
       <Button

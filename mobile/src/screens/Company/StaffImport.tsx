@@ -16,7 +16,7 @@ import { pickFile } from '../../platform/files';
 import { colors } from '../../theme';
 import { messages } from './messages';
 
-const PROBLEMS_SHOWN = 5;
+const problemsShown = 5;
 
 export function StaffImport({ siteId }: { siteId: string }): ReactElement {
   const t = useText(messages);
@@ -78,14 +78,14 @@ function PreviewDialog({
             text={t('assumed', { name, hours: format.ltr(`${startTime}–${endTime}`) })}
           />
         ))}
-      {problems.slice(0, PROBLEMS_SHOWN).map(({ row, cause }) => (
+      {problems.slice(0, problemsShown).map(({ row, cause }) => (
         <Text key={`${row} ${cause}`} variant="detail" color="warning">
           {t('problem', { row, text: format.name(rowProblemTexts[cause]) })}
         </Text>
       ))}
-      {problems.length > PROBLEMS_SHOWN && (
+      {problems.length > problemsShown && (
         <Text variant="detail" color="secondary">
-          {t('moreProblems', { count: problems.length - PROBLEMS_SHOWN })}
+          {t('moreProblems', { count: problems.length - problemsShown })}
         </Text>
       )}
       <ErrorNote error={commit.error} />

@@ -8,16 +8,17 @@ import {
   ListPage,
   PlateBadge,
   Row,
-  SectionTitle,
+  ListHeading,
   Text,
 } from '../../components';
 import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
-import { TripBadges, TripStateBadge, useTripTitle } from '../../trips/parts';
 import { dueMs } from '../../trips/ride-progress';
 import { messages } from './messages';
-import { FailedActions, QueuedBadge } from './panel/sync';
 import { useDriverTrips } from './useDriverTrips';
+import { TripStateBadge, TripBadges } from '../../trips/badges';
+import { useTripTitle } from '../../trips/useTripTitle';
+import { QueuedBadge, FailedActions } from './panel/queue';
 
 function TripCard({ trip }: { trip: DriverTrip }): ReactElement {
   const format = useFormat();
@@ -70,7 +71,7 @@ export function DriverTabScreen(): ReactElement {
       renderItem={(trip, index) => (
         <Column gap={8}>
           {trip.serviceDate !== trips[index - 1]?.serviceDate && (
-            <SectionTitle>{format.day(trip.serviceDate)}</SectionTitle>
+            <ListHeading>{format.day(trip.serviceDate)}</ListHeading>
           )}
           <TripCard trip={trip} />
         </Column>

@@ -12,7 +12,7 @@ import {
   IconTile,
   ListPage,
   Row,
-  SectionTitle,
+  ListHeading,
   Text,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
@@ -43,10 +43,12 @@ function NoticeCard({
             <Text grow variant="strong" color={notice.read ? 'secondary' : 'text'}>
               {title}
             </Text>
-            <Text variant="detail">{format.time(notice.createdAt)}</Text>
             {!notice.read && <View role="img" aria-label={t('unread')} style={styles.dot} />}
           </Row>
           <Text variant="detail">{body}</Text>
+          <Text variant="chip" color="hint">
+            {format.time(notice.createdAt)}
+          </Text>
         </Column>
       </Row>
     </Card>
@@ -86,7 +88,7 @@ export function InboxScreen(): ReactElement {
       renderItem={(notice, index) => (
         <Column gap={8}>
           {dayOf(index) !== dayOf(index - 1) && (
-            <SectionTitle>{format.day(dayOf(index))}</SectionTitle>
+            <ListHeading>{format.day(dayOf(index))}</ListHeading>
           )}
           <NoticeCard notice={notice} onPress={() => open(notice)} />
         </Column>

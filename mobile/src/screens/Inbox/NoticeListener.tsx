@@ -5,7 +5,7 @@ import { showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { findPushToken, onPushTapped } from '../../platform/push';
 import { messages } from './messages';
-import { openSubject } from './subjects';
+import { isChatOpen, openSubject } from './subjects';
 import { useNoticeText } from './useNoticeText';
 
 /** Registers once a run. A try that fails is made again at the next connection. */
@@ -29,6 +29,7 @@ export function NoticeListener(): null {
   usePushRegistration();
   useEffect(() => onPushTapped((subject) => openSubject(navigation, subject)), [navigation]);
   useServerEvent(noticeEvent, (notice) => {
+    if (isChatOpen(navigation, notice.subject)) return;
     const { title, body } = textOf(notice);
     showToast(title, body);
   });

@@ -55,3 +55,11 @@ export function openSubject(navigation: AppNavigation, subject: NoticeSubject | 
   if (subject && kind) kind.open(navigation, subject.id);
   else navigation.navigate('Inbox');
 }
+
+/** A message in the thread that is on screen needs no alert over it. */
+export function isChatOpen(navigation: AppNavigation, subject: NoticeSubject | null): boolean {
+  const params = navigation.getState()?.routes.at(-1)?.params;
+  return (
+    subject?.type === 'chat' && !!params && 'threadId' in params && params.threadId === subject.id
+  );
+}

@@ -18,8 +18,9 @@ import {
   useDiscardGuard,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { WayStops, wayMap } from '../Rider/line/parts';
 import { messages } from './messages';
+import { wayMap } from '../Rider/line/ways';
+import { WayStops } from '../Rider/line/WayStops';
 
 export function AddChildScreen({ navigation, route }: ScreenProps<'AddChild'>): ReactElement {
   const t = useText(messages);

@@ -1,8 +1,8 @@
 import { useEndpoint, useFormat, useText } from '@fleet/client';
 import { type Membership, type RiderTrip, membersApi, tripsApi } from '@fleet/contracts';
-import { useToday } from '../../hooks/useServerNow';
 import { dueMs } from '../../trips/ride-progress';
 import { messages } from './messages';
+import { serverToday } from '../../api/server-clock';
 
 interface ChildDay {
   membership?: Membership;
@@ -15,7 +15,7 @@ interface ChildDay {
 export function useChildDay(childId: string): ChildDay {
   const t = useText(messages);
   const format = useFormat();
-  const today = useToday();
+  const today = serverToday();
   const memberships = useEndpoint(membersApi.mine).data;
   const trips = useEndpoint(tripsApi.mine).data;
   if (!memberships || !trips) return {};

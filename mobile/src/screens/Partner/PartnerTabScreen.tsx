@@ -1,7 +1,7 @@
 import { historyMessages, useText, words } from '@fleet/client';
 import { type VehicleListing, vehiclesApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { EmptyState, ListPage, ListRow, PlateBadge } from '../../components';
+import { EmptyState, isolated, ListPage, ListRow, PlateBadge } from '../../components';
 import { MenuButton } from '../../navigation/MenuButton';
 import { useAppNavigation } from '../../navigation/types';
 import { usePagedList } from './usePagedList';
@@ -19,8 +19,8 @@ export function PartnerTabScreen(): ReactElement {
       keyOf={({ id }) => id}
       renderItem={({ id, plate, category, seats, lines }) => (
         <ListRow
-          title={word(category)}
-          detail={[word('seats', { count: seats }), ...lines].join(' · ')}
+          title={`${word(category)} · ${word('seats', { count: seats })}`}
+          detail={lines.map(isolated).join('\n')}
           end={<PlateBadge plate={plate} />}
           onPress={() => navigation.navigate('VehicleTrips', { vehicleId: id, plate })}
         />

@@ -14,7 +14,7 @@ import {
   ValueRow,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { useTripTitle } from '../../trips/parts';
+import { useTripTitle } from '../../trips/useTripTitle';
 
 const statusColors = {
   pending: 'secondary',

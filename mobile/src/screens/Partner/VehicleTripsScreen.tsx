@@ -1,11 +1,5 @@
 import { historyMessages, useClient, useFormat, useText } from '@fleet/client';
-import {
-  type PastTrip,
-  addServiceDays,
-  cairoDate,
-  historyApi,
-  maxHistoryDays,
-} from '@fleet/contracts';
+import { type PastTrip, addServiceDays, historyApi, maxHistoryDays } from '@fleet/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import {
@@ -21,8 +15,9 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { shareFile } from '../../platform/files';
-import { useTripTitle } from '../../trips/parts';
 import { usePagedList } from './usePagedList';
+import { serverToday } from '../../api/server-clock';
+import { useTripTitle } from '../../trips/useTripTitle';
 
 export function VehicleTripsScreen({
   route,
@@ -32,7 +27,7 @@ export function VehicleTripsScreen({
   const format = useFormat();
   const client = useClient();
   const titleOf = useTripTitle();
-  const [today] = useState(() => cairoDate(new Date()));
+  const today = serverToday();
   const [{ fromDate, toDate }, setRange] = useState({
     fromDate: addServiceDays(today, -7),
     toDate: addServiceDays(today, 1),

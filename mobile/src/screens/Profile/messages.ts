@@ -27,7 +27,7 @@ export const messages = defineMessages({
       'Your profile, children, lines, coming seats and messages are removed for good. Past trips stay, without your name.',
   },
   ar: {
-    profile: 'الملف الشخصي',
+    profile: 'حسابي',
     name: 'الاسم بالكامل',
     displayName: 'الاسم الذي يراه الآخرون (اختياري)',
     saved: 'تم الحفظ',

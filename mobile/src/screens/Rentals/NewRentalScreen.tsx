@@ -1,7 +1,7 @@
 import { useAction, useDtoForm, useText, words } from '@fleet/client';
-import { RentalDto, cairoDate, rentalCategories, rentalsApi } from '@fleet/contracts';
+import { RentalDto, rentalCategories, rentalsApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { serverNowMs } from '../../api/server-clock';
+import { serverToday } from '../../api/server-clock';
 import {
   Button,
   ChoiceField,
@@ -17,7 +17,7 @@ import { messages } from './messages';
 export function NewRentalScreen({ navigation }: ScreenProps<'NewRental'>): ReactElement {
   const t = useText(messages);
   const word = useText(words);
-  const today = cairoDate(new Date(serverNowMs()));
+  const today = serverToday();
   const create = useAction(rentalsApi.create);
   const { control, formState, submit } = useDtoForm<RentalDto>(RentalDto, {
     defaultValues: { category: 'van', count: 1, startDate: today, months: 12 },

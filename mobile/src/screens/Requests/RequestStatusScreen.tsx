@@ -10,10 +10,10 @@ import {
 import type { ReactElement } from 'react';
 import { Button, Card, ErrorNote, Loaded, Page, StopTimeline, ask } from '../../components';
 import { type ScreenProps, useAppNavigation } from '../../navigation/types';
-import { CrewRow } from '../../trips/parts';
 import { ChatButton } from '../Chat/ChatButton';
 import { messages } from './messages';
 import { RequestFacts } from './RequestFacts';
+import { CrewRow } from '../../trips/CrewRow';
 
 function Steps({ state }: Pick<RequestView, 'state'>): ReactElement | null {
   const format = useFormat();

@@ -8,7 +8,7 @@ import {
   requestLead,
 } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { serverNowMs } from '../../api/server-clock';
+import { serverNowMs, serverToday } from '../../api/server-clock';
 import { Choices, DateChooser, FieldFrame, TimeChooser } from '../../components';
 import { messages } from './messages';
 
@@ -27,7 +27,7 @@ const suggestTime = (): string =>
 
 export function WhenChooser({ value, onChange, error }: WhenChooserProps): ReactElement {
   const t = useText(messages);
-  const today = cairoDate(new Date(serverNowMs()));
+  const today = serverToday();
   const choose = (date: string, clock: string): void =>
     onChange(cairoInstant(date, clockToMinute(clock)).toISOString());
   return (

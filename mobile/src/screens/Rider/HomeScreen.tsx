@@ -14,7 +14,7 @@ import { Invitations, UnconfirmedHomes, WaitingRequests } from './home/Invitatio
 import { MyLines, NoLinesCard } from './home/lines';
 import { NextTripCard } from './home/NextTripCard';
 import { ServiceTiles } from './home/ServiceTiles';
-import { wayMap } from './line/parts';
+import { wayMap } from './line/ways';
 
 export function HomeScreen(): ReactElement {
   const nowMs = useServerNow();

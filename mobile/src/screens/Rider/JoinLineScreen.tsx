@@ -1,23 +1,17 @@
-import { useAction, useClient, useDtoForm, useText, queryKeyOf } from '@fleet/client';
-import {
-  CodeDto,
-  type CodeMatch,
-  type Membership,
-  companyRequestsApi,
-  membersApi,
-} from '@fleet/contracts';
+import { useClient, useDtoForm, useText, queryKeyOf } from '@fleet/client';
+import { CodeDto, type CodeMatch, type Membership, membersApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
-import { Button, ErrorNote, FormError, Page, CodeField, showToast } from '../../components';
+import { Button, FormError, Page, CodeField } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { LinePreview } from './line/LinePreview';
 import { messages } from './line/messages';
+import { CompanyRequestPage } from './line/CompanyRequestPage';
 
 export function JoinLineScreen({ navigation }: ScreenProps<'JoinLine'>): ReactElement {
   const t = useText(messages);
   const client = useClient();
   const form = useDtoForm(CodeDto, { defaultValues: { code: '' } });
   const [found, setFound] = useState<{ code: string; match: CodeMatch }>();
-  const request = useAction(companyRequestsApi.create);
   const { isSubmitting } = form.formState;
   const back = (): void => setFound(undefined);
 
@@ -38,23 +32,7 @@ export function JoinLineScreen({ navigation }: ScreenProps<'JoinLine'>): ReactEl
     return <LinePreview code={found.code} match={found.match} onJoined={openLine} onBack={back} />;
   }
   if (found?.match.type === 'company') {
-    const company = found.match.companyName;
-    const onSuccess = (): void => {
-      showToast(t('requestSent', { company }));
-      navigation.goBack();
-    };
-    const send = (): void => request.mutate({ body: { code: found.code } }, { onSuccess });
-    return (
-      <Page
-        title={company}
-        subtitle={t('companyBody')}
-        badge={t('lines')}
-        onBack={back}
-        footer={<Button label={t('sendRequest')} busy={request.isPending} onPress={send} />}
-      >
-        <ErrorNote error={request.error} />
-      </Page>
-    );
+    return <CompanyRequestPage code={found.code} company={found.match.companyName} onBack={back} />;
   }
   return (
     <Page

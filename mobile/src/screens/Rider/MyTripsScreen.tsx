@@ -9,13 +9,14 @@ import {
   EmptyState,
   ListPage,
   Row,
-  SectionTitle,
+  ListHeading,
   Text,
 } from '../../components';
 import { type ScreenProps, useAppNavigation } from '../../navigation/types';
-import { TripBadges, TripStateBadge, useTripTitle } from '../../trips/parts';
 import { dueMs } from '../../trips/ride-progress';
 import { messages } from './line/messages';
+import { TripStateBadge, TripBadges } from '../../trips/badges';
+import { useTripTitle } from '../../trips/useTripTitle';
 
 function TripRow({ trip }: { trip: RiderTrip }): ReactElement {
   const t = useText(messages);
@@ -35,11 +36,11 @@ function TripRow({ trip }: { trip: RiderTrip }): ReactElement {
 
   return (
     <Card compact onPress={open}>
-      <Row gap={16}>
+      <Row wrap>
         <Text variant="headline" color={seated && trip.state !== 'cancelled' ? 'text' : 'hint'}>
           {format.time(new Date(dueMs(ride.board, trip)))}
         </Text>
-        <Column grow gap={2}>
+        <Column least={150} gap={2}>
           <Text variant="strong">{titleOf(trip)}</Text>
           <Text variant="detail">{format.name(ride.board.name)}</Text>
           <Row wrap gap={6}>
@@ -74,7 +75,7 @@ export function MyTripsScreen({ navigation }: ScreenProps<'MyTrips'>): ReactElem
       renderItem={(trip, index) => (
         <Column gap={8}>
           {trip.serviceDate !== trips[index - 1]?.serviceDate && (
-            <SectionTitle>{format.day(trip.serviceDate)}</SectionTitle>
+            <ListHeading>{format.day(trip.serviceDate)}</ListHeading>
           )}
           <TripRow trip={trip} />
         </Column>

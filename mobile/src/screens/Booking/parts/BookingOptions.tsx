@@ -40,7 +40,7 @@ export function BookingOptions({ offer, choices, onChange }: BookingOptionsProps
           />
           {back && (
             <Text variant="detail" color="secondary">
-              {text.ends(back)} · {text.price(back)}
+              {`${text.ends(back)}\n${text.price(back)}`}
             </Text>
           )}
         </Card>

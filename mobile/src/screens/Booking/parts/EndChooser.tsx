@@ -7,14 +7,15 @@ import {
 } from '@fleet/contracts';
 import type { ReactElement } from 'react';
 import {
-  Chip,
   Column,
   ErrorNote,
   type IconName,
   type Place,
   PlaceChooser,
   Row,
+  Text,
   showToast,
+  Button,
 } from '../../../components';
 import { searchMessages } from '../search-messages';
 
@@ -36,7 +37,7 @@ export function EndChooser({ end, place, saved, onChange }: EndChooserProps): Re
   );
   const isNew = place && !offered.some(({ lat, lng }) => lat === place.lat && lng === place.lng);
   return (
-    <Column gap={8}>
+    <Column gap={0}>
       <PlaceChooser
         label={t(end)}
         icon={end === 'from' ? 'radio-button-on' : 'location'}
@@ -45,12 +46,15 @@ export function EndChooser({ end, place, saved, onChange }: EndChooserProps): Re
         onChange={onChange}
       />
       {isNew && (
-        <Row wrap gap={8}>
+        <Row wrap gap={4}>
+          <Text variant="detail">{t('saveAs')}</Text>
           {savedPlaceKinds.map((kind) => (
-            <Chip
+            <Button
+              kind="quiet"
               key={kind}
               icon={icons[kind]}
-              label={t(kind === 'home' ? 'saveHome' : 'saveWork')}
+              label={t(kind)}
+              name={`${t('saveAs')} ${t(kind)}`}
               disabled={save.isPending}
               onPress={() =>
                 save.mutate({

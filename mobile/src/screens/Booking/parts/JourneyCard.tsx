@@ -1,47 +1,16 @@
 import { useFormat, useText } from '@fleet/client';
-import { type Journey, type JourneyStop, cairoDate } from '@fleet/contracts';
+import { type Journey, cairoDate } from '@fleet/contracts';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Column, Icon, Row, Text } from '../../../components';
+import { Card, Column, Row, Text } from '../../../components';
 import { searchMessages } from '../search-messages';
 import { useJourneyText } from './useJourneyText';
-
-const doorstepM = 20;
+import { JourneyEnds } from './JourneyEnds';
 
 interface JourneyCardProps {
   journey: Journey & { walkToM?: number; walkFromM?: number };
   onPress?: () => void;
   /** Pills along the foot. */
   children?: ReactNode;
-}
-
-function StopRow({
-  stop,
-  walkM,
-  isLast,
-}: {
-  stop: JourneyStop;
-  walkM?: number;
-  isLast?: boolean;
-}): ReactElement {
-  const t = useText(searchMessages);
-  const format = useFormat();
-  return (
-    <Row gap={8}>
-      <Icon
-        name={isLast ? 'location' : 'radio-button-on'}
-        size={16}
-        color={isLast ? 'text' : 'lines'}
-      />
-      <Text variant="strong" grow numberOfLines={2}>
-        {format.name(stop.name)}
-      </Text>
-      {walkM !== undefined && (
-        <Text variant="detail" color="secondary">
-          {walkM < doorstepM ? t('noWalk') : t('walk', { distance: format.distance(walkM) })}
-        </Text>
-      )}
-    </Row>
-  );
 }
 
 /** The times, fare and stops of an offer or a booking. */
@@ -54,20 +23,23 @@ export function JourneyCard({ journey, onPress, children }: JourneyCardProps): R
   return (
     <Card compact onPress={onPress}>
       <Column gap={0}>
-        <Row spread>
+        <Text variant="strong" color="secondary">
+          {format.day(cairoDate(board.at))}
+        </Text>
+        <Row spread wrap gap={4}>
           <Text variant="headline">{times}</Text>
           <Text variant={journey.payer === 'rider' ? 'cardTitle' : 'strong'} color="lines">
             {text.price(journey)}
           </Text>
         </Row>
         <Text variant="detail" color="secondary">
-          {format.day(cairoDate(board.at))} · {lineName}
+          {lineName}
         </Text>
       </Column>
-      <Column gap={4}>
-        <StopRow stop={board} walkM={journey.walkToM} />
-        <StopRow stop={alight} walkM={journey.walkFromM} isLast />
-      </Column>
+      <JourneyEnds
+        from={{ name: board.name, walkM: journey.walkToM }}
+        to={{ name: alight.name, walkM: journey.walkFromM }}
+      />
       {children && (
         <Row wrap gap={8}>
           {children}

@@ -11,26 +11,26 @@ export function OfferRoute({
 }): ReactElement {
   const t = useText(searchMessages);
   const format = useFormat();
-  const tags = { [board.stopId]: t('yourStop'), [alight.stopId]: t('lastStop') };
   return (
     <>
       <CityMap
-        height={180}
+        height={150}
         routes={[{ id: 'ride', path }]}
         stops={stops.map(({ stopId: id, lat, lng }) => ({
           id,
           lat,
           lng,
-          look: tags[id] ? 'mine' : 'plain',
+          look: id === board.stopId || id === alight.stopId ? 'mine' : 'plain',
         }))}
       />
       <Card>
         <StopTimeline
-          stops={stops.map(({ stopId: id, name, at }) => ({
+          stops={[board, alight].map(({ stopId: id, name, at }) => ({
             id,
             title: format.name(name),
             time: format.time(at),
-            tag: tags[id],
+            detail:
+              id === board.stopId ? t('stopsBetween', { count: stops.length - 2 }) : undefined,
           }))}
         />
       </Card>

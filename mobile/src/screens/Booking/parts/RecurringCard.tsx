@@ -11,13 +11,13 @@ import {
   Text,
   ValueRow,
   ask,
+  isolated,
 } from '../../../components';
 import { bookingMessages } from '../booking-messages';
-import { searchMessages } from '../search-messages';
+import { JourneyEnds } from './JourneyEnds';
 
 export function RecurringCard({ recurring }: { recurring: RecurringView }): ReactElement {
   const t = useText(bookingMessages);
-  const search = useText(searchMessages);
   const format = useFormat();
   const end = useAction(bookingsApi.endRecurring);
   const { id, dates } = recurring;
@@ -36,17 +36,15 @@ export function RecurringCard({ recurring }: { recurring: RecurringView }): Reac
   return (
     <Card compact>
       <Column gap={0}>
-        <Row spread>
+        <Row spread wrap gap={4}>
           <Text variant="headline">{recurring.boardTime}</Text>
           <Badge color={count > 0 ? 'success' : 'warning'} label={t('datesBooked', { count })} />
         </Row>
         <Text variant="detail" color="secondary">
-          {format.weekdays(recurring.days)} · {recurring.lineName}
+          {`${format.weekdays(recurring.days)}\n${isolated(recurring.lineName)}`}
         </Text>
       </Column>
-      <Text variant="strong">
-        {search('between', { from: format.name(recurring.from), to: format.name(recurring.to) })}
-      </Text>
+      <JourneyEnds from={{ name: recurring.from }} to={{ name: recurring.to }} />
       {dates.map(
         ({ date, outcome }) =>
           outcome !== 'booked' && (

@@ -3,6 +3,7 @@ import type { CancelRules, Journey } from '@fleet/contracts';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { searchMessages } from '../search-messages';
+import { isolated } from '../../../components';
 
 type Fare = Pick<Journey, 'farePiastres' | 'payer'>;
 
@@ -31,17 +32,24 @@ export function useJourneyText(): JourneyText {
     price,
     fare: (fare) => (paysCash(fare) ? t('cashFare', { fare: price(fare) }) : price(fare)),
     ends: ({ board, alight }) =>
-      t('between', { from: format.name(board.name), to: format.name(alight.name) }),
+      t('ends', {
+        from: isolated(format.name(board.name)),
+        to: isolated(format.name(alight.name)),
+      }),
     eta: ({ board }) =>
       t('onItsWay', { time: format.duration(Math.max(60, (Date.parse(board.at) - nowMs) / 1000)) }),
     rules({ board }, rules) {
       const cutOff = subMinutes(board.at, rules.freeCancelMin);
-      const { strikeLimit: limit, strikeWindowDays: window, restrictionDays: days } = rules;
+      const strikeRule = t('strikeRule', {
+        limit: rules.strikeLimit,
+        window: t('dayCount', { count: rules.strikeWindowDays }),
+        days: t('dayCount', { count: rules.restrictionDays }),
+      });
       const free =
         cutOff.getTime() > nowMs
           ? t('freeUntil', { time: format.dateTime(cutOff) })
           : t('pastCutOff');
-      return days > 0 ? `${free} ${t('strikeRule', { limit, window, days })}` : free;
+      return rules.restrictionDays > 0 ? `${free} ${strikeRule}` : free;
     },
   };
 }

@@ -8,9 +8,10 @@ import {
   IconButton,
   MapPage,
   Row,
-  SectionTitle,
+  ListHeading,
   StopTimeline,
   Text,
+  isolated,
 } from '../../../components';
 import { currentStop, listAboard, listBoarding } from '../../../driving/stop-work';
 import { useServerNow } from '../../../hooks/useServerNow';
@@ -18,7 +19,6 @@ import { useSharing } from '../../../location/sharing';
 import { useAppNavigation } from '../../../navigation/types';
 import { queueAction, queueFare } from '../../../outbox/app-outbox';
 import { openDirections } from '../../../platform/links';
-import { TripBadges, useTripTitle } from '../../../trips/parts';
 import { dueMs } from '../../../trips/ride-progress';
 import { fitAhead, tripMap } from '../../../trips/trip-map';
 import { ScanPassButton } from '../../Booking/ScanPassButton';
@@ -27,14 +27,18 @@ import { messages } from '../messages';
 import { MoreActions } from './MoreActions';
 import { NextStepButton, StartButton } from './NextAction';
 import { StopPassengers } from './StopPassengers';
-import { FailedActions, LocationBlocked, QueuedBadge, SharingBadge } from './sync';
 import { TripTotals } from './TripTotals';
+import { TripBadges } from '../../../trips/badges';
+import { useTripTitle } from '../../../trips/useTripTitle';
+import { LocationBlocked, SharingBadge } from './location';
+import { FailedActions, QueuedBadge } from './queue';
 
 function StopHeading({ trip, stop }: { trip: DriverTrip; stop: TripStopView }): ReactElement {
   const t = useText(messages);
   const format = useFormat();
   const fix = useSharing((state) => state.fix);
   const isCurrent = trip.state === 'started' && stop === currentStop(trip);
+  const name = format.name(stop.name);
   const place = { number: stop.order + 1, total: trip.stops.length };
   const facts = [
     t('due', { time: format.time(new Date(dueMs(stop, trip))) }),
@@ -47,8 +51,8 @@ function StopHeading({ trip, stop }: { trip: DriverTrip; stop: TripStopView }): 
         <Text variant="strong" color="lines">
           {t(!isCurrent ? 'otherStop' : stop.arrivedAt ? 'atStop' : 'nextStop', place)}
         </Text>
-        <Text role="heading" variant="headline">
-          {format.name(stop.name)}
+        <Text role="heading" variant={name.length > 32 ? 'cardTitle' : 'headline'}>
+          {name}
         </Text>
         <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
       </Column>
@@ -125,14 +129,14 @@ export function DriverPanel({ trip }: { trip: DriverTrip }): ReactElement {
         <QueuedBadge trip={trip} />
         <TripBadges trip={trip} />
       </Row>
-      {trip.note ? <Callout icon="megaphone" text={trip.note} /> : null}
       {(!over || looking) && <StopPassengers trip={trip} stop={stop} />}
       {running && trip.passengers.some(({ kind }) => kind === 'booking') && (
         <ScanPassButton trip={trip} onBoard={board} onCash={queueFare} />
       )}
+      {trip.note ? <Callout icon="megaphone" text={isolated(trip.note)} /> : null}
       <MoreActions trip={trip} />
       <Column gap={4}>
-        <SectionTitle>{titleOf(trip)}</SectionTitle>
+        <ListHeading>{titleOf(trip)}</ListHeading>
         <StopTimeline
           chosenId={over && !looking ? null : stop.stopId}
           onChoose={(at) => setLooking({ at, from: current.stopId })}

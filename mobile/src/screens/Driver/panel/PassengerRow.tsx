@@ -5,7 +5,7 @@ import { Button, Column, Row, Text } from '../../../components';
 import { queueAction, queueFare } from '../../../outbox/app-outbox';
 import { paysCash } from '../../Booking/parts/useJourneyText';
 import { messages } from '../messages';
-import { useQueuedActions } from './sync';
+import { useQueuedActions } from './queue';
 
 export function mark(
   trip: DriverTrip,
@@ -88,8 +88,8 @@ export function PassengerRow({
   }
 
   return (
-    <Row gap={8}>
-      <Column grow gap={0}>
+    <Row wrap gap={8}>
+      <Column least={88} gap={0}>
         <Text variant="section">{name}</Text>
         {notes.length > 0 && <Text variant="detail">{notes.join(' · ')}</Text>}
         <Row wrap gap={6}>

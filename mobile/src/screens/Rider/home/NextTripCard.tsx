@@ -3,8 +3,11 @@ import { type LocationUpdate, type RiderTrip, cairoDate } from '@fleet/contracts
 import type { ReactElement } from 'react';
 import { Card, Column, Divider, Icon, PlateBadge, Row, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/types';
-import { RideHeadline, SignalBadge, TripBadges, useTripTitle } from '../../../trips/parts';
 import { messages } from './messages';
+import { serverToday } from '../../../api/server-clock';
+import { SignalBadge, TripBadges } from '../../../trips/badges';
+import { RideHeadline } from '../../../trips/RideHeadline';
+import { useTripTitle } from '../../../trips/useTripTitle';
 
 interface NextTripCardProps {
   trip: RiderTrip;
@@ -18,7 +21,7 @@ export function NextTripCard({ trip, position }: NextTripCardProps): ReactElemen
   const navigation = useAppNavigation();
   const running = trip.state === 'started';
   const date = cairoDate(trip.ride.board.plannedAt);
-  const isToday = running || date <= cairoDate(new Date());
+  const isToday = date <= serverToday() || running;
   const open = (): void =>
     trip.ride.seatState === 'held'
       ? navigation.navigate('LiveTrip', { tripId: trip.id })
@@ -37,10 +40,14 @@ export function NextTripCard({ trip, position }: NextTripCardProps): ReactElemen
       </Column>
       <Divider />
       <Row gap={8}>
-        <Text grow variant="strong">
-          {titleOf(trip)}
-        </Text>
-        {trip.plate ? <PlateBadge plate={trip.plate} /> : null}
+        <Row grow wrap gap={8}>
+          <Column least={110}>
+            <Text variant="strong" numberOfLines={2}>
+              {titleOf(trip)}
+            </Text>
+          </Column>
+          {trip.plate ? <PlateBadge plate={trip.plate} /> : null}
+        </Row>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>
     </Card>

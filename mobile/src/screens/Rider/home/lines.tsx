@@ -1,7 +1,7 @@
 import { useText } from '@fleet/client';
 import type { Membership } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Button, Card, IconTile, ListRow, Row, SectionTitle, Text } from '../../../components';
+import { Button, Card, IconTile, ListRow, Row, ListHeading, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/types';
 import { messages as lineMessages } from '../line/messages';
 import { messages } from './messages';
@@ -35,7 +35,7 @@ export function MyLines({ places }: { places: Membership[] }): ReactElement | nu
   return (
     <>
       <Row spread>
-        <SectionTitle>{t('myLines')}</SectionTitle>
+        <ListHeading>{t('myLines')}</ListHeading>
         <Button kind="quiet" label={t('allTrips')} onPress={() => navigation.navigate('MyTrips')} />
       </Row>
       {places.map(({ id, line, state }) => (

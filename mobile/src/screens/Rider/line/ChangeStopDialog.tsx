@@ -3,7 +3,7 @@ import { type Membership, membersApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import { Button, Dialog, ErrorNote, showToast } from '../../../components';
 import { messages } from './messages';
-import { WayStops } from './parts';
+import { WayStops } from './WayStops';
 
 export function ChangeStopDialog({
   place,

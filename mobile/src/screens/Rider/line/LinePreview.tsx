@@ -3,7 +3,9 @@ import { type CodeMatch, type Membership, membersApi } from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import { Button, Callout, Card, CityMap, ErrorNote, Page } from '../../../components';
 import { messages } from './messages';
-import { ScheduleCard, WayStops, wayMap } from './parts';
+import { ScheduleCard } from './ScheduleCard';
+import { wayMap } from './ways';
+import { WayStops } from './WayStops';
 
 interface LinePreviewProps {
   code: string;

@@ -2,7 +2,6 @@ import { useAction, useEndpoint, useFormat, useText, words } from '@fleet/client
 import {
   type Direction,
   type Membership,
-  cairoDate,
   directions,
   membersApi,
   tripsApi,
@@ -24,12 +23,15 @@ import {
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useAppNavigation } from '../../../navigation/types';
 import { openDirections } from '../../../platform/links';
-import { CrewRow } from '../../../trips/parts';
 import { findNextTrip, walkS } from '../../../trips/ride-progress';
 import { ChangeStopDialog } from './ChangeStopDialog';
 import { messages } from './messages';
-import { ScheduleCard, WayStops, wayMap } from './parts';
 import { SkipDialog, SkipsCard } from './skips';
+import { serverToday } from '../../../api/server-clock';
+import { CrewRow } from '../../../trips/CrewRow';
+import { ScheduleCard } from './ScheduleCard';
+import { wayMap } from './ways';
+import { WayStops } from './WayStops';
 
 /** Why the line has no trips for this person just now, or soon will have none. */
 function PlaceStanding({ place }: { place: Membership }): ReactElement | null {
@@ -37,7 +39,7 @@ function PlaceStanding({ place }: { place: Membership }): ReactElement | null {
   const format = useFormat();
   if (place.state !== 'active') return <Callout icon="hourglass" text={t(place.state)} />;
   if (place.line.status === 'paused') return <Callout icon="pause-circle" text={t('paused')} />;
-  if (place.validFrom > cairoDate(new Date())) {
+  if (place.validFrom > serverToday()) {
     return (
       <Callout
         color="lines"

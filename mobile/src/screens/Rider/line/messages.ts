@@ -52,7 +52,7 @@ export const messages = defineMessages({
     skipped: 'Done. The driver will not wait for you.',
     rideAfterAll: 'Ride after all',
     seatBack: 'Your seat is back',
-    seatTaken: 'Your seat has been booked',
+    seatTaken: 'Someone else has your seat',
     seatTakenBody: 'You are first on the waitlist for: %{dates}.',
     leave: 'Leave this line',
     leaveTitle: 'Leave %{line}?',
@@ -63,6 +63,7 @@ export const messages = defineMessages({
     booked: 'Booked',
     child: 'Your child',
     notRider: 'This line is managed from the console',
+    note: 'Staff number or department (optional)',
   },
   ar: {
     lines: 'الخطوط اليومية',
@@ -125,5 +126,6 @@ export const messages = defineMessages({
     booked: 'حجز',
     child: 'طفلك',
     notRider: 'يُدار هذا الخط من لوحة التحكم',
+    note: 'الرقم الوظيفي أو الإدارة (اختياري)',
   },
 });

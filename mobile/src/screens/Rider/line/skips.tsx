@@ -3,7 +3,6 @@ import {
   type Direction,
   type Membership,
   type SkipView,
-  cairoDate,
   directions,
   membersApi,
 } from '@fleet/contracts';
@@ -20,6 +19,7 @@ import {
   showToast,
 } from '../../../components';
 import { messages } from './messages';
+import { serverToday } from '../../../api/server-clock';
 
 interface SkipDialogProps {
   place: Membership;
@@ -31,7 +31,7 @@ interface SkipDialogProps {
 export function SkipDialog({ place, firstDate, onClose }: SkipDialogProps): ReactElement {
   const t = useText(messages);
   const word = useText(words);
-  const today = cairoDate(new Date());
+  const today = serverToday();
   const [fromDate, setFromDate] = useState(firstDate ?? today);
   const [lastDate, setLastDate] = useState<string>();
   const [way, setWay] = useState<Direction | 'both'>('both');

@@ -9,26 +9,23 @@ import {
   ListRow,
   MapPage,
   Row,
-  SectionTitle,
+  ListHeading,
   Text,
+  isolated,
 } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useAppNavigation } from '../../../navigation/types';
 import { callPhone, openDirections } from '../../../platform/links';
-import {
-  CrewRow,
-  RideHeadline,
-  SignalBadge,
-  TripBadges,
-  TripStateBadge,
-  useTripTitle,
-} from '../../../trips/parts';
 import { rideProgress } from '../../../trips/ride-progress';
 import { tripMap } from '../../../trips/trip-map';
 import { ChatButton } from '../../Chat/ChatButton';
 import { ProblemDialog, RateDialog } from './feedback';
 import { LiveStops } from './LiveStops';
 import { messages } from './messages';
+import { SignalBadge, TripStateBadge, TripBadges } from '../../../trips/badges';
+import { CrewRow } from '../../../trips/CrewRow';
+import { RideHeadline } from '../../../trips/RideHeadline';
+import { useTripTitle } from '../../../trips/useTripTitle';
 
 /** Serves a line's rider, a guardian, the rider of a vehicle request, and a dispatcher with no ride. */
 export function LiveTripView({
@@ -102,7 +99,7 @@ export function LiveTripView({
           </Text>
         )}
       </Column>
-      {trip.note ? <Callout icon="megaphone" text={trip.note} /> : null}
+      {trip.note ? <Callout icon="megaphone" text={isolated(trip.note)} /> : null}
       {ride && lostTheBus && lineId && !ride.childId ? (
         <Button
           icon="search"
@@ -121,7 +118,7 @@ export function LiveTripView({
         <CrewRow crew={trip} />
       </Card>
       <Column gap={0}>
-        <SectionTitle>{ride ? titleOf(trip) : t('stops')}</SectionTitle>
+        <ListHeading>{ride ? titleOf(trip) : t('stops')}</ListHeading>
         <LiveStops trip={trip} ride={ride} />
       </Column>
       {ride && (
