@@ -62,6 +62,22 @@ it('describes its routes in OpenAPI', async () => {
   });
 });
 
+it('describes the answer of every route that reads, with no loose reference', async () => {
+  const text = await (await get('/api/docs-json')).text();
+  const { paths, components } = JSON.parse(text);
+  const answerOf = (path) => paths[path].get.responses[200].content;
+  expect(Object.keys(paths).filter((path) => paths[path].get && !answerOf(path))).toEqual([]);
+  expect(answerOf('/api/inbox')['application/json'].schema.required).toEqual([
+    'items',
+    'total',
+    'unread',
+  ]);
+  expect(components.schemas.Me.properties.phone).toEqual({ type: ['string', 'null'] });
+  for (const [, ref] of text.matchAll(/"\$ref":"(.*?)"/g)) {
+    expect(components.schemas).toHaveProperty([ref.replace('#/components/schemas/', '')]);
+  }
+});
+
 it('shows metrics only with the token, and has no sample routes', async () => {
   expect((await get('/metrics')).status).toBe(404);
   expect((await get('/api/samples')).status).toBe(404);

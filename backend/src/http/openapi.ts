@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { DtoClass, Endpoint } from '@fleet/contracts';
 import type { OpenAPIObject } from '@nestjs/swagger';
 import { getMetadataStorage } from 'class-validator';
+import { installRoot } from '../common/install-root';
 
 type Schema = Record<string, unknown> & { dto?: () => DtoClass; items?: Schema };
 
@@ -37,18 +40,30 @@ const errorSchema = {
   },
 };
 
-function describeOperation({
-  path,
-  summary,
-  access,
-  body,
-  query,
-  upload,
-  socketEvent,
-}: Endpoint): object {
+/** What the build derives from the contracts' types, in scripts/describe-answers.mjs. */
+interface Answers {
+  /** By method and path. A route that answers with nothing is left out. */
+  answers: Record<string, Schema | 'file' | undefined>;
+  schemas: Record<string, object>;
+}
+
+const fileContent = {
+  'application/octet-stream': { schema: { type: 'string', format: 'binary' } },
+};
+
+function describeAnswer(schema: Answers['answers'][string]): object {
+  if (!schema) return { description: 'Done, with an empty body' };
+  if (schema === 'file') return { description: 'A file', content: fileContent };
+  return { description: 'Done', content: { 'application/json': { schema } } };
+}
+
+function describeOperation(
+  { method, path, summary, access, body, query, upload, socketEvent }: Endpoint,
+  { answers }: Answers,
+): object {
   const inQuery = query && describeDto(query);
   const content = upload
-    ? { 'application/octet-stream': { schema: { type: 'string', format: 'binary' } } }
+    ? fileContent
     : body && { 'application/json': { schema: describeDto(body) } };
   return {
     summary,
@@ -65,7 +80,7 @@ function describeOperation({
     ],
     requestBody: content && { required: true, content },
     responses: {
-      200: { description: 'Done' },
+      200: describeAnswer(answers[`${method} ${path}`]),
       default: {
         description: 'Refused',
         content: { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } },
@@ -75,17 +90,23 @@ function describeOperation({
 }
 
 export function describeApi(endpoints: Endpoint[]): OpenAPIObject {
+  const built: Answers = JSON.parse(
+    readFileSync(join(installRoot, 'backend/dist/answers.json'), 'utf8'),
+  );
   const paths: OpenAPIObject['paths'] = {};
   for (const endpoint of endpoints) {
     const path = `/api${endpoint.path.replace(/:(\w+)/g, '{$1}')}`;
-    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: describeOperation(endpoint) };
+    paths[path] = {
+      ...paths[path],
+      [endpoint.method.toLowerCase()]: describeOperation(endpoint, built),
+    };
   }
   return {
-    openapi: '3.0.3',
+    openapi: '3.1.0',
     info: { title: 'Ride Sharing Fleet', version: '1' },
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-      schemas: { Error: errorSchema },
+      schemas: { ...built.schemas, Error: errorSchema },
     },
     paths,
   };
