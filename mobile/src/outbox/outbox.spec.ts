@@ -115,6 +115,38 @@ it.each(['serverFault', 'signedOut', 'tooManyRequests'] as const)(
   },
 );
 
+it('goes round what the server always fails on, and still delivers it in the end', async () => {
+  const fail = () => Promise.reject(refusal('serverFault'));
+  server.on(chatApi.send, ({ body }) => (body.text === 'poison' ? fail() : null));
+  server.on(trackingApi.send, fail).on(trackingApi.sendBacklog, fail);
+  say('poison');
+  locate(5);
+  say('after');
+  act('end');
+  await settle(150_000);
+  expect(arrivals()).toEqual(['message', 'end']);
+  expect(outbox.entries.getState()).toMatchObject([{ body: { text: 'poison' } }]);
+
+  server.on(chatApi.send).on(trackingApi.sendBacklog);
+  await settle(8000);
+  expect(texts()).toEqual(['after', 'poison']);
+  expect(deviceStore.list(`fleet/outbox/${userId}/`)).toEqual([]);
+});
+
+it("holds a trip's points and End behind its stuck Start, but not the chat", async () => {
+  server.on(drivingApi.start, () => Promise.reject(refusal('serverFault')));
+  act('start');
+  locate(5);
+  act('end');
+  say('one');
+  await settle(80_000);
+  expect(arrivals()).toEqual(['message']);
+
+  server.on(drivingApi.start);
+  await settle(8000);
+  expect(arrivals()).toEqual(['message', 'start', 'location', 'end']);
+});
+
 it('after 20 minutes offline sends the newest point ahead of marks and backlog', async () => {
   server.socket.cut();
   say('one');

@@ -3,6 +3,7 @@ import { type LocationDto, Refusal, maxPointsPerBatch, trackingApi } from '@flee
 import { createStore } from 'zustand/vanilla';
 import type { DeviceStore } from '../storage/types';
 import { type Entry, type EntryBody, type EntryKind, queuedRoutes } from './entries';
+import { Stuck, isServerFault } from './stuck';
 
 interface StoredPoint {
   seq: number;
@@ -36,6 +37,7 @@ export class Outbox {
   private isSending = false;
   private isClosed = false;
   private retry?: ReturnType<typeof setTimeout>;
+  private readonly stuck = new Stuck();
   private readonly unsubscribe: () => void;
 
   constructor(private readonly options: OutboxOptions) {
@@ -96,38 +98,66 @@ export class Outbox {
   }
 
   private async sendAll(): Promise<void> {
+    this.stuck.passed.clear();
     try {
       // Taking turns keeps the marker current, and never lets points starve the marks.
-      while (this.canSend && (this.queued.length || this.points.length)) {
+      while (this.canSend && (this.nextEntry || this.oldestPoint || this.newestPoint)) {
         await this.sendNewestPoint();
         if (this.canSend) await this.sendOldest();
-        this.failures = 0;
+        if (this.stuck.passed.size === 0) this.failures = 0;
       }
+      if (this.stuck.passed.size) this.retryLater();
     } catch {
-      const waitMs = Math.min(retryMs.max, retryMs.first * 2 ** this.failures++);
-      if (!this.isClosed) this.retry = setTimeout(() => this.wake(), waitMs);
+      this.retryLater();
     } finally {
       this.isSending = false;
     }
   }
 
-  /** Riders need where the bus is before where it has been. Only its trip's Start goes first. */
-  private async sendNewestPoint(): Promise<void> {
+  private retryLater(): void {
+    const waitMs = Math.min(retryMs.max, retryMs.first * 2 ** this.failures++);
+    if (!this.isClosed)
+      this.retry = setTimeout(() => this.wake(), waitMs * (1 - Math.random() / 2));
+  }
+
+  private get nextEntry(): Entry | undefined {
+    return this.stuck.findNext(this.queued);
+  }
+
+  /** A trip's points wait for its Start. */
+  private isStarted({ body: { tripId } }: StoredPoint): boolean {
+    return !this.queued.some((entry) => entry.kind === 'start' && entry.body.tripId === tripId);
+  }
+
+  private get oldestPoint(): StoredPoint | undefined {
+    return this.points.find(
+      (point) => !this.stuck.passed.has(point.body.tripId) && this.isStarted(point),
+    );
+  }
+
+  private get newestPoint(): StoredPoint | undefined {
     const point = this.points.at(-1);
-    if (!point || point.seq < this.newestSentSeq) return;
-    const { tripId } = point.body;
-    if (this.queued.some((entry) => entry.kind === 'start' && entry.body.tripId === tripId)) return;
-    await this.sendPoints([point], this.options.link.send(trackingApi.send, point.body));
+    return point && point.seq > this.newestSentSeq && this.isStarted(point) ? point : undefined;
+  }
+
+  /** Riders need where the bus is before where it has been. */
+  private async sendNewestPoint(): Promise<void> {
+    const point = this.newestPoint;
+    if (!point) return;
+    // One that the server fails on joins the backlog.
+    await this.sendPoints([point], this.options.link.send(trackingApi.send, point.body)).catch(
+      (error) => (isServerFault(error) ? undefined : Promise.reject(error)),
+    );
     this.newestSentSeq = point.seq;
   }
 
   private async sendOldest(): Promise<void> {
-    const entry = this.queued.at(0);
-    const oldest = this.points.at(0);
+    const [entry, oldest] = [this.nextEntry, this.oldestPoint];
     // A trip's whole route is on the server before its End is.
     const pointsFirst = oldest && (!entry || (entry.kind === 'end' && oldest.seq < entry.seq));
-    if (pointsFirst) await this.sendBacklog(oldest.body.tripId);
-    else if (entry) await this.sendEntry(entry);
+    if (pointsFirst)
+      await this.stuck.attempt(oldest.body.tripId, this.sendBacklog(oldest.body.tripId));
+    else if (entry) await this.stuck.attempt(entry.seq, this.sendEntry(entry));
   }
 
   private async sendEntry(entry: Entry): Promise<void> {
