@@ -4,13 +4,14 @@ import {
   type Room,
   type RoomDto,
   ackEvent,
+  catchUpCommand,
   evictedEvent,
   roomCommands,
+  staleEvent,
   userRoom,
 } from '@fleet/contracts';
 import { Logger } from '@nestjs/common';
 import { type OnGatewayConnection, type OnGatewayInit, WebSocketGateway } from '@nestjs/websockets';
-import { createAdapter } from '@socket.io/redis-adapter';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import { SessionsService } from '../auth/sessions.service';
 import type { Actor } from '../common/actor';
@@ -20,10 +21,17 @@ import { maxBodyBytes, readInput } from '../http/call';
 import { EndpointDirectory } from '../http/endpoint-directory';
 import { toErrorBody } from '../http/error-body';
 import { RedisService } from '../redis/redis.service';
+import { CatchUpTurns } from './catch-up-turns';
+import { joinOtherServers } from './other-servers';
 import { Realtime } from './realtime.service';
 
 type Events = DefaultEventsMap;
-type SignedInSocket = Socket<Events, Events, Events, { actor: Actor; expiresAtMs: number }>;
+type SignedInSocket = Socket<
+  Events,
+  Events,
+  Events,
+  { actor: Actor; expiresAtMs: number; rechecksBefore: number }
+>;
 
 interface Command {
   endpoint: Endpoint;
@@ -39,6 +47,9 @@ const maxRooms = 2000;
 })
 export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   private readonly commands = new Map<string, Command>();
+  private readonly turns = new CatchUpTurns();
+  /** Tells whether access may have changed while it was being read. */
+  private recheckCount = 0;
   private readonly logger = new Logger(RealtimeGateway.name);
 
   constructor(
@@ -50,24 +61,24 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   ) {}
 
   afterInit(server: Server): void {
-    const [publisher, subscriber] = [this.redis.connect(), this.redis.connect()];
-    if (publisher && subscriber) server.adapter(createAdapter(publisher, subscriber));
+    const hasOthers = joinOtherServers(server, this.redis, () => this.catchUpAll(server));
     this.realtime.attach(server);
 
-    for (const command of [...this.directory.list(), ...this.listRoomCommands()]) {
+    for (const command of [...this.directory.list(), ...this.listOwnCommands()]) {
       if (command.endpoint.socketEvent) this.commands.set(command.endpoint.socketEvent, command);
     }
 
     server.on('recheck', (rooms: Room[]) => this.recheck(server, rooms));
     this.realtime.rechecks.on('rooms', (rooms) => {
       this.recheck(server, rooms);
-      if (publisher) server.serverSideEmit('recheck', rooms);
+      if (hasOthers) server.serverSideEmit('recheck', rooms);
     });
 
     server.use((socket, next) => {
+      const rechecksBefore = this.recheckCount;
       this.sessions.authenticate(String(socket.handshake.auth.token)).then(
         (signIn) => {
-          socket.data = signIn;
+          socket.data = { ...signIn, rechecksBefore };
           next();
         },
         (error: unknown) => next(new Error(toErrorBody(error, 'en').code)),
@@ -79,15 +90,23 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     const expiry = setTimeout(() => socket.disconnect(true), socket.data.expiresAtMs - Date.now());
     socket.on('disconnect', () => clearTimeout(expiry));
     socket.onAny((event: string, ...args: unknown[]) => void this.answer(socket, event, args));
-    await socket.join(userRoom(socket.data.actor.id));
+    await this.enter(socket, userRoom(socket.data.actor.id), socket.data.rechecksBefore);
   }
 
-  private listRoomCommands(): Command[] {
+  /** A recheck that came between reading the socket's access and now did not find it in the room. */
+  private async enter(socket: SignedInSocket, room: Room, rechecksBefore: number): Promise<void> {
+    await socket.join(room);
+    if (this.recheckCount !== rechecksBefore)
+      await this.recheckOrClose(socket, userRoom(socket.data.actor.id));
+  }
+
+  private listOwnCommands(): Command[] {
     const join = async ({ body }: { body: RoomDto }, socket: SignedInSocket): Promise<void> => {
       if (socket.rooms.size > maxRooms) throw new ApiError('tooLarge');
+      const rechecksBefore = this.recheckCount;
       const allowed = await this.realtime.mayJoin(socket.data.actor, body.room);
       if (!allowed) throw new ApiError('forbidden');
-      await socket.join(body.room);
+      await this.enter(socket, body.room as Room, rechecksBefore);
     };
     const leave = async ({ body }: { body: RoomDto }, socket: SignedInSocket): Promise<void> => {
       // Its own room is how a socket is found when its access changes.
@@ -96,6 +115,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     return [
       { endpoint: roomCommands.join, handle: join },
       { endpoint: roomCommands.leave, handle: leave },
+      { endpoint: catchUpCommand, handle: () => ({ waitMs: this.turns.take() }) },
     ];
   }
 
@@ -126,16 +146,30 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
 
   private recheck(server: Server, rooms: Room[]): void {
     const { adapter, sockets } = server.sockets;
+    this.recheckCount++;
     for (const room of rooms) {
-      for (const id of adapter.rooms.get(room) ?? []) {
-        const socket = sockets.get(id) as SignedInSocket;
-        this.recheckSocket(socket, room).catch((error: unknown) => {
-          // Unsure means out: the client reconnects and asks for its rooms again.
-          this.logger.warn(error);
-          socket.disconnect(true);
-        });
-      }
+      for (const id of adapter.rooms.get(room) ?? [])
+        void this.recheckOrClose(sockets.get(id) as SignedInSocket, room);
     }
+  }
+
+  /** Events and evictions from the other servers were missed while Redis was away. */
+  private catchUpAll(server: Server): void {
+    for (const socket of server.sockets.sockets.values() as Iterable<SignedInSocket>) {
+      const catchUp = async (): Promise<void> => {
+        if (socket.connected) await this.recheckOrClose(socket, userRoom(socket.data.actor.id));
+        socket.emit(staleEvent.name, { paths: ['/'] });
+      };
+      setTimeout(() => void catchUp(), this.turns.take()).unref();
+    }
+  }
+
+  /** Unsure means out: the client reconnects and asks for its rooms again. */
+  private recheckOrClose(socket: SignedInSocket, changed: Room): Promise<void> {
+    return this.recheckSocket(socket, changed).catch((error: unknown) => {
+      this.logger.warn(error);
+      socket.disconnect(true);
+    });
   }
 
   private async recheckSocket(socket: SignedInSocket, changed: Room): Promise<void> {

@@ -2,6 +2,8 @@ import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Redis, type RedisOptions } from 'ioredis';
 import { Settings } from '../settings/settings';
 
+const silenceMs = 2000;
+
 /** Opens Redis connections when `REDIS_URL` is set. Nothing in Redis is the only copy. */
 @Injectable()
 export class RedisService implements OnApplicationShutdown {
@@ -10,11 +12,19 @@ export class RedisService implements OnApplicationShutdown {
 
   constructor(private readonly settings: Settings) {}
 
-  /** By default commands wait out an outage, as the socket adapter and BullMQ need. */
+  /**
+   * By default commands wait out an outage, as a subscription and BullMQ's worker need. Without the
+   * offline queue they fail at once, also when Redis has only stopped answering.
+   */
   connect(options: RedisOptions = {}): Redis | undefined {
     const url = this.settings.env.REDIS_URL;
     if (!url) return undefined;
-    const connection = new Redis(url, { maxRetriesPerRequest: null, ...options });
+    const connection = new Redis(url, {
+      maxRetriesPerRequest: null,
+      socketTimeout: options.enableOfflineQueue === false ? silenceMs : undefined,
+      keepAlive: 10_000,
+      ...options,
+    });
     connection.on('error', (error) => this.logger.warn(error.message));
     this.connections.push(connection);
     return connection;

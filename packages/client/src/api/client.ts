@@ -6,6 +6,7 @@ import {
   type Me,
   Refusal,
   type ResultOf,
+  catchUpCommand,
   evictedEvent,
   inboxApi,
   meApi,
@@ -52,6 +53,9 @@ export class FleetClient {
     },
   });
   private readonly http: Http;
+  /** Paths that are being fetched again, and whether they went stale once more meanwhile. */
+  private readonly refreshing = new Map<string, boolean>();
+  private catchingUp?: ReturnType<typeof setTimeout>;
 
   constructor({ serverUrl, store, language, socket }: ClientOptions) {
     this.http = new Http(serverUrl);
@@ -62,8 +66,11 @@ export class FleetClient {
     this.session.state.subscribe(({ user }, before) => {
       if (user?.id !== before.user?.id) this.onUserChanged(user, before.user);
     });
-    this.live.status.subscribe((status) => status === 'online' && this.refetch());
-    this.live.on(staleEvent, ({ paths }) => this.refetch(paths));
+    this.live.status.subscribe((status) => {
+      clearTimeout(this.catchingUp);
+      if (status === 'online') void this.catchUp();
+    });
+    this.live.on(staleEvent, ({ paths }) => paths.forEach((path) => void this.refresh(path)));
     this.live.on(evictedEvent, () => this.refetch());
     this.live.on(noticeEvent, () => this.refetch([inboxApi.list.path]));
   }
@@ -90,12 +97,34 @@ export class FleetClient {
 
   /** Fetches again what is on screen from routes that start with these paths, or from all. */
   refetch(paths = ['/']): void {
+    void this.invalidate(paths);
+  }
+
+  /** The server spaces out phones that connect together, or their fetches would swamp it. */
+  private async catchUp(): Promise<void> {
+    const turn = await this.live.send(catchUpCommand, undefined).catch(() => null);
+    if (this.live.status.getState() !== 'online') return;
+    if (turn?.waitMs) this.catchingUp = setTimeout(() => this.refetch(), turn.waitMs);
+    else this.refetch();
+  }
+
+  /** One fetch at a time: a large fleet's board goes stale faster than it arrives. */
+  private async refresh(path: string): Promise<void> {
+    if (this.refreshing.has(path)) return void this.refreshing.set(path, true);
+    do {
+      this.refreshing.set(path, false);
+      await this.invalidate([path]);
+    } while (this.refreshing.get(path));
+    this.refreshing.delete(path);
+  }
+
+  private invalidate(paths: string[]): Promise<void> {
     const isStale = (path: unknown): boolean =>
       paths.some((start) => String(path).startsWith(start));
-    void this.queries.invalidateQueries({ predicate: ({ queryKey }) => isStale(queryKey[0]) });
     // Offline, the saved profile stands until the next connection.
     if (isStale(meApi.get.path) && this.session.state.getState().user)
       this.call(meApi.get).catch(() => null);
+    return this.queries.invalidateQueries({ predicate: ({ queryKey }) => isStale(queryKey[0]) });
   }
 
   private send(
@@ -111,6 +140,7 @@ export class FleetClient {
 
   private onUserChanged(user: Me | null, before: Me | null): void {
     this.live.close();
+    clearTimeout(this.catchingUp);
     if (before) this.queries.clear();
     if (user) this.live.open();
   }

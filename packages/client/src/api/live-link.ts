@@ -6,6 +6,8 @@ import {
   type ResultOf,
   type Room,
   type ServerEvent,
+  catchUpCommand,
+  reconnectWaitMs,
   roomCommands,
 } from '@fleet/contracts';
 import { type Socket, io } from 'socket.io-client';
@@ -17,7 +19,12 @@ import type { Session } from './session';
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 const ackTimeoutMs = 10_000;
-const retryMs = { first: 500, max: 5000 };
+
+/** A connection that ends sooner counts as a failed try, so an overloaded server gets more air. */
+const steadyMs = 30_000;
+
+const isHousekeeping = (endpoint: Endpoint): boolean =>
+  [catchUpCommand, ...Object.values(roomCommands)].some((command) => command === endpoint);
 
 export function openSocket(serverUrl: string): Socket {
   return io(serverUrl || undefined, {
@@ -36,6 +43,8 @@ export class LiveLink {
   private readonly holders = new Map<Room, number>();
   private isWanted = false;
   private failures = 0;
+  private connectedMs = 0;
+  private wroteMs = 0;
   private token = '';
   private retry?: ReturnType<typeof setTimeout>;
 
@@ -44,12 +53,15 @@ export class LiveLink {
     private readonly session: Session,
   ) {
     socket.on('connect', () => {
-      this.failures = 0;
+      this.connectedMs = Date.now();
       for (const room of this.holders.keys()) this.ask('join', room);
       this.status.setState('online');
     });
     socket.on('connect_error', ({ message }) => this.onLost(message === 'signedOut'));
-    socket.on('disconnect', (reason) => this.onLost(reason === 'io server disconnect'));
+    socket.on('disconnect', (reason) => {
+      if (Date.now() - this.connectedMs >= steadyMs) this.failures = 0;
+      this.onLost(reason === 'io server disconnect');
+    });
   }
 
   open(): void {
@@ -108,10 +120,11 @@ export class LiveLink {
     endpoint: E,
     body: BodyOf<E>,
   ): Promise<ResultOf<E>> {
+    if (!isHousekeeping(endpoint)) this.wroteMs = Date.now();
     if (!this.socket.connected) throw unreachable();
     const ack: Ack<ResultOf<E>> = await this.socket
       .timeout(ackTimeoutMs)
-      .emitWithAck(endpoint.socketEvent, body)
+      .emitWithAck(endpoint.socketEvent, body ?? {})
       .catch(() => {
         this.drop();
         throw unreachable();
@@ -120,18 +133,21 @@ export class LiveLink {
     return ack.data;
   }
 
-  /** A refused room shows on the screen's own fetch, and a lost request is repeated on connect. */
+  /** A refused room shows on the screen's own fetch. After any other failure, it starts afresh. */
   private ask(command: keyof typeof roomCommands, room: Room): void {
-    this.send(roomCommands[command], { room }).catch(() => null);
+    this.send(roomCommands[command], { room }).catch((refusal: Refusal) => {
+      if (refusal.isTemporary && refusal.code !== 'unreachable') this.drop();
+    });
   }
 
   private onLost(wasRefused: boolean): void {
     if (!this.isWanted) return;
     if (wasRefused) this.session.discardToken(this.token);
     // A token running out is routine, so it is not shown as being offline.
-    this.status.setState(wasRefused && this.failures === 0 ? 'connecting' : 'offline');
-    const waitMs = Math.min(retryMs.max, retryMs.first * 2 ** this.failures++);
+    const isRoutine = wasRefused && this.status.getState() !== 'offline';
+    this.status.setState(isRoutine ? 'connecting' : 'offline');
+    const isUrgent = wasRefused || Date.now() - this.wroteMs < steadyMs;
     clearTimeout(this.retry);
-    this.retry = setTimeout(() => this.reconnect(), waitMs * (0.5 + Math.random() / 2));
+    this.retry = setTimeout(() => this.reconnect(), reconnectWaitMs(this.failures++, isUrgent));
   }
 }

@@ -40,9 +40,13 @@ export class Session {
   restore(): Promise<void> {
     this.restoring ??= this.store.load().then(
       (saved) => {
-        if (this.state.getState().status === 'restoring') this.show(saved);
+        if (!this.saved) this.show(saved);
       },
-      () => this.show(null),
+      () => {
+        // A locked keychain is not a sign-out: the next call looks again.
+        this.restoring = undefined;
+        if (!this.saved) this.show(null);
+      },
     );
     return this.restoring;
   }

@@ -50,3 +50,22 @@ export const roomCommands = {
     summary: 'Stop receiving the events of a room',
   }).returns(),
 };
+
+/** Served over the socket only. */
+export const catchUpCommand = endpoint({
+  method: 'POST',
+  access: 'signedIn',
+  path: '/catch-up',
+  socketEvent: 'catchUp',
+  summary: 'Ask how long to wait before fetching what was missed while disconnected',
+}).returns<{ waitMs: number }>();
+
+/**
+ * The wait before another try to connect. When a server dies all its phones come back at once, so
+ * those that only watch spread over the longest wait, and let the drivers in first.
+ */
+export function reconnectWaitMs(failures: number, isUrgent: boolean): number {
+  const [firstMs, longestMs] = [500, 5000];
+  const backoffMs = Math.min(longestMs, firstMs * 2 ** failures);
+  return backoffMs / 2 + Math.random() * ((isUrgent ? backoffMs : longestMs) - backoffMs / 2);
+}
