@@ -16,9 +16,7 @@ export class HealthController {
   /** Redis is left out: the server still answers without it. */
   @Handles(healthApi.ready)
   async ready(): Promise<{ status: 'ok' }> {
-    await this.prisma.db.$queryRaw`SELECT 1`.catch(() =>
-      Promise.reject(new ApiError('unreachable')),
-    );
+    if (!(await this.prisma.isReachable())) throw new ApiError('unreachable');
     return { status: 'ok' };
   }
 }

@@ -16,9 +16,31 @@ export abstract class Connection {
   abstract close(): Promise<void>;
 }
 
+/** Prisma's defaults, 2 s and 5 s, fail under a rush of bookings. */
+export const transactionLimitsMs = { maxWait: 60_000, timeout: 120_000 };
+
+const sessionSettings = [
+  // Prisma's adapters send times without a zone.
+  'TimeZone=UTC',
+  // A machine that dies closes nothing, and by default its locks would stand for two hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+  `idle_in_transaction_session_timeout=${transactionLimitsMs.timeout}`,
+];
+
 async function openPostgres(url: string, poolSize: number): Promise<Connection> {
-  // Prisma's adapters send times without a zone, so the session has to be in UTC.
-  const pool = new Pool({ connectionString: url, max: poolSize, options: '-c TimeZone=UTC' });
+  const pool = new Pool({
+    connectionString: url,
+    max: poolSize,
+    options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
+    // Prisma sends a query's includes side by side, also on a transaction's one connection.
+    pipeline: true,
+    // By default pg waits for ever for a connection, and never notices that its machine has gone.
+    connectionTimeoutMillis: transactionLimitsMs.maxWait,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   const report = (error: Error): void => Logger.warn(error.message, 'PostgreSQL');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
   const client = await pool.connect();

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { type Prisma, PrismaClient } from '../generated/prisma/client';
-import { Connection } from './connection';
+import { Connection, transactionLimitsMs } from './connection';
 
 type Effect = () => Promise<unknown> | void;
 
@@ -26,9 +26,10 @@ export class PrismaService implements OnApplicationShutdown {
   private readonly logger = new Logger(PrismaService.name);
 
   constructor(private readonly connection: Connection) {
-    // Prisma's defaults, 2 s and 5 s, fail under a rush of bookings.
-    const transactionOptions = { maxWait: 60_000, timeout: 120_000 };
-    this.root = new PrismaClient({ adapter: connection.adapter, transactionOptions });
+    this.root = new PrismaClient({
+      adapter: connection.adapter,
+      transactionOptions: transactionLimitsMs,
+    });
   }
 
   /** The caller's transaction if there is one, so services compose without passing it around. */
@@ -67,6 +68,13 @@ export class PrismaService implements OnApplicationShutdown {
   async lock(key: string): Promise<void> {
     if (!this.findOpen()) throw new Error('A lock needs a transaction.');
     await this.db.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
+  }
+
+  isReachable(): Promise<boolean> {
+    return this.root.$queryRaw`SELECT 1`.then(
+      () => true,
+      () => false,
+    );
   }
 
   /** Holds an effect back until the change is stored; outside a transaction it runs now. */

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { PointDto } from '@fleet/contracts';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { PrismaService } from '../prisma/prisma.service';
 import type { Fix } from './clean-track';
 import { PointWriter, type Report } from './point-writer';
 
@@ -33,7 +34,10 @@ export class PointIntake implements OnModuleDestroy {
   private readonly waiting: Waiting[] = [];
   private draining?: Promise<void>;
 
-  constructor(private readonly writer: PointWriter) {}
+  constructor(
+    private readonly writer: PointWriter,
+    private readonly prisma: PrismaService,
+  ) {}
 
   take(driverId: string, tripId: string, points: PointDto[]): Promise<void> {
     // The phone keeps what is not acknowledged, and sends it again.
@@ -67,7 +71,12 @@ export class PointIntake implements OnModuleDestroy {
         code ? batch[index].reject(new ApiError(code)) : batch[index].resolve(),
       );
     } catch (error) {
-      for (const { reject } of batch) reject(error);
+      if (batch.length === 1 || !(await this.prisma.isReachable()))
+        return batch.forEach(({ reject }) => reject(error));
+      // One report that cannot be stored must not fail the other drivers'.
+      const half = Math.ceil(batch.length / 2);
+      await this.write(batch.slice(0, half));
+      await this.write(batch.slice(half));
     }
   }
 }

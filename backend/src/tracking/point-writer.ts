@@ -8,6 +8,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
 import { watchersOf } from '../trips/trip-access';
 import { tripStarted } from '../trips/trip-events';
+import { TripStore } from '../trips/trip-store';
 import { type Fix, inTimeOrder } from './clean-track';
 import { TrackService } from './track.service';
 import { type AlertedTrip, type Announced, TripAlerts } from './trip-alerts';
@@ -49,6 +50,7 @@ export class PointWriter implements OnModuleInit {
     private readonly clock: Clock,
     private readonly events: Events,
     private readonly realtime: Realtime,
+    private readonly store: TripStore,
     private readonly courses: TripCourses,
     private readonly alerts: TripAlerts,
     private readonly tracks: TrackService,
@@ -96,10 +98,9 @@ export class PointWriter implements OnModuleInit {
   }
 
   private async lockTrips(ids: string[]): Promise<Map<string, TripRow>> {
-    const { db } = this.prisma;
     // The read is a statement of its own, so that it sees what the lock's last holder wrote.
-    await db.$executeRaw`SELECT FROM "Trip" WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
-    const rows = await db.$queryRaw<TripRow[]>`
+    await this.store.hold(ids);
+    const rows = await this.prisma.db.$queryRaw<TripRow[]>`
       SELECT id, name, trip.state::text, "partnerId", "companyId", "riderId", "routeId", "driverId",
         "formerDriverIds"::text[], "plannedStartAt", "handedOverAt", "delayS",
         CASE WHEN "endCause" = 'driver' THEN "endedAt" END AS "endedAt", progress.state AS memory, "stretchS", "dwellS"

@@ -27,10 +27,15 @@ export class TripStore {
     private readonly news: TripNews,
   ) {}
 
-  /** Reads trips and holds them until the transaction ends, always in one order. */
-  async lock(ids: string[]): Promise<Trip[]> {
+  /** Holds trips until the transaction ends, always in one order. */
+  async hold(ids: string[]): Promise<void> {
     await this.prisma.db
       .$executeRaw`SELECT FROM "Trip" WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+  }
+
+  /** Holds trips, and then reads them. */
+  async lock(ids: string[]): Promise<Trip[]> {
+    await this.hold(ids);
     return this.prisma.db.trip.findMany({
       where: { id: { in: ids } },
       orderBy: { plannedStartAt: 'asc' },
