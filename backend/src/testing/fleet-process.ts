@@ -37,7 +37,7 @@ export async function startFleet(
       ...env,
     },
   });
-  await server.start();
   const close = (): Promise<void> => server.stop().then(() => rmSync(dataDir, { recursive: true }));
+  await server.start().catch((error: unknown) => close().then(() => Promise.reject(error)));
   return { url, dataDir, process: server, close };
 }
