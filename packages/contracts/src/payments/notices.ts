@@ -1,3 +1,0 @@
-import { defineNotices } from '../common';
-
-export const paymentsNotices = defineNotices({});

@@ -1,3 +1,0 @@
-import { defineErrors } from '../common';
-
-export const seatsErrors = defineErrors({});
