@@ -33,6 +33,8 @@ async function readTables(query) {
 
 /** A migration may add tables, columns and rows. One that rewrites a value has to say so here. */
 async function expectNothingLost(app: TestApp, before) {
+  // This column never held anything but its default.
+  for (const member of before.LineMember) delete member.everyWeeks;
   const after = await readTables((sql) => app.db.$queryRawUnsafe(sql));
   for (const [table, rows] of Object.entries<object[]>(before)) {
     expect([table, rows.length]).not.toEqual([table, 0]);

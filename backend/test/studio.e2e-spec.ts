@@ -8,57 +8,16 @@ import {
   seatDifferences,
   sitesApi,
 } from '@fleet/contracts';
-import { TestApp, waitFor } from './support';
+import { TestApp } from './support';
 import { addOrganisations } from './support/commute';
+import { addRoster } from './support/studio';
 
-const header = 'staff no,name,phone,home address,shift,lat,lng';
-const startsOn = '2027-01-10';
 let app: TestApp;
-let nextPhone = 10_000_000;
 
 beforeAll(async () => {
   app = await TestApp.start({ now: '2027-01-07T10:00:00Z' });
 });
 afterAll(() => app.close());
-
-/** Ten people in two neighbourhoods, imported through the API. */
-async function addRoster(shiftOf: (row: number) => string = () => '8-4') {
-  const parties = await addOrganisations(app);
-  const { admin } = parties;
-  const place = { lat: 30.0735, lng: 31.0175, label: 'Smart Village' };
-  const params = {
-    siteId: (await admin.call(sitesApi.create, { body: { name: 'Office', place } })).id,
-  };
-  const phones = Array.from({ length: 10 }, () => `010${nextPhone++}`);
-  const rows = phones.map(
-    (phone, n) =>
-      `${n},Person${n} Adel,${phone},House ${n},${shiftOf(n)},${(n < 6 ? 30.038 : 29.99) + n / 5000},${n < 6 ? 31.205 : 31.15}`,
-  );
-  const preview = (lines: string[]) =>
-    admin.call(rosterApi.upload, { params, file: Buffer.from([header, ...lines].join('\n')) });
-  const save = async (lines: string[], body = {}) =>
-    admin.call(rosterApi.commit, { params: { id: (await preview(lines)).id }, body });
-  const people = async () => (await admin.call(rosterApi.list, { params })).items;
-  async function finished(id: string) {
-    await waitFor(
-      async () =>
-        ['ready', 'failed'].includes(
-          (await admin.call(plansApi.progress, { params: { id } })).state,
-        ),
-      50,
-    );
-    return admin.call(plansApi.get, { params: { id } });
-  }
-  const plan = async (body = {}) =>
-    finished((await admin.call(plansApi.create, { params, body: { searchS: 1, ...body } })).id);
-  const approve = ({ id, revision }, body = {}) =>
-    admin.call(plansApi.approve, {
-      params: { id },
-      body: { revision, startsOn, partnerId: parties.partner.id, ...body },
-    });
-  await save(rows);
-  return { ...parties, params, phones, rows, preview, save, people, finished, plan, approve };
-}
 
 const refusal = (call: Promise<unknown>) =>
   call.then(
@@ -68,7 +27,7 @@ const refusal = (call: Promise<unknown>) =>
 
 describe('a roster', () => {
   it('is unchanged by a second import, keeps a corrected pin, and loses only those ticked', async () => {
-    const { admin, rows, preview, save, people } = await addRoster();
+    const { admin, rows, preview, save, people } = await addRoster(app);
     const [first] = await people();
     const pin = { lat: 30.04, lng: 31.21 };
     await admin.call(rosterApi.setPin, { params: { id: first.id }, body: pin });
@@ -86,7 +45,7 @@ describe('a roster', () => {
   });
 
   it("is hidden from another company's admin", async () => {
-    const { params, preview, rows, people, plan } = await addRoster();
+    const { params, preview, rows, people, plan } = await addRoster(app);
     const { admin: stranger } = await addOrganisations(app);
     const ids = {
       upload: (await preview(rows)).id,
@@ -103,7 +62,7 @@ describe('a roster', () => {
   });
 
   it("takes a rider's own pin out of plans when their account is deleted", async () => {
-    const { phones, plan } = await addRoster();
+    const { phones, plan } = await addRoster(app);
     const rider = await app.person({ contact: `+2${phones[0]}` });
     const params = { id: (await rider.call(rosterApi.invitations))[0].id };
     await rider.call(rosterApi.acceptInvitation, { params });
@@ -117,7 +76,7 @@ describe('a roster', () => {
   });
 
   it('invites by phone without showing the home, and ends access when the person leaves', async () => {
-    const { admin, company, phones, rows, save, plan, approve } = await addRoster();
+    const { admin, company, phones, rows, save, plan, approve } = await addRoster(app);
     await save([...rows, `99,Twin,${phones[1]},House,8-4,30.04,31.2`]);
     await approve(await plan());
     const [rider, shared] = await Promise.all(
@@ -150,7 +109,10 @@ describe('a roster', () => {
 
 describe('a plan', () => {
   it('becomes lines once, however often it is approved, and runs at its planned times', async () => {
-    const { company, dispatcher, addCrew, plan, approve } = await addRoster(() => '23:00-07:00');
+    const { company, dispatcher, addCrew, plan, approve } = await addRoster(
+      app,
+      () => '23:00-07:00',
+    );
     const proposed = await plan();
     const [approved] = await Promise.all([approve(proposed), approve(proposed)]);
     expect(await app.db.line.count({ where: { companyId: company.id } })).toBe(
@@ -176,7 +138,7 @@ describe('a plan', () => {
   });
 
   it('is not approved with a broken limit or a changed roster, and keeps locked lines', async () => {
-    const { admin, people, plan, approve, finished } = await addRoster();
+    const { admin, people, plan, approve, finished } = await addRoster(app);
     const proposed = await plan();
     const params = { id: proposed.id };
     const edit = ({ revision }, change) =>
@@ -206,7 +168,7 @@ describe('a plan', () => {
   });
 
   it('seats a joiner at an existing stop, and re-plans without moving anyone or changing codes', async () => {
-    const { admin, params, rows, save, plan, approve } = await addRoster();
+    const { admin, params, rows, save, plan, approve } = await addRoster(app);
     const first = await approve(await plan());
     await save([...rows, '50,Joiner,,House,8-4,30.0385,31.205']);
     const [joiner] = (await admin.call(plansApi.joiners, { params })).items;
@@ -225,7 +187,7 @@ describe('a plan', () => {
   });
 
   it('ends the old lines when a fresh plan takes all their riders', async () => {
-    const { admin, params, plan, approve } = await addRoster();
+    const { admin, params, plan, approve } = await addRoster(app);
     await approve(await plan());
     const { lines } = await approve(await plan(), { startsOn: '2027-01-17' });
     expect(await admin.call(plansApi.joiners, { params })).toMatchObject({
@@ -235,7 +197,7 @@ describe('a plan', () => {
   });
 
   it("moves a rotating crew's line to the next shift's hours each week", async () => {
-    const { admin, params, plan, approve } = await addRoster((n) =>
+    const { admin, params, plan, approve } = await addRoster(app, (n) =>
       n < 6 ? '07:00-15:00' : '15:00-23:00',
     );
     const [{ shifts }] = await admin.call(sitesApi.list);
@@ -259,7 +221,7 @@ describe('a plan', () => {
   });
 
   it('is taken up again when the process that searched it has died', async () => {
-    const { plan, finished } = await addRoster();
+    const { plan, finished } = await addRoster(app);
     const { id, revision } = await plan();
     await app.db.plan.update({
       where: { id },
@@ -273,7 +235,7 @@ describe('a plan', () => {
   });
 
   it('exports names as text, and roads with no names', async () => {
-    const { admin, rows, save, plan } = await addRoster();
+    const { admin, rows, save, plan } = await addRoster(app);
     await save([...rows, '50,=1+1,,House,8-4,30.0385,31.205']);
     const params = { id: (await plan()).id };
     const text = async (format) =>

@@ -73,6 +73,8 @@ model Line {
   departures Departure[]
   members    LineMember[]
 
+  formerRoutes FormerRoute[]
+
   @@index([companyId])
   @@index([partnerId])
 }
@@ -100,6 +102,19 @@ model Stop {
 
   @@index([lineId, direction, order])
   @@index([lat, lng])
+}
+
+/// The stops and times that a re-planned line keeps to until its new ones begin.
+model FormerRoute {
+  lineId   String   @db.Uuid
+  lastDate DateTime @db.Date
+  /// Stop[], both ways.
+  stops    Json
+  times    Json
+
+  line Line @relation(fields: [lineId], references: [id], onDelete: Cascade)
+
+  @@id([lineId, lastDate])
 }
 
 model Departure {
@@ -168,8 +183,6 @@ model LineMember {
   validFrom  DateTime    @db.Date
   /// The last day that they ride.
   validTo    DateTime?   @db.Date
-  /// A rotating crew rides one week in this many, counted from `validFrom`'s week.
-  everyWeeks Int         @default(1)
   joinedAt   DateTime    @db.Timestamptz(3)
   seq        Int         @default(autoincrement())
 

@@ -120,11 +120,11 @@ model PlanUndo {
   @@id([planId, revision])
 }
 
-/// The real line that a proposed one became. Its key makes a second approval impossible.
+/// The real line that a proposed one became or continued. Its key makes a second approval impossible.
 model PlanApproval {
   planId      String    @db.Uuid
   number      Int
-  lineId      String    @unique @db.Uuid
+  lineId      String    @db.Uuid
   startsOn    DateTime  @db.Date
   vehicleType String
   /// For a rotating crew: its departure times for each week of the cycle.
@@ -135,4 +135,5 @@ model PlanApproval {
   plan Plan @relation(fields: [planId], references: [id])
 
   @@id([planId, number])
+  @@index([lineId])
 }

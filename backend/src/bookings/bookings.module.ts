@@ -4,6 +4,7 @@ import { SeatsModule } from '../seats/seats.module';
 import { BookingsController } from './bookings.controller';
 import { SeatReportsController } from './seat-reports.controller';
 import { BookingReader } from './booking-reader.service';
+import { BookingsFollowLines } from './bookings-follow-lines';
 import { BookingsService } from './bookings.service';
 import { NearbyStops } from './nearby-stops.service';
 import { OfferDetails } from './offer-details.service';
@@ -23,6 +24,7 @@ import { UnmetDemand } from './unmet-demand.service';
   controllers: [BookingsController, SeatReportsController],
   providers: [
     BookingReader,
+    BookingsFollowLines,
     BookingsService,
     NearbyStops,
     OfferDetails,

@@ -14,7 +14,9 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ApiError, orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
-import type { RecurringBooking } from '../generated/prisma/client';
+import type { RecurringBooking, Stop } from '../generated/prisma/client';
+import { routeOn } from '../lines/dated-routes';
+import { namesOf, withWays } from '../lines/line-rows';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { SeatLedger, seatsErased } from '../seats/seat-ledger';
@@ -152,20 +154,29 @@ export class RecurringBookings implements OnModuleInit {
   private async describe(recurring: RecurringBooking): Promise<RecurringView> {
     const { db } = this.prisma;
     const { id, childId, direction, days } = recurring;
-    const departure = await db.departure.findUniqueOrThrow({
-      where: { id: recurring.departureId },
-      include: { line: true },
-    });
-    const from = await db.stop.findUniqueOrThrow({ where: { id: recurring.fromStopId } });
-    const to = await db.stop.findUniqueOrThrow({ where: { id: recurring.toStopId } });
+    const today = this.clock.today();
+    const line = routeOn(
+      await db.line.findUniqueOrThrow({ where: { id: recurring.lineId }, include: withWays }),
+      fromDbDate(recurring.fromDate) > today ? fromDbDate(recurring.fromDate) : today,
+    );
+    const served = async (stopId: string): Promise<Stop> => {
+      const onRoute = line.stops.find((stop) => stop.id === stopId);
+      if (onRoute) return onRoute;
+      const stop = await db.stop.findUniqueOrThrow({ where: { id: stopId } });
+      return stop.replacedById ? served(stop.replacedById) : stop;
+    };
+    const [from, to] = [await served(recurring.fromStopId), await served(recurring.toStopId)];
+    const departure =
+      line.departures.find((each) => each.id === recurring.departureId) ??
+      (await db.departure.findUniqueOrThrow({ where: { id: recurring.departureId } }));
     return {
       id,
       childId,
       direction,
       days,
-      lineName: departure.line.name,
-      from: { ar: from.nameAr, en: from.nameEn },
-      to: { ar: to.nameAr, en: to.nameEn },
+      lineName: line.name,
+      from: namesOf(from),
+      to: namesOf(to),
       boardTime: timeAtStop(departure, from),
       dates: await this.listDates(recurring),
     };

@@ -58,7 +58,7 @@ export class RecurringRenewal implements OnModuleInit {
     const today = this.clock.today();
     return this.prisma.db.$queryRaw`
       SELECT r.id AS "recurringId", r."userId", r."childId", t.id AS "tripId", t.name AS "lineName",
-        t."serviceDate"::text AS date, current_stop(r."fromStopId") AS "fromStopId", current_stop(r."toStopId") AS "toStopId"
+        t."serviceDate"::text AS date, stop_on_trip(t.id, r."fromStopId") AS "fromStopId", stop_on_trip(t.id, r."toStopId") AS "toStopId"
       FROM "RecurringBooking" r JOIN "Trip" t ON t."departureId" = r."departureId"
       WHERE r."endedAt" IS NULL AND r.id = coalesce(${onlyId}::uuid, r.id) AND t.state IN ('scheduled', 'started')
         AND t."serviceDate" BETWEEN greatest(r."fromDate", ${today}::date) AND ${addServiceDays(today, horizonDays)}::date

@@ -1,7 +1,6 @@
 import {
   type DepartureDto,
   type ServiceDate,
-  addServiceDays,
   clockToMinute,
   maxDepartures,
   minutesPerDay,
@@ -15,13 +14,10 @@ import { PrismaService } from '../prisma/prisma.service';
 import type { DepartureDraft } from './line-draft';
 import { linesChanged } from './line-events';
 import { toDepartureRow } from './line-rows';
+import { type Period, cutOut } from './periods';
 
-export interface TimeChange {
-  fromDate: ServiceDate;
-  toDate?: ServiceDate | null;
+export interface TimeChange extends Period {
   departTime: string;
-  /** By default, whichever puts the new time nearest to the usual one. */
-  dayOffset?: number;
 }
 
 export function requireOrdered(from?: ServiceDate | null, to?: ServiceDate | null): void {
@@ -63,54 +59,46 @@ export class DeparturesService {
   /** Re-times the same trips, so their seats stay. It overrides earlier changes on its dates. */
   changeTime(
     departureId: string,
-    { fromDate, toDate, departTime, dayOffset }: TimeChange,
+    { fromDate, toDate, departTime }: TimeChange,
     lineId?: string,
   ): Promise<void> {
     requireOrdered(fromDate, toDate);
     return this.prisma.transaction(async () => {
-      const { db } = this.prisma;
       const departure = orNotFound(
-        await db.departure.findFirst({
-          where: { id: departureId, lineId },
-          include: { changes: true },
-        }),
+        await this.prisma.db.departure.findFirst({ where: { id: departureId, lineId } }),
       );
-      const kept = departure.changes.flatMap((old) => {
-        const time = { departureId, departTime: old.departTime, dayOffset: old.dayOffset };
-        const [from, to] = [fromDbDate(old.fromDate), old.toDate && fromDbDate(old.toDate)];
-        const before = {
-          ...time,
-          from,
-          to: to && to < fromDate ? to : addServiceDays(fromDate, -1),
-        };
-        const after = toDate && {
-          ...time,
-          from: from > toDate ? from : addServiceDays(toDate, 1),
-          to,
-        };
-        return [before, ...(after ? [after] : [])].filter(
-          (part) => !part.to || part.from <= part.to,
-        );
-      });
       const daysApart = Math.round(
         (clockToMinute(departure.departTime) - clockToMinute(departTime)) / minutesPerDay,
       );
-      const added = {
-        departureId,
-        departTime,
-        dayOffset: dayOffset ?? departure.dayOffset + daysApart,
-        from: fromDate,
-        to: toDate,
-      };
-      await db.departureChange.deleteMany({ where: { departureId } });
-      await db.departureChange.createMany({
-        data: [...kept, added].map(({ from, to, ...time }) => ({
-          ...time,
-          fromDate: toDbDate(from),
-          toDate: to ? toDbDate(to) : null,
-        })),
-      });
+      const change = { fromDate, toDate, departTime, dayOffset: departure.dayOffset + daysApart };
+      await this.writeTimes(departureId, change, [change]);
       await this.events.emit(linesChanged, { lineIds: [departure.lineId] });
+    });
+  }
+
+  /** Puts these times in place of whichever were set for a period. The caller emits `linesChanged`. */
+  async writeTimes(
+    departureId: string,
+    period: Period,
+    times: (TimeChange & { dayOffset: number })[],
+  ): Promise<void> {
+    const { departureChange } = this.prisma.db;
+    const before = (await departureChange.findMany({ where: { departureId } })).map((old) => ({
+      ...old,
+      fromDate: fromDbDate(old.fromDate),
+      toDate: old.toDate && fromDbDate(old.toDate),
+    }));
+    await departureChange.deleteMany({ where: { departureId } });
+    await departureChange.createMany({
+      data: [...cutOut(before, period), ...times].map(
+        ({ fromDate, toDate, departTime, dayOffset }) => ({
+          departureId,
+          departTime,
+          dayOffset,
+          fromDate: toDbDate(fromDate),
+          toDate: toDate ? toDbDate(toDate) : null,
+        }),
+      ),
     });
   }
 }

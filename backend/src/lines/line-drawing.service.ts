@@ -5,29 +5,24 @@ import {
   type LatLng,
   type Names,
   type StopDto,
-  directions,
-  straightM,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '../audit/audit.service';
 import type { Actor } from '../common/actor';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { idsOf, minBy } from '../common/collections';
 import { Events } from '../common/events';
-import type { Stop } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
+import { findRouteStart } from './dated-routes';
 import { toDepartureDraft } from './departures.service';
 import type { StopDraft } from './line-draft';
 import { linesChanged, stopsMoved } from './line-events';
 import { LineRouter } from './line-router';
-import { type LineWithWays, namesOf, stopsOf, toStopRow, withWays } from './line-rows';
+import { namesOf, stopsOf, withWays } from './line-rows';
+import { LineStops, matchStops } from './line-stops.service';
 import { LinesService } from './lines.service';
 
 type Point = LatLng & { name: Names; id?: string };
-
-/** Riders are told when their stop moves further than this. */
-const noticeableM = 30;
 
 /** A kerb going home within this distance of a drawn stop is taken to be the same stop. */
 const sameStopM = 150;
@@ -44,6 +39,7 @@ export class LineDrawing {
     private readonly audit: AuditService,
     private readonly router: LineRouter,
     private readonly lines: LinesService,
+    private readonly stops: LineStops,
   ) {}
 
   /** The line belongs to the caller's company, or else to their partner. */
@@ -83,6 +79,7 @@ export class LineDrawing {
     });
   }
 
+  /** Redraws the newest route. Where a re-plan has set one for a later date, that is the one. */
   async redraw(lineId: string, stops: StopDto[]): Promise<void> {
     const line = await this.prisma.db.line.findUniqueOrThrow({
       where: { id: lineId },
@@ -97,11 +94,13 @@ export class LineDrawing {
       return { id: old?.id, lat, lng, name: keepsName ? namesOf(old) : { ar: label, en: label } };
     });
     const drafts = this.routeBothWays(line.city, points, line.departures);
-    const ids = { toSite: points.map(({ id }) => id), toHome: matchHomeStops(line, drafts.toHome) };
-    const stopIds: string[] = [];
-    for (const direction of directions)
-      stopIds.push(...(await this.store(line, direction, drafts[direction], ids[direction])));
-    await this.events.emit(stopsMoved, { lineId, stopIds });
+    const { movedIds } = await this.stops.store(line, {
+      toSite: drafts.toSite.map((draft, index) => ({ ...draft, id: points[index].id })),
+      toHome: matchStops(stopsOf(line, 'toHome'), drafts.toHome, sameStopM),
+    });
+    const today = this.clock.today();
+    const fromDate = findRouteStart(line, today) ?? today;
+    await this.events.emit(stopsMoved, { lineId, stopIds: movedIds, fromDate });
     await this.events.emit(linesChanged, { lineIds: [lineId] });
   }
 
@@ -119,42 +118,4 @@ export class LineDrawing {
       );
     return { toSite: route('toSite', points), toHome: route('toHome', points.toReversed()) };
   }
-
-  /** Returns the stops that moved or went. */
-  private async store(
-    line: LineWithWays,
-    direction: Direction,
-    drafts: StopDraft[],
-    ids: (string | undefined)[],
-  ): Promise<string[]> {
-    const { stop } = this.prisma.db;
-    const now: Stop[] = [];
-    for (const [order, draft] of drafts.entries()) {
-      const [id, data] = [ids[order], { lineId: line.id, ...toStopRow(draft, direction, order) }];
-      now.push(await (id ? stop.update({ where: { id }, data }) : stop.create({ data })));
-    }
-    const before = stopsOf(line, direction);
-    for (const gone of before.filter(({ id }) => !ids.includes(id))) {
-      const replacedById = minBy(now, (other) => straightM(gone, other))?.id;
-      await stop.update({
-        where: { id: gone.id },
-        data: { removedAt: this.clock.now(), replacedById },
-      });
-    }
-    return idsOf(
-      before.filter(
-        (old) => !now.some((kept) => kept.id === old.id && straightM(old, kept) <= noticeableM),
-      ),
-    );
-  }
-}
-
-function matchHomeStops(line: LineWithWays, drafts: StopDraft[]): (string | undefined)[] {
-  const free = new Set(stopsOf(line, 'toHome'));
-  return drafts.map((draft) => {
-    const nearest = minBy([...free], (stop) => straightM(stop, draft));
-    return nearest && straightM(nearest, draft) <= sameStopM && free.delete(nearest)
-      ? nearest.id
-      : undefined;
-  });
 }

@@ -9,14 +9,15 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor';
 import { orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { idsOf } from '../common/collections';
+import { groupBy, idsOf } from '../common/collections';
 import type { Departure, Line, Prisma } from '../generated/prisma/client';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
+import { findRouteStart } from './dated-routes';
 import { linesSeenBy, ownsLine, runsLine } from './line-access';
 import { LineParties } from './line-parties';
 import { bookingRulesOf, toLineView, withWays } from './line-rows';
-import { stillValid } from './places-taken';
+import { livePlaces, mostRiding } from './places-taken';
 
 /** Lines as their companies and partners see them. */
 @Injectable()
@@ -58,6 +59,7 @@ export class LineListings {
       ...toLineView(line, listing.companyName),
       requiresApproval: line.requiresApproval,
       booking: bookingRulesOf(line),
+      routeFrom: findRouteStart(line, this.clock.today()),
     };
   }
 
@@ -66,11 +68,12 @@ export class LineListings {
     lines: (Line & { departures: Departure[] })[],
   ): Promise<LineListing[]> {
     const names = await this.parties.name(lines);
-    const counts = await this.prisma.db.lineMember.groupBy({
-      by: ['lineId', 'state'],
-      where: { lineId: { in: idsOf(lines) }, ...stillValid(toDbDate(this.clock.today())) },
-      _count: true,
+    const today = toDbDate(this.clock.today());
+    const places = await this.prisma.db.lineMember.findMany({
+      where: { lineId: { in: idsOf(lines) }, ...livePlaces(today) },
+      select: { lineId: true, state: true, validFrom: true, validTo: true },
     });
+    const placesByLine = groupBy(places, ({ lineId }) => lineId);
     return lines.map((line) => {
       const {
         id,
@@ -85,8 +88,8 @@ export class LineListings {
         driverId,
         seats,
       } = line;
-      const count = (state: string): number =>
-        counts.find((row) => row.lineId === id && row.state === state)?._count ?? 0;
+      const held = placesByLine.get(id) ?? [];
+      const active = held.filter(({ state }) => state === 'active');
       const isOwner = ownsLine(actor, line);
       return {
         id,
@@ -106,8 +109,8 @@ export class LineListings {
         partnerName: names.partner(line),
         code: isOwner ? line.code : null,
         isPartner: runsLine(actor, line),
-        members: count('active'),
-        applicants: count('pending') + count('waitlisted'),
+        members: mostRiding(active, today),
+        applicants: held.length - active.length,
         departTime:
           line.departures.find(({ direction }) => direction === 'toSite')?.departTime ?? null,
       };

@@ -1,8 +1,9 @@
-import { type CrewView, shownName } from '@fleet/contracts';
+import { type CrewView, type NoticeKind, type TextValues, shownName } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { byId, distinct, idsOf } from '../common/collections';
-import type { Vehicle } from '../generated/prisma/client';
+import type { Line, Vehicle } from '../generated/prisma/client';
+import { InboxService } from '../inbox/inbox.service';
 import { PrismaService } from '../prisma/prisma.service';
 
 /** A line or a trip. */
@@ -22,7 +23,10 @@ export interface PartyNames {
 /** Looks up the company, partner, vehicle and driver behind lines and trips. */
 @Injectable()
 export class LineParties {
-  constructor(private readonly prisma: PrismaService) {}
+  constructor(
+    private readonly prisma: PrismaService,
+    private readonly inbox: InboxService,
+  ) {}
 
   /** Four queries, however many runs there are. */
   async name(runs: Run[]): Promise<PartyNames> {
@@ -66,6 +70,17 @@ export class LineParties {
     if (!vehicle || !driver)
       throw ApiError.atField(vehicle ? 'driverId' : 'vehicleId', 'crewUnknown');
     return vehicle;
+  }
+
+  /** Tells the admins of both the line's company and its partner. */
+  async tellAdmins(line: Line, kind: NoticeKind, values: TextValues = {}): Promise<void> {
+    const admins = distinct([
+      ...(await this.listAdminIds({ companyId: line.companyId })),
+      ...(await this.listAdminIds({ partnerId: line.partnerId })),
+    ]);
+    await this.inbox.notify(
+      admins.map((userId) => ({ userId, kind, values: { ...values, line: line.name } })),
+    );
   }
 
   /** The admins of the company if there is one, else of the partner. */

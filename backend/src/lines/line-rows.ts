@@ -17,10 +17,11 @@ export const withWays = {
     orderBy: [{ dayOffset: 'asc' }, { departTime: 'asc' }],
     include: { changes: { orderBy: { fromDate: 'asc' } } },
   },
+  formerRoutes: { orderBy: { lastDate: 'asc' } },
 } satisfies Prisma.LineInclude;
 
 export type TimedDeparture = Departure & { changes: DepartureChange[] };
-export type LineWithWays = Line & { stops: Stop[]; departures: TimedDeparture[] };
+export type LineWithWays = Prisma.LineGetPayload<{ include: typeof withWays }>;
 
 export const namesOf = ({ nameAr, nameEn }: { nameAr: string; nameEn: string }): Names => ({
   ar: nameAr,

@@ -5,6 +5,8 @@ import { LineCrew } from './line-crew.service';
 import { LineDrawing } from './line-drawing.service';
 import { LineListings } from './line-listings.service';
 import { LineParties } from './line-parties';
+import { LineReplanning } from './line-replanning.service';
+import { LineStops } from './line-stops.service';
 import { LineRouter } from './line-router';
 import { LinesController } from './lines.controller';
 import { LinesService } from './lines.service';
@@ -18,9 +20,11 @@ import { LinesService } from './lines.service';
     LineDrawing,
     LineListings,
     LineParties,
+    LineReplanning,
     LineRouter,
+    LineStops,
     LinesService,
   ],
-  exports: [LinesService, LineAccess, LineParties, LineRouter, DeparturesService],
+  exports: [LinesService, LineAccess, LineParties, LineReplanning, LineRouter, DeparturesService],
 })
 export class LinesModule {}

@@ -3,7 +3,7 @@ import { type ServiceDate, addServiceDays, directions } from '@fleet/contracts';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { newJoinCode } from '../common/codes';
-import { idsOf } from '../common/collections';
+import { distinct, idsOf } from '../common/collections';
 import { Events } from '../common/events';
 import type { Line, Prisma } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
@@ -14,7 +14,7 @@ import { accountDeleted } from '../users/user-events';
 import type { CreatedLine, LineDraft } from './line-draft';
 import { lineEnding, linesChanged } from './line-events';
 import { LineParties } from './line-parties';
-import { bookingRulesOf, toDepartureRow, toStopRow } from './line-rows';
+import { toDepartureRow, toStopRow } from './line-rows';
 
 /** The life of a line. It checks no access: its callers do. */
 @Injectable()
@@ -30,13 +30,7 @@ export class LinesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.define({ name: 'archive-ended-lines', everyS: 3600, run: () => this.archiveEnded() });
-    this.events.on(accountDeleted, async ({ userId }) => {
-      for (const { id, status } of await this.prisma.db.line.findMany({
-        where: { driverId: userId },
-      })) {
-        await this.update(id, { driverId: null, status: status === 'active' ? 'paused' : status });
-      }
-    });
+    this.events.on(accountDeleted, ({ userId }) => this.loseDriver(userId));
   }
 
   create({ stops, departures, booking, ...draft }: LineDraft): Promise<CreatedLine> {
@@ -76,37 +70,6 @@ export class LinesService implements OnModuleInit {
     });
   }
 
-  /**
-   * A re-plan. A new line takes over the code, partner, rate, booking rules and, if the vehicle
-   * still fits, the crew. The old one runs until the day before.
-   */
-  replace(lineId: string, draft: LineDraft, fromDate: ServiceDate): Promise<CreatedLine> {
-    return this.prisma.transaction(async () => {
-      const { db } = this.prisma;
-      await this.prisma.lock(`line:${lineId}`);
-      const old = await db.line.findUniqueOrThrow({ where: { id: lineId } });
-      await db.line.update({ where: { id: lineId }, data: { code: await newJoinCode(db) } });
-      const { code, partnerId, ratePiastres, vehicleId, driverId, requiresApproval } = old;
-      const hasPartner = old.offerState === 'offered' || old.offerState === 'accepted';
-      // The old line ends first, so that its crew is free for the new one's trips.
-      await this.stopDepartures(lineId, fromDate);
-      const created = await this.create({
-        ...draft,
-        code,
-        requiresApproval,
-        booking: bookingRulesOf(old),
-        ...(hasPartner && { partnerId, ratePiastres }),
-        ...(old.status === 'active' && old.seats >= draft.seats && { vehicleId, driverId }),
-        departures: draft.departures.map((departure) => ({
-          ...departure,
-          validFrom: departure.validFrom ?? fromDate,
-        })),
-      });
-      await this.events.emit(lineEnding, { lineId, fromDate, successorId: created.id });
-      return created;
-    });
-  }
-
   endFrom(lineId: string, fromDate: ServiceDate): Promise<void> {
     return this.prisma.transaction(async () => {
       await this.stopDepartures(lineId, fromDate);
@@ -133,6 +96,22 @@ export class LinesService implements OnModuleInit {
     await this.inbox.notify(admins.map((userId) => ({ userId, kind: 'lineOffered', values })));
   }
 
+  /** A departure falls back on its line's driver, and a line with none is paused. */
+  private async loseDriver(driverId: string): Promise<void> {
+    const { db } = this.prisma;
+    const departures = await db.departure.updateManyAndReturn({
+      where: { driverId },
+      data: { driverId: null },
+    });
+    for (const line of await db.line.findMany({ where: { driverId } })) {
+      const isRunning = line.status === 'active';
+      await this.update(line.id, { driverId: null, ...(isRunning && { status: 'paused' }) });
+      if (isRunning) await this.parties.tellAdmins(line, 'lineLostDriver');
+    }
+    const lineIds = distinct(departures.map(({ lineId }) => lineId));
+    await this.events.emit(linesChanged, { lineIds, mustGoThrough: true });
+  }
+
   private async stopDepartures(lineId: string, fromDate: ServiceDate): Promise<void> {
     const validTo = toDbDate(addServiceDays(fromDate, -1));
     const { db } = this.prisma;
@@ -151,6 +130,7 @@ export class LinesService implements OnModuleInit {
   /** A day's grace lets a night shift's last trip home run. */
   private async archiveEnded(): Promise<void> {
     const ended = { validTo: { lt: toDbDate(addServiceDays(this.clock.today(), -1)) } };
+    await this.prisma.db.formerRoute.deleteMany({ where: { lastDate: ended.validTo } });
     const lines = await this.prisma.db.line.findMany({
       where: {
         status: { not: 'archived' },

@@ -11,6 +11,7 @@ import { Clock } from '../common/clock';
 import type { LineMember } from '../generated/prisma/client';
 import { RateLimits } from '../http/rate-limits';
 import { InboxService } from '../inbox/inbox.service';
+import { lastingRoute } from '../lines/dated-routes';
 import { LineParties } from '../lines/line-parties';
 import { type LineWithWays, stopsOf, toLineView, withWays } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
@@ -59,7 +60,10 @@ export class JoiningService {
   async lookUp(userId: string, code: string): Promise<CodeMatch> {
     const line = await this.findLine(userId, code);
     if (line) {
-      const view = toLineView(line, (await this.parties.name([line])).company(line));
+      const view = toLineView(
+        lastingRoute(line, this.clock.today()),
+        (await this.parties.name([line])).company(line),
+      );
       return {
         type: 'line',
         line: view,
@@ -106,7 +110,7 @@ export class JoiningService {
         throw ApiError.atField('code', childId ? 'notSchoolLine' : 'childrenOnly');
       await this.prisma.lock(`places:${userId}`);
       const line = await this.places.lockLine(found.id);
-      const stops = chooseStops(line, stopId);
+      const stops = chooseStops(lastingRoute(line, this.clock.today()), stopId);
       const held = await this.findHeld(applicant, line);
       if (held) return held;
 

@@ -12,8 +12,8 @@ import { byId, distinct } from '../common/collections';
 import type { LineMember } from '../generated/prisma/client';
 import { LineAccess, ownsLine } from '../lines/line-access';
 import { namesOf } from '../lines/line-rows';
+import { livePlaces } from '../lines/places-taken';
 import { PrismaService } from '../prisma/prisma.service';
-import { livePlaces } from './member-rows';
 import { Places } from './places';
 
 /** What a line's owner does with its members. */
@@ -52,9 +52,18 @@ export class MemberAdmin {
         select: { id: true, name: true },
       }),
     );
+    const userIds = distinct(members.map(({ userId, childId }) => (childId ? null : userId)));
+    const colleagues = byId(
+      ownsLine(actor, line) && line.companyId
+        ? await db.user.findMany({ where: { id: { in: userIds }, companyId: line.companyId } })
+        : [],
+    );
     const items = members.map((member): MemberListing => ({
       id: member.id,
-      name: staff.get(member.staffId ?? '')?.name ?? member.name,
+      name:
+        staff.get(member.staffId ?? '')?.name ??
+        colleagues.get(member.userId ?? '')?.name ??
+        member.name,
       state: member.state as MemberState,
       source: member.staffId ? 'roster' : 'code',
       isChild: line.kind === 'school',
@@ -87,7 +96,11 @@ export class MemberAdmin {
     const label = { en: 'Removed a member', ar: 'حذف عضو' };
     return this.access.change(
       { actor, lineId, action: 'member.removed', label, details: { memberId } },
-      async () => this.places.end([await this.get(lineId, memberId)], 'removed', 'placeEnded'),
+      async () => {
+        const parts = await this.places.listParts(await this.get(lineId, memberId));
+        await this.places.end(parts.slice(1), 'removed');
+        await this.places.end(parts.slice(0, 1), 'removed', 'placeEnded');
+      },
     );
   }
 

@@ -2,24 +2,20 @@ import {
   type LatLng,
   type MemberState,
   type Membership,
+  type ServiceDate,
   type TextValues,
   straightM,
   timeAtStop,
 } from '@fleet/contracts';
 import { ApiError } from '../common/api-error';
 import { minBy } from '../common/collections';
-import type { LineMember, MemberSkip, Prisma } from '../generated/prisma/client';
+import type { LineMember, MemberSkip } from '../generated/prisma/client';
+import { routeOn } from '../lines/dated-routes';
 import type { PartyNames } from '../lines/line-parties';
 import { type LineWithWays, namesOf, stopsOf, toLineView } from '../lines/line-rows';
-import { stillValid } from '../lines/places-taken';
 import { fromDbDate } from '../prisma/db-dates';
 
 export type OwnStops = Pick<LineMember, 'stopId' | 'homeStopId'>;
-
-/** Places that are held or asked for. */
-export function livePlaces(today: Date): Prisma.LineMemberWhereInput {
-  return { state: { in: ['pending', 'waitlisted', 'active'] }, ...stillValid(today) };
-}
 
 /** The stops nearest to a point, each way. The site itself is never one. */
 export function stopsNear(line: LineWithWays, point: LatLng): OwnStops {
@@ -39,13 +35,20 @@ export function chooseStops(line: LineWithWays, stopId: string): OwnStops {
   return { ...stopsNear(line, stop), stopId };
 }
 
-/** The values of a notice that names a member's line, stop and time. */
-export function describePlace(line: LineWithWays, stopId: string): TextValues {
+/** The first day from today on which a member rides. */
+export function firstDateOf({ validFrom }: LineMember, today: Date): ServiceDate {
+  return fromDbDate(validFrom > today ? validFrom : today);
+}
+
+/** The values of a notice that names a member's line, stop and time from a date. */
+export function describePlace(newest: LineWithWays, stopId: string, date: ServiceDate): TextValues {
+  const line = routeOn(newest, date);
   const stop = line.stops.find(({ id }) => id === stopId);
   const departure = line.departures.find(
     ({ direction, forMembers }) => direction === 'toSite' && forMembers,
   );
   return {
+    date,
     line: line.name,
     stop: stop ? namesOf(stop) : '',
     time: stop && departure ? timeAtStop(departure, stop) : '—',
@@ -55,6 +58,7 @@ export function describePlace(line: LineWithWays, stopId: string): TextValues {
 export function toMembership(
   member: LineMember & { line: LineWithWays; skips: MemberSkip[] },
   names: PartyNames,
+  today: Date,
 ): Membership {
   const { id, childId, stopId, homeStopId, walkM, line } = member;
   const isActive = member.state === 'active';
@@ -66,7 +70,7 @@ export function toMembership(
     walkM,
     ...(isActive ? names.crew(line) : { driverName: null, plate: null, vehicleCategory: null }),
     state: member.state as MemberState,
-    line: toLineView(line, names.company(line)),
+    line: toLineView(routeOn(line, firstDateOf(member, today)), names.company(line)),
     validFrom: fromDbDate(member.validFrom),
     validTo: member.validTo && fromDbDate(member.validTo),
     skips: member.skips.map((skip) => ({

@@ -5,11 +5,11 @@ import { byId, distinct, idsOf } from '../common/collections';
 import type { Line, LineMember, Prisma } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
 import { type LineWithWays, withWays } from '../lines/line-rows';
-import { countPlaces } from '../lines/places-taken';
+import { countPlaces, livePlaces } from '../lines/places-taken';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { StandingSeats } from '../seats/standing-seats';
-import { describePlace, livePlaces } from './member-rows';
+import { describePlace, firstDateOf } from './member-rows';
 
 /** What every change to members shares: seats follow, the waitlist moves up, and people are told. */
 @Injectable()
@@ -38,8 +38,8 @@ export class Places {
     return this.prisma.db.line.findUniqueOrThrow({ where: { id }, include: withWays });
   }
 
-  async hasRoom(line: Line): Promise<boolean> {
-    return (await countPlaces(this.prisma.db, line.id, this.today)) < line.seats;
+  async hasRoom(line: Line, fromDate = this.today): Promise<boolean> {
+    return (await countPlaces(this.prisma.db, line.id, fromDate)) < line.seats;
   }
 
   /** Changes places, and makes their seats follow. */
@@ -56,6 +56,45 @@ export class Places {
     );
   }
 
+  /** Changes a place from a date. One that is in use before then goes on as a second row. */
+  async updateFrom(
+    member: LineMember,
+    fromDate: ServiceDate,
+    data: Partial<LineMember>,
+    notice: NoticeKind,
+  ): Promise<void> {
+    const validFrom = toDbDate(fromDate);
+    if (member.state !== 'active' || validFrom <= this.today || validFrom <= member.validFrom)
+      return this.update([member], data, notice);
+    await this.endFrom([member], fromDate);
+    const next = await this.prisma.db.lineMember.create({
+      data: { ...member, ...data, validFrom, id: undefined },
+    });
+    await this.carrySkips([member], [next]);
+    await this.announce([next], notice);
+  }
+
+  /** A place with the rows that it continues, or goes on as, on its own line. */
+  listParts({ lineId, staffId, userId, childId }: LineMember): Promise<LineMember[]> {
+    return this.list({ lineId, staffId, userId, childId });
+  }
+
+  /** Leave that someone has announced still holds in their next place. */
+  async carrySkips(before: LineMember[], after: LineMember[]): Promise<void> {
+    const { memberSkip } = this.prisma.db;
+    const skips = await memberSkip.findMany({
+      where: { memberId: { in: idsOf(before) }, toDate: { gte: this.today } },
+      include: { member: true },
+    });
+    await memberSkip.createMany({
+      data: skips.flatMap(({ member, fromDate, toDate, direction }) =>
+        after
+          .filter(({ staffId }) => staffId === member.staffId)
+          .map(({ id }) => ({ memberId: id, fromDate, toDate, direction })),
+      ),
+    });
+  }
+
   /** For places that have just been written. */
   async announce(members: LineMember[], notice?: NoticeKind): Promise<void> {
     if (members.length === 0) return;
@@ -65,16 +104,20 @@ export class Places {
     const where = { id: { in: distinct(riders.map(({ lineId }) => lineId)) } };
     const lines = byId(await this.prisma.db.line.findMany({ where, include: withWays }));
     await this.inbox.notify(
-      riders.map(({ userId, lineId, childId, stopId }) => ({
-        userId: userId as string,
-        kind: notice,
-        values: describePlace(lines.get(lineId) as LineWithWays, stopId),
-        subject: childId
-          ? { type: 'child', id: childId }
-          : notice === 'placeEnded'
-            ? undefined
-            : { type: 'line', id: lineId },
-      })),
+      riders.map((rider) => {
+        const { userId, lineId, childId, stopId } = rider;
+        const line = lines.get(lineId) as LineWithWays;
+        return {
+          userId: userId as string,
+          kind: notice,
+          values: describePlace(line, stopId, firstDateOf(rider, this.today)),
+          subject: childId
+            ? { type: 'child', id: childId }
+            : notice === 'placeEnded'
+              ? undefined
+              : { type: 'line', id: lineId },
+        };
+      }),
     );
   }
 
@@ -106,7 +149,8 @@ export class Places {
       lineId: { in: distinct(lineIds) },
       state: 'waitlisted',
     })) {
-      if (await this.hasRoom(await this.lockLine(member.lineId)))
+      const line = await this.lockLine(member.lineId);
+      if (await this.hasRoom(line, toDbDate(firstDateOf(member, this.today))))
         await this.update([member], { state: 'active' }, 'placeGiven');
     }
   }

@@ -1,10 +1,10 @@
 import type { ServiceDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { distinct } from '../common/collections';
+import { distinct, groupBy } from '../common/collections';
 import type { LineMember } from '../generated/prisma/client';
 import { withWays } from '../lines/line-rows';
-import { countPlaces } from '../lines/places-taken';
+import { countPlaces, stillValid } from '../lines/places-taken';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { runAtOnce } from './joining.service';
@@ -21,11 +21,21 @@ export interface Placement {
   stopId: string;
   homeStopId?: string | null;
   walkM?: number | null;
-  /** Rides one week in this many, counted from the week that the place starts in. */
-  everyWeeks?: number;
-  /** Starts later than the rest, as a rotating crew's second week does. */
+  /** Starts later than the rest. */
   fromDate?: ServiceDate;
+  /** A leaver's last day. */
   toDate?: ServiceDate | null;
+}
+
+function covers(member: LineMember, placement: Placement, fromDate: ServiceDate): boolean {
+  const { lineId, stopId, homeStopId = null, toDate = null } = placement;
+  return (
+    member.lineId === lineId &&
+    member.stopId === stopId &&
+    member.homeStopId === homeStopId &&
+    fromDbDate(member.validFrom) <= (placement.fromDate ?? fromDate) &&
+    (member.validTo && fromDbDate(member.validTo)) === toDate
+  );
 }
 
 /** The places of roster rows, which have a seat with or without an account. */
@@ -37,29 +47,56 @@ export class RosterSeats {
     private readonly places: Places,
   ) {}
 
-  /** Adds or moves people from a date. Their other places end the day before. */
+  /**
+   * Adds or moves people from a date, and tells them. Their other places end the day before.
+   * Whoever has that very place already keeps it, and hears nothing.
+   */
   place(placements: Placement[], fromDate: ServiceDate): Promise<void> {
     return this.prisma.transaction(async () => {
+      const { lineMember } = this.prisma.db;
       const before = await this.places.list({
-        staffId: { in: distinct(placements.map(({ staffId }) => staffId)) },
+        staffId: { in: placements.map(({ staffId }) => staffId) },
       });
-      await this.places.endFrom(before, fromDate);
-      const members = await this.prisma.db.lineMember.createManyAndReturn({
-        data: placements.map(({ fromDate: ownStart, toDate, walkM, ...placement }) => ({
+      const held = groupBy(before, ({ staffId }) => staffId);
+      const heldBy = ({ staffId }: Placement): LineMember[] => held.get(staffId) ?? [];
+      const startOf = (placement: Placement): ServiceDate => placement.fromDate ?? fromDate;
+      const moves: Placement[] = [];
+      for (const placement of placements) {
+        const same = heldBy(placement).find((member) => covers(member, placement, fromDate));
+        const walkM = placement.walkM ?? null;
+        if (!same) moves.push(placement);
+        else if (same.walkM !== walkM)
+          await lineMember.update({ where: { id: same.id }, data: { walkM } });
+      }
+      for (const [date, group] of groupBy(moves, startOf))
+        await this.places.endFrom(group.flatMap(heldBy), date);
+      const members = await lineMember.createManyAndReturn({
+        data: moves.map(({ fromDate: ownStart, toDate, ...placement }) => ({
           ...placement,
-          walkM: typeof walkM === 'number' ? Math.round(walkM) : null,
           state: 'active' as const,
           validFrom: toDbDate(ownStart ?? fromDate),
           validTo: toDate ? toDbDate(toDate) : null,
           joinedAt: this.clock.now(),
         })),
       });
-      await this.carrySkips(before, members);
+      await this.places.carrySkips(before, members);
       await this.endJoinedTwins(members);
-      for (const lineId of distinct(members.map((member) => member.lineId)))
-        await this.makeRoom(lineId);
-      await this.places.announce(members, 'placeGiven');
+      for (const lineId of distinct(placements.map((placement) => placement.lineId)))
+        await this.makeRoom(lineId, fromDate);
+      for (const [isMove, group] of groupBy(members, ({ staffId }) => held.has(staffId)))
+        await this.places.announce(group, isMove ? 'placeMoved' : 'placeGiven');
     });
+  }
+
+  /** Ends these people's places on lines that no longer carry them, and tells them. */
+  async unseat(staffIds: string[], lineIds: string[], fromDate: ServiceDate): Promise<void> {
+    const members = await this.places.list({
+      staffId: { in: staffIds },
+      lineId: { in: lineIds },
+      ...stillValid(toDbDate(fromDate)),
+    });
+    await this.places.endFrom(members, fromDate);
+    await this.places.announce(members, 'placeEnded');
   }
 
   /** Without a date they lose their seats and their access at once. */
@@ -89,29 +126,18 @@ export class RosterSeats {
   }
 
   /** A plan counts only the roster, so the latest to join by code wait if the line is now too full. */
-  private async makeRoom(lineId: string): Promise<void> {
-    const joined = await this.places.list({ lineId, staffId: null, state: 'active' });
+  private async makeRoom(lineId: string, fromDate: ServiceDate): Promise<void> {
+    const joined = await this.places.list({
+      lineId,
+      staffId: null,
+      state: 'active',
+      ...stillValid(toDbDate(fromDate)),
+    });
     if (joined.length === 0) return;
     const { seats } = await this.places.lockLine(lineId);
-    const excess = (await countPlaces(this.prisma.db, lineId, this.places.today)) - seats;
-    if (excess > 0)
-      await this.places.update(joined.slice(-excess), { state: 'waitlisted' }, 'placeWaitlisted');
-  }
-
-  /** Leave that someone has announced still holds on their new line. */
-  private async carrySkips(before: LineMember[], after: LineMember[]): Promise<void> {
-    const { memberSkip } = this.prisma.db;
-    const skips = await memberSkip.findMany({
-      where: { memberId: { in: before.map(({ id }) => id) }, toDate: { gte: this.places.today } },
-      include: { member: true },
-    });
-    await memberSkip.createMany({
-      data: skips.flatMap(({ member, fromDate, toDate, direction }) =>
-        after
-          .filter(({ staffId }) => staffId === member.staffId)
-          .map(({ id }) => ({ memberId: id, fromDate, toDate, direction })),
-      ),
-    });
+    const excess = (await countPlaces(this.prisma.db, lineId, toDbDate(fromDate))) - seats;
+    for (const member of excess > 0 ? joined.slice(-excess) : [])
+      await this.places.updateFrom(member, fromDate, { state: 'waitlisted' }, 'placeWaitlisted');
   }
 
   /** One person never holds both a roster seat and a seat joined by code for the same hours. */

@@ -1,6 +1,14 @@
 import type { City } from '@fleet/city';
 import { pageWindow, straightM } from '@fleet/contracts';
-import type { Joiner, LatLng, Page, PageQuery, SeatJoinerDto, StopOffer } from '@fleet/contracts';
+import type {
+  Joiner,
+  LatLng,
+  Page,
+  PageQuery,
+  SeatJoinerDto,
+  ServiceDate,
+  StopOffer,
+} from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { CitiesService } from '../cities/cities.service';
 import type { Actor } from '../common/actor';
@@ -8,13 +16,17 @@ import { ApiError, orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { minBy } from '../common/collections';
 import type { StaffMember, Stop } from '../generated/prisma/client';
+import { lastingRoute } from '../lines/dated-routes';
+import { mostRiding } from '../lines/places-taken';
 import { RosterSeats } from '../members/roster-seats.service';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { homeOf, isApproximate } from '../roster/locate-homes';
 import { OwnSites } from '../roster/own-sites';
-import { holderOf } from './approvals.service';
-import { kerbOf, kerbStops, pickupTime, SiteFacts, type RunningLine } from './site-facts.service';
+import { stillThereOn } from '../roster/staff-rows';
+import { holdingOf } from './placements';
+import { kerbOf, kerbStops, pickupTime, type RunningLine, sittingsOn } from './running-lines';
+import { SiteFacts } from './site-facts.service';
 
 const OFFERS_SHOWN = 3;
 
@@ -39,14 +51,12 @@ export class Joiners {
     const { maxWalkM } = (await this.facts.settings(siteId, actor.language)).settings;
     const lines = await this.facts.runningLines(siteId);
     if (lines.length === 0) return { items: [], total: 0, runningLines: 0 };
-    const sittings = new Map(
-      this.facts.sittings(lines).map((sitting) => [sitting.personId, sitting]),
-    );
+    const sittings = new Map(sittingsOn(lines).map((sitting) => [sitting.personId, sitting]));
     const shiftIds = new Map<string | null, string | null>(
       lines.map(({ id, shiftId }) => [id, shiftId]),
     );
     const people = await this.prisma.db.staffMember.findMany({
-      where: { siteId, leavesOn: null },
+      where: { siteId, ...stillThereOn(this.clock.today()) },
       orderBy: { searchKey: 'asc' },
     });
     const waiting = people.flatMap((person): { person: StaffMember; why: Joiner['why'] }[] => {
@@ -64,7 +74,7 @@ export class Joiners {
       hasPin: homeOf(person) !== null,
       approximate: isApproximate(person),
       fromDate: this.startOf(person),
-      offers: offersFor(city, person, lines, maxWalkM)
+      offers: offersFor(city, person, lines, maxWalkM, this.startOf(person) ?? this.clock.today())
         .slice(0, OFFERS_SHOWN)
         .map(({ offer }) => offer),
     }));
@@ -76,27 +86,29 @@ export class Joiners {
     await this.ownSites.exclusively(siteId, async () => {
       const person = orNotFound(
         await this.prisma.db.staffMember.findFirst({
-          where: { id: staffId, siteId, leavesOn: null },
+          where: { id: staffId, siteId, ...stillThereOn(this.clock.today()) },
         }),
       );
       const { maxWalkM } = (await this.facts.settings(siteId, actor.language)).settings;
+      const holding = orNotFound(holdingOf(person, site, this.clock.today()));
       const offers = offersFor(
         this.cities.get(site.company.city),
         person,
         await this.facts.runningLines(siteId),
         maxWalkM,
+        holding.fromDate,
       );
       const chosen = offers.find(({ offer }) => offer.stopId === stopId);
       if (!chosen) throw new ApiError('planStopGone');
       const { offer, homeStopId } = chosen;
       const placement = {
-        ...holderOf(person, site),
+        ...holding,
         lineId: offer.lineId,
         stopId,
         homeStopId,
         walkM: offer.walkM,
       };
-      await this.seats.place([placement], this.startOf(person) ?? this.clock.today());
+      await this.seats.place([placement], holding.fromDate);
     });
   }
 
@@ -111,14 +123,16 @@ function offersFor(
   person: StaffMember,
   lines: RunningLine[],
   maxWalkM: number,
+  fromDate: ServiceDate,
 ): { offer: StopOffer; homeStopId?: string }[] {
   const home = homeOf(person);
   if (!home) return [];
   return lines
     .filter(({ shiftId }) => shiftId === person.shiftId)
+    .map((line) => lastingRoute(line, fromDate))
     .flatMap((line) => {
       const holders = line.members.filter(({ staffId }) => staffId !== person.id);
-      const freeSeats = line.seats - new Set(holders.map(({ staffId, id }) => staffId ?? id)).size;
+      const freeSeats = line.seats - mostRiding(holders, toDbDate(fromDate));
       const pickup =
         freeSeats > 0 && nearestOnFoot(city, home, kerbStops(line, 'toSite'), maxWalkM);
       if (!pickup) return [];

@@ -1,27 +1,83 @@
 import { decodePath, directions, minuteToClock, minutesPerDay, sumOf } from '@fleet/contracts';
 import type {
   Direction,
+  Language,
   LatLng,
+  LineKind,
+  PlanInputs,
+  ServiceDate,
   Names,
   PlannedLine,
   PlannedRun,
   PlanSettings,
   ShiftHours,
 } from '@fleet/contracts';
-import type { StopDraft } from '../lines/line-draft';
+import { orNotFound } from '../common/api-error';
+import type { LineDraft, StopDraft } from '../lines/line-draft';
+import type { FullSite } from '../roster/own-sites';
 import { siteMinute } from './pipeline/bands';
 
-export type WeekTimes = Record<Direction, { departTime: string; dayOffset: number }>;
+type WeekTimes = Record<Direction, { departTime: string; dayOffset: number }>;
 
-export const eachWay = <Value>(
-  valueOf: (direction: Direction) => Value,
-): Record<Direction, Value> =>
+export interface Rotation {
+  /** The first day of a week that has `weeks[0]`'s times. */
+  fromDate: ServiceDate;
+  weeks: WeekTimes[];
+}
+
+const LINE_KINDS: Record<FullSite['company']['kind'], LineKind> = {
+  company: 'employee',
+  university: 'university',
+  school: 'school',
+};
+
+const eachWay = <Value>(valueOf: (direction: Direction) => Value): Record<Direction, Value> =>
   Object.fromEntries(directions.map((direction) => [direction, valueOf(direction)])) as Record<
     Direction,
     Value
   >;
 
-export function stopDrafts(
+const shiftOf = ({ shiftId }: PlannedLine, { shifts }: PlanInputs): PlanInputs['shifts'][number] =>
+  orNotFound(shifts.find(({ id }) => id === shiftId));
+
+export function draftOf(
+  line: PlannedLine,
+  inputs: PlanInputs,
+  site: FullSite,
+  { language, fromDate }: { language: Language; fromDate: ServiceDate },
+): LineDraft {
+  const shift = shiftOf(line, inputs);
+  const times = departureTimes(line, shift, inputs.settings);
+  const sitePoint = { lat: site.lat, lng: site.lng, name: { ar: site.name, en: site.name } };
+  return {
+    name: `${line.number} · ${line.toSite.stops[0].name[language]}`.slice(0, 80),
+    kind: LINE_KINDS[site.company.kind],
+    city: site.company.city,
+    seats: line.seats,
+    companyId: site.companyId,
+    siteId: site.id,
+    shiftId: shift.id,
+    ratePiastres: Math.round(line.dayPiastres / directions.length),
+    stops: eachWay((direction) => stopDrafts(line[direction], direction, sitePoint)),
+    departures: directions.map((direction) => ({
+      direction,
+      days: shift.days,
+      validFrom: fromDate,
+      ...times[direction],
+    })),
+  };
+}
+
+/** Null unless the line's crew rotates. */
+export function rotationOf(line: PlannedLine, inputs: PlanInputs): Rotation | null {
+  const shift = shiftOf(line, inputs);
+  const weeks = [shift, ...shift.rotatesWith].map((hours) =>
+    departureTimes(line, hours, inputs.settings),
+  );
+  return inputs.rotationFrom && weeks.length > 1 ? { fromDate: inputs.rotationFrom, weeks } : null;
+}
+
+function stopDrafts(
   run: PlannedRun,
   direction: Direction,
   site: LatLng & { name: Names },
@@ -41,11 +97,7 @@ export function stopDrafts(
 }
 
 /** When a line leaves each way for these hours. A midnight shift is fetched the evening before. */
-export function departureTimes(
-  line: PlannedLine,
-  hours: ShiftHours,
-  settings: PlanSettings,
-): WeekTimes {
+function departureTimes(line: PlannedLine, hours: ShiftHours, settings: PlanSettings): WeekTimes {
   return eachWay((direction) => {
     const rideMin = direction === 'toSite' ? line.toSite.rideS / 60 : 0;
     const minute = Math.floor(siteMinute(hours, direction, settings) - rideMin);

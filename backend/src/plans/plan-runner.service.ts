@@ -145,6 +145,7 @@ function jobOf(plan: Plan): PlanJob {
     fixed: lines.filter(isFixed),
     takenOff: unplaced.filter(({ reason }) => reason === 'takenOff'),
     start: plan.result ? lines.filter((line) => !isFixed(line)).map(startOf) : fromJson(plan.start),
+    before: fromJson(plan.before),
     fewestChanges: plan.fewestChanges,
     seed: plan.revision + 1,
   };

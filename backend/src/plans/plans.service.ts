@@ -19,11 +19,13 @@ import { fromDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { fromJson, toJson } from '../roster/json-column';
 import { OwnSites, type FullSite } from '../roster/own-sites';
+import { dateAhead } from '../roster/staff-rows';
 import { findDrift } from './drift';
 import { startOf } from './pipeline/plan-job';
 import { isEstimated } from './estimated';
 import { bulkyColumns, inputsOf, resultOf, toSummary } from './plan-rows';
 import { PlanRunner } from './plan-runner.service';
+import { sittingsOn } from './running-lines';
 import { SiteFacts } from './site-facts.service';
 
 const MOST_AT_ONCE = 3;
@@ -111,9 +113,12 @@ export class PlansService {
         maxRideMin: dto.maxRideMin ?? base.maxRideMin,
         searchS: dto.searchS ?? base.searchS,
       };
-      const inputs = await this.facts.inputs(site, { ...base, ...limits });
+      const forDate = dto.forDate
+        ? dateAhead(dto.forDate, this.clock.today(), 'forDate')
+        : source && inputsOf(source).forDate;
+      const inputs = await this.facts.inputs(site, { ...base, ...limits }, forDate);
       if (inputs.people.length === 0) throw new ApiError('planNobody');
-      const running = await this.facts.runningLines(siteId);
+      const running = await this.facts.runningLines(siteId, forDate);
       const fewestChanges = dto.fewestChanges ?? false;
       const runningIds = new Set<string | null>(idsOf(running));
       const kept = source
@@ -135,7 +140,7 @@ export class PlansService {
           estimated: isEstimated(this.cities.get(site.company.city), inputs),
           inputs: toJson(inputs),
           start: toJson(fewestChanges ? kept : []),
-          before: toJson(this.facts.sittings(running)),
+          before: toJson(sittingsOn(running)),
         },
       });
       this.runner.wake();
@@ -177,7 +182,8 @@ export class PlansService {
       city: site.company.city,
       siteName: site.name,
       undoCount: await db.planUndo.count({ where: { planId: id } }),
-      drift: findDrift(inputs, await this.facts.inputs(site, inputs.settings)).counts,
+      drift: findDrift(inputs, await this.facts.inputs(site, inputs.settings, inputs.forDate))
+        .counts,
       before: fromJson(plan.before),
       withAccount: idsOf(linked),
       approvals: Object.fromEntries(

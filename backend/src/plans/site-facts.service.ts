@@ -1,36 +1,19 @@
-import { clockToMinute, examplePlanSettingsIn, minuteToClock } from '@fleet/contracts';
-import type { Language, PlanInputs, PlanSettings, Sitting } from '@fleet/contracts';
+import { examplePlanSettingsIn } from '@fleet/contracts';
+import type { Language, PlanInputs, PlanSettings, ServiceDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Clock } from '../common/clock';
 import { byId, groupBy, idsOf, minBy } from '../common/collections';
-import type { Departure, Line, LineMember, Stop } from '../generated/prisma/client';
-import { namesOf, stopsOf } from '../lines/line-rows';
-import { fromDbDate } from '../prisma/db-dates';
+import type { LineMember } from '../generated/prisma/client';
+import { withWays } from '../lines/line-rows';
+import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { fromJson } from '../roster/json-column';
 import { homeOf, isApproximate } from '../roster/locate-homes';
 import type { FullSite } from '../roster/own-sites';
-import { heldFrom } from '../roster/staff-rows';
+import { heldFrom, stillThereOn } from '../roster/staff-rows';
 import type { PlanJob } from './pipeline/plan-job';
-
-export type RunningLine = Line & { stops: Stop[]; departures: Departure[]; members: LineMember[] };
-
-export const kerbOf = (stop: Stop): Sitting['stop'] => ({
-  lat: stop.lat,
-  lng: stop.lng,
-  name: namesOf(stop),
-});
-
-/** The stops where people board or get off: all of a direction's but the site. */
-export function kerbStops(line: RunningLine, direction: Stop['direction']): Stop[] {
-  const way = stopsOf(line, direction);
-  return direction === 'toSite' ? way.slice(0, -1) : way.slice(1);
-}
-
-export function pickupTime({ departures }: RunningLine, { offsetS }: Stop): string {
-  const departTime = departures.find(({ direction }) => direction === 'toSite')?.departTime;
-  return minuteToClock(clockToMinute(departTime ?? '00:00') + Math.floor(offsetS / 60));
-}
+import { type RunningLine, currentForMembers, kerbOf, kerbStops } from './running-lines';
 
 /** Reads a site as planning sees it: its settings, its people, and the lines that run now. */
 @Injectable()
@@ -51,10 +34,15 @@ export class SiteFacts {
     };
   }
 
-  async inputs(site: FullSite, settings: PlanSettings): Promise<PlanInputs> {
+  /** A leaver counts until their date. */
+  async inputs(
+    site: FullSite,
+    settings: PlanSettings,
+    forDate: ServiceDate | null = null,
+  ): Promise<PlanInputs> {
     const { db } = this.prisma;
     const rows = await db.staffMember.findMany({
-      where: { siteId: site.id, leavesOn: null },
+      where: { siteId: site.id, ...stillThereOn(this.dateOf(forDate)) },
       select: {
         id: true,
         name: true,
@@ -72,6 +60,7 @@ export class SiteFacts {
     return {
       site: { lat: site.lat, lng: site.lng },
       settings,
+      forDate,
       rotationFrom: rotation && fromDbDate(rotation.fromDate),
       shifts: site.shifts.map(({ id, name, startTime, endTime, days }) => {
         const at = idsOf(cycle).indexOf(id);
@@ -94,35 +83,28 @@ export class SiteFacts {
     };
   }
 
-  /** The site's lines that have no end date, each with those whose places have none either. */
-  runningLines(siteId: string): Promise<RunningLine[]> {
-    const current = { removedAt: null, validTo: null, forMembers: true };
-    return this.prisma.db.line.findMany({
-      where: { siteId, status: { not: 'archived' }, departures: { some: current } },
+  /** The site's lines that have no end date. Nobody who leaves by `forDate` counts as seated. */
+  async runningLines(siteId: string, forDate?: ServiceDate | null): Promise<RunningLine[]> {
+    const { db } = this.prisma;
+    const lines = await db.line.findMany({
+      where: { siteId, status: { not: 'archived' }, departures: { some: currentForMembers } },
       include: {
-        stops: { where: { removedAt: null }, orderBy: { order: 'asc' } },
-        departures: { where: current },
+        ...withWays,
+        departures: { ...withWays.departures, where: currentForMembers },
         members: { where: heldFrom(this.clock.today()) },
       },
       orderBy: { name: 'asc' },
     });
-  }
-
-  sittings(lines: RunningLine[]): Sitting[] {
-    return lines.flatMap((line) => {
-      const stops = byId(line.stops);
-      return line.members.flatMap(({ staffId, stopId, validTo }) => {
-        const stop = stops.get(stopId);
-        if (!staffId || !stop || validTo) return [];
-        return {
-          personId: staffId,
-          lineId: line.id,
-          lineName: line.name,
-          stop: kerbOf(stop),
-          time: pickupTime(line, stop),
-        };
-      });
+    const leavers = await db.staffMember.findMany({
+      where: { siteId, leavesOn: { gt: toDbDate(this.dateOf(forDate)) } },
     });
+    const lastDays = new Map<string | null, number>(
+      leavers.map(({ id, leavesOn }) => [id, Number(leavesOn) - millisecondsInDay]),
+    );
+    const isSeated = (member: LineMember): member is RunningLine['seated'][number] =>
+      member.staffId !== null &&
+      (!member.validTo || +member.validTo === lastDays.get(member.staffId));
+    return lines.map((line) => ({ ...line, seated: line.members.filter(isSeated) }));
   }
 
   /** The running lines as a plan to start from. */
@@ -132,22 +114,26 @@ export class SiteFacts {
     });
     const numbers = new Set<number>();
     return lines.flatMap((line) => {
-      const approval = approvals.find(({ lineId }) => lineId === line.id);
+      const approval = approvals.find(
+        ({ lineId, planId }) => lineId === line.id && planId === line.planId,
+      );
       const type =
         vehicleTypes.find(({ name }) => name === approval?.vehicleType) ??
         minBy(vehicleTypes, ({ seats }) => Math.abs(seats - line.seats));
-      const byStop = groupBy(
-        line.members.filter(({ validTo }) => !validTo),
-        ({ stopId }) => stopId,
-      );
+      const byStop = groupBy(line.seated, ({ stopId }) => stopId);
       const stops = kerbStops(line, 'toSite').map((stop) => ({
         kerb: kerbOf(stop),
-        riderIds: (byStop.get(stop.id) ?? []).flatMap(({ staffId }) => staffId ?? []),
+        riderIds: (byStop.get(stop.id) ?? []).map(({ staffId }) => staffId),
       }));
       if (!type || !line.shiftId || stops.every(({ riderIds }) => riderIds.length === 0)) return [];
       const number = approval && !numbers.has(approval.number) ? approval.number : null;
       if (number) numbers.add(number);
       return { shiftId: line.shiftId, lineId: line.id, number, vehicleType: type.name, stops };
     });
+  }
+
+  private dateOf(forDate?: ServiceDate | null): ServiceDate {
+    const today = this.clock.today();
+    return forDate && forDate > today ? forDate : today;
   }
 }

@@ -41,7 +41,7 @@ export class RosterAccounts implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.define({ name: 'unlinkLeavers', everyS: 60, run: () => this.unlinkLeavers() });
+    this.jobs.define({ name: 'unlink-leavers', everyS: 60, run: () => this.unlinkLeavers() });
     this.events.on(accountDeleted, ({ userId }) => this.unlinkWhere({ userId }));
     this.events.on(companyRiderRemoved, ({ companyId, userId }) =>
       this.unlinkWhere({ companyId, userId }),
@@ -53,7 +53,7 @@ export class RosterAccounts implements OnModuleInit {
     });
   }
 
-  async invitations(actor: Actor): Promise<RosterInvitation[]> {
+  async listInvitations(actor: Actor): Promise<RosterInvitation[]> {
     return this.describe(await this.rowsInviting(actor.id));
   }
 
@@ -65,7 +65,7 @@ export class RosterAccounts implements OnModuleInit {
     else await this.prisma.db.staffMember.update({ where: { id }, data: { invited: false } });
   }
 
-  async myPlaces(actor: Actor): Promise<MyRosterPlace[]> {
+  async listMyPlaces(actor: Actor): Promise<MyRosterPlace[]> {
     const rows = await this.prisma.db.staffMember.findMany({ where: { userId: actor.id } });
     return (await this.describe(rows)).map((place, index) => {
       const confirmed = rows[index].pinSource === 'rider';
@@ -121,6 +121,10 @@ export class RosterAccounts implements OnModuleInit {
       data: { childId },
     });
     await this.seats.link(staffId, { userId: guardianId, childId });
+  }
+
+  unlinkChild(childId: string): Promise<void> {
+    return this.unlinkWhere({ childId });
   }
 
   unlinkLeavers(): Promise<void> {

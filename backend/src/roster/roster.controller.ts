@@ -93,7 +93,7 @@ export class RosterController {
 
   @Handles(rosterApi.invitations)
   invitations({ actor }: Call<typeof rosterApi.invitations>): Promise<RosterInvitation[]> {
-    return this.accounts.invitations(actor);
+    return this.accounts.listInvitations(actor);
   }
 
   @Handles(rosterApi.acceptInvitation)
@@ -108,7 +108,7 @@ export class RosterController {
 
   @Handles(rosterApi.myPlaces)
   myPlaces({ actor }: Call<typeof rosterApi.myPlaces>): Promise<MyRosterPlace[]> {
-    return this.accounts.myPlaces(actor);
+    return this.accounts.listMyPlaces(actor);
   }
 
   @Handles(rosterApi.confirmPin)

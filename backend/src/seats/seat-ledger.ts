@@ -124,11 +124,16 @@ export class SeatLedger {
     this.realtime.recheck(tripIds.flatMap((id) => [tripRoom(id), threadRoom(id)]));
   }
 
-  /** Frees the coming seats of a person or a child, and leaves their past ones anonymous. */
+  /** Frees the coming seats of a person or a child, and leaves their past ones anonymous. A roster row keeps its own. */
   async erase(who: Traveller): Promise<void> {
     const { seat } = this.prisma.db;
     const coming = await seat.findMany({
-      where: { ...who, state: { in: ['held', 'waiting'] }, load: { open: true } },
+      where: {
+        ...who,
+        state: { in: ['held', 'waiting'] },
+        load: { open: true },
+        OR: [{ memberId: null }, { member: { staffId: null } }],
+      },
     });
     const tripIds = coming.map(({ tripId }) => tripId);
     await this.lock(tripIds);

@@ -66,21 +66,22 @@ export class SeatsFollowTrips implements OnModuleInit {
       await db.tripStop.findMany({ where, orderBy: { order: 'asc' } }),
       ({ tripId }) => tripId,
     );
-    const lineStops = byId(
-      await db.stop.findMany({
-        where: { id: { in: [...new Set([...before.values()].flat())] } },
-        select: { id: true, replacedById: true },
-      }),
-    );
     const seats = await db.seat.findMany({
       where: { ...where, state: { in: ['held', 'waiting'] } },
     });
+    const asked = trips.flatMap(({ tripId, before: stopIds }) =>
+      stopIds.map((stopId) => ({ tripId, stopId })),
+    );
+    const found = await db.$queryRaw<{ key: string; stopId: string | null }[]>`
+      SELECT "tripId"::text || "stopId" AS key, stop_on_trip("tripId", "stopId") AS "stopId"
+      FROM json_to_recordset(${JSON.stringify(asked)}::text::json) asked("tripId" uuid, "stopId" uuid)`;
+    const successors = new Map(found.map(({ key, stopId }) => [key, stopId]));
 
     const moved = seats.map(({ id, tripId, fromOrder: oldFrom, toOrder: oldTo }) => {
       const now = stops.get(tripId) ?? [];
       const orderOf = (oldOrder: number): number => {
-        const stop = lineStops.get(before.get(tripId)?.[oldOrder] ?? '');
-        return now.findIndex(({ stopId }) => stopId === (stop?.replacedById ?? stop?.id));
+        const successor = successors.get(`${tripId}${before.get(tripId)?.[oldOrder]}`);
+        return now.findIndex(({ stopId }) => stopId === successor);
       };
       const fromOrder = Math.min(Math.max(orderOf(oldFrom), 0), now.length - 2);
       const toOrder = Math.max(orderOf(oldTo), fromOrder + 1);

@@ -3,6 +3,7 @@ import { type CityName, type Direction, cairoDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import type { Trip } from '../generated/prisma/client';
+import { routeOn } from '../lines/dated-routes';
 import type { StopDraft } from '../lines/line-draft';
 import { LineParties } from '../lines/line-parties';
 import { withWays } from '../lines/line-rows';
@@ -58,7 +59,7 @@ export class TripMaker {
         include: withWays,
       });
       if (line.status !== 'active') throw new ApiError('lineState');
-      const course = courseOf(line, direction);
+      const course = courseOf(routeOn(line, cairoDate(startAt)), direction);
       if (course.stops.length === 0) throw new ApiError('noWayHome');
       const crew = {
         vehicleId: chosen.vehicleId ?? (line.vehicleId as string),

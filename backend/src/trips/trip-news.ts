@@ -32,6 +32,7 @@ interface Telling {
   several?: NoticeKind;
   values?: (trip: Trip) => TextValues;
   onceKey?: string;
+  only?: (seat: { id: string; boardAt: Date }) => boolean;
 }
 
 const urgentIssues: TripIssueKind[] = ['breakdown', 'endRefused', 'doubleBooked', 'conflict'];
@@ -68,11 +69,20 @@ export class TripNews {
       this.realtime.recheck(trips.flatMap(({ id }) => [tripRoom(id), threadRoom(id)]));
   }
 
+  /** Each seat's time at its stop, as its rider knows it. */
+  async loadBoardingTimes(tripIds: string[]): Promise<Map<string, Date>> {
+    const seats = await this.prisma.db.seat.findMany({
+      where: { tripId: { in: tripIds }, userId: { not: null } },
+      select: { id: true, boardAt: true },
+    });
+    return new Map(seats.map(({ id, boardAt }) => [id, boardAt]));
+  }
+
   /** One notice a person, about the first of their trips. Nobody hears of a trip that is past. */
   async tellRiders(
     trips: Trip[],
     kind: NoticeKind,
-    { several = kind, values, onceKey }: Telling = {},
+    { several = kind, values, onceKey, only = () => true }: Telling = {},
   ): Promise<void> {
     const now = this.clock.now();
     const coming = byId(
@@ -88,14 +98,14 @@ export class TripNews {
         state: { in: ['held', 'waiting'] },
         userId: { not: null },
       },
-      select: { tripId: true, userId: true, boardAt: true },
+      select: { id: true, tripId: true, userId: true, boardAt: true },
       orderBy: { boardAt: 'asc' },
     });
     const oneOffs = [...coming.values()]
       .filter(({ riderId }) => riderId)
       .map((trip) => ({ tripId: trip.id, userId: trip.riderId, boardAt: trip.plannedStartAt }));
     await this.inbox.notify(
-      [...groupBy([...seats, ...oneOffs], ({ userId }) => userId as string)].map(
+      [...groupBy([...seats.filter(only), ...oneOffs], ({ userId }) => userId as string)].map(
         ([userId, rides]) => {
           const trip = coming.get(rides[0].tripId) as Trip;
           const at = addSeconds(rides[0].boardAt, trip.delayS);

@@ -21,6 +21,9 @@ type Pair = { trip: Trip; wanted: NewTrip };
 
 const linesPerBatch = 25;
 
+/** Departures are whole minutes, so any re-plan moves every stop's time by less than this. */
+const noticeableMs = 60_000;
+
 const isWithdrawn = ({ cancelCause }: Trip): boolean =>
   cancelCause === 'timetable' || cancelCause === 'holiday';
 
@@ -57,7 +60,9 @@ export class TripSchedule implements OnModuleInit {
       everyS: 3600,
       run: (signal) => this.scheduleAll({}, signal),
     });
-    this.events.on(linesChanged, ({ lineIds }) => this.schedule(lineIds, { refuseClashes: true }));
+    this.events.on(linesChanged, ({ lineIds, mustGoThrough }) =>
+      this.schedule(lineIds, { refuseClashes: !mustGoThrough }),
+    );
     this.events.on(calendarChanged, ({ city, companyId }) =>
       this.scheduleAll(city ? { city } : { companyId }),
     );
@@ -153,6 +158,7 @@ export class TripSchedule implements OnModuleInit {
     const changedIds = distinct([...replanned, ...edited].map(({ trip }) => trip.id));
     if (changedIds.length === 0) return [];
 
+    const toldTimes = await this.news.loadBoardingTimes(replanned.map(({ trip }) => trip.id));
     await this.store.replan(replanned.map(({ trip, wanted }) => ({ ...wanted, id: trip.id })));
     for (const pair of edited)
       await db.trip.update({ where: { id: pair.trip.id }, data: listChanges(pair) });
@@ -169,8 +175,9 @@ export class TripSchedule implements OnModuleInit {
     await this.events.emit(tripsCreated, { tripIds: idsOf(restored) });
     await this.news.tellRiders(restored, 'tripRestored');
     await this.news.tellRiders(
-      where((pair) => wasRunning(pair) && isRetimed(pair)),
+      where((pair) => wasRunning(pair) && replanned.includes(pair)),
       'tripRetimed',
+      { only: ({ id, boardAt }) => Math.abs(+boardAt - +(toldTimes.get(id) ?? 0)) >= noticeableMs },
     );
     await this.news.tellOfNewVehicle(
       where((pair, now) => wasRunning(pair) && now.vehicleId !== pair.trip.vehicleId),

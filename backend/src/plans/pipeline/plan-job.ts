@@ -5,7 +5,9 @@ import type {
   PlanInputs,
   PlannedLine,
   PlanResult,
+  Sitting,
 } from '@fleet/contracts';
+import { distinct, groupBy } from '../../common/collections';
 import type { ShiftOutcome } from './plan-shift';
 import { hasPin, shiftTaskOf, sketchOf, type LineSketch, type ShiftTask } from './shift-task';
 
@@ -17,6 +19,8 @@ export interface PlanJob {
   /** People whom the admin took off, and who stay off. */
   takenOff: NotPlaced[];
   start: (LineSketch & { shiftId: string })[];
+  /** The seats on running lines. */
+  before: Sitting[];
   fewestChanges: boolean;
   seed: number;
 }
@@ -26,7 +30,7 @@ export interface PlanOutcome extends PlanResult {
 }
 
 export function freshJob(inputs: PlanInputs, seed = 1): PlanJob {
-  return { inputs, fixed: [], takenOff: [], start: [], fewestChanges: false, seed };
+  return { inputs, fixed: [], takenOff: [], start: [], before: [], fewestChanges: false, seed };
 }
 
 export function splitByShift(job: PlanJob): ShiftTask[] {
@@ -62,7 +66,7 @@ export function joinShifts(job: PlanJob, outcomes: ShiftOutcome[]): PlanOutcome 
   const baselines = outcomes.flatMap(({ clustering }) => clustering ?? []);
   const coversAll = baselines.length === outcomes.length && job.fixed.length === 0;
   return {
-    lines: [...job.fixed, ...numbered].sort((a, b) => a.number - b.number),
+    lines: recognise([...job.fixed, ...numbered], job.before).sort((a, b) => a.number - b.number),
     unplaced: [
       ...noPin.map(({ id }) => ({ id, reason: 'noPin' as const })),
       ...job.takenOff,
@@ -76,6 +80,22 @@ export function joinShifts(job: PlanJob, outcomes: ShiftOutcome[]): PlanOutcome 
         }
       : null,
   };
+}
+
+/** A line that was planned afresh, yet carries all the riders of a running one, continues it. */
+function recognise(lines: PlannedLine[], before: Sitting[]): PlannedLine[] {
+  const lineOf = new Map(lines.flatMap((line) => riderIdsOf(line).map((id) => [id, line])));
+  const continued = new Set(lines.map(({ lineId }) => lineId));
+  const found = new Map<PlannedLine, string | null>();
+  const fullestFirst = [...groupBy(before, ({ lineId }) => lineId)].sort(
+    ([, a], [, b]) => b.length - a.length,
+  );
+  for (const [lineId, sittings] of fullestFirst) {
+    const [line, ...others] = distinct(sittings.map(({ personId }) => lineOf.get(personId)));
+    const isFree = line && !line.lineId && !line.approved && !found.has(line);
+    if (isFree && others.length === 0 && !continued.has(lineId)) found.set(line, lineId);
+  }
+  return lines.map((line) => ({ ...line, lineId: found.get(line) ?? line.lineId }));
 }
 
 export const startOf = (line: PlannedLine): PlanJob['start'][number] => ({

@@ -8,6 +8,26 @@ export const bookingsNotices = defineNotices({
     },
     ar: { title: 'بعض الأيام بدون مقعد', body: 'حجزك المتكرر على %{line} بدون مقعد في: %{dates}.' },
   },
+  recurringEnds: {
+    en: {
+      title: 'Your recurring booking on %{line} ends',
+      body: 'That bus no longer runs from %{date}. Search again to book another.',
+    },
+    ar: {
+      title: 'ينتهي حجزك المتكرر على %{line}',
+      body: 'تتوقف هذه الرحلة من %{date}. ابحث من جديد لحجز رحلة أخرى.',
+    },
+  },
+  bookedStopMoved: {
+    en: {
+      title: 'A stop that you booked on %{line} moves',
+      body: 'From %{date} the bus stops at %{stop} instead. Your booking follows it; check the time.',
+    },
+    ar: {
+      title: 'تتغيّر محطة حجزتها على %{line}',
+      body: 'من %{date} يقف الأتوبيس عند %{stop} بدلًا منها. ينتقل حجزك إليها، فراجع الموعد.',
+    },
+  },
   busMissed: {
     en: {
       title: 'You missed your bus',

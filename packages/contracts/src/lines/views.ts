@@ -112,6 +112,8 @@ export interface LineListing extends Omit<LineView, 'ways'>, CrewView {
 export interface LineDetail extends LineListing, LineView {
   requiresApproval: boolean;
   booking: BookingRules;
+  /** After a re-plan: the coming date from which `ways` apply. Trips until then keep the old ones. */
+  routeFrom: ServiceDate | null;
 }
 
 /** `HH:mm` at a stop, on a departure. */

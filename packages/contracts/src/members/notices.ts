@@ -13,6 +13,13 @@ export const membersNotices = defineNotices({
     en: { title: 'You have a place on %{line}', body: 'Your stop is %{stop}, at %{time}.' },
     ar: { title: 'لك مكان في %{line}', body: 'محطتك %{stop} الساعة %{time}.' },
   },
+  placeMoved: {
+    en: {
+      title: 'Your ride changes from %{date}',
+      body: 'You ride %{line}. Your stop is %{stop}, at %{time}.',
+    },
+    ar: { title: 'تتغيّر رحلتك من %{date}', body: 'خطك %{line}، ومحطتك %{stop} الساعة %{time}.' },
+  },
   placeEnded: {
     en: { title: 'No place on %{line}', body: "If this is a mistake, talk to the line's owner." },
     ar: { title: 'لم يعد لك مكان في %{line}', body: 'إن كان ذلك خطأً فتواصل مع مسؤول الخط.' },

@@ -12,7 +12,9 @@ export interface SeatDifference {
 /** Smaller moves of a pickup time are not worth listing. */
 const NOTABLE_MIN = 5;
 
-export const isSameKerb = (a: LatLng, b: LatLng): boolean => straightM(a, b) < 2;
+export const sameKerbM = 2;
+
+export const isSameKerb = (a: LatLng, b: LatLng): boolean => straightM(a, b) <= sameKerbM;
 
 export function listSittings(lines: PlannedLine[]): Sitting[] {
   return lines.flatMap(({ lineId, number, toSite }) =>

@@ -58,6 +58,8 @@ export class CreatePlanDto {
   @Optional() @IsFlag() fewestChanges?: boolean;
   /** Takes this plan's settings, and with `fewestChanges` its lines, in place of the site's. */
   @Optional() @IsId() fromPlanId?: string;
+  /** Leaves out those who will have left by this date. Today, by default. */
+  @Optional() @IsServiceDate() forDate?: string;
   /** These three apply to this plan alone, to see what another limit would cost. */
   @Optional() @IsWhole(walkRange) maxWalkM?: number;
   @Optional() @IsWhole(rideRange) maxRideMin?: number;

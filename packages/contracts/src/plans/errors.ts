@@ -61,6 +61,11 @@ export const plansErrors = defineErrors({
     en: 'The roster, shifts or running lines have changed since line %{line} was planned. Update the plan first.',
     ar: 'تغيّر الكشف أو الورديات أو الخطوط العاملة بعد تخطيط الخط %{line}. حدّث الخطة أولًا.',
   },
+  planStartsTooEarly: {
+    status: 422,
+    en: 'This plan leaves out people who ride until %{date}. Start on that date or later.',
+    ar: 'لا تشمل هذه الخطة أشخاصًا يركبون حتى %{date}. ابدأ في هذا التاريخ أو بعده.',
+  },
   planWouldStrand: {
     status: 409,
     en: '%{name} would lose their seat. Approve line %{line} together with these.',

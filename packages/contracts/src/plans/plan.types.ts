@@ -127,6 +127,8 @@ export interface PlanInputs {
   settings: PlanSettings;
   /** The first day of a week in which rotating crews work their own shift's hours. */
   rotationFrom: ServiceDate | null;
+  /** Those who leave by this later date are left out, so its lines cannot start before it. */
+  forDate?: ServiceDate | null;
 }
 
 export interface CostPoint {
