@@ -10,6 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { minBy } from '../common/collections';
+import { pathFromJson } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
 import {
   type Passage,
@@ -65,7 +66,7 @@ export class OfferDetails {
       waiting: await db.seat.count({ where: { tripId, state: 'waiting' } }),
       runsOn: departure?.days ?? [],
       stops: trip.stops.map((stop) => describeStop(stop, latenessS(passage, now))),
-      path: cutPath(trip.route.path as unknown as LatLng[], board, alight),
+      path: cutPath(pathFromJson(trip.route.path), board, alight),
       waysBack: await this.listWaysBack(rider, passage),
     };
   }

@@ -23,7 +23,7 @@ export function mayBook(
         AND (own.id = l.id OR l.audience <> 'closed' AND own."companyId" = l."companyId")))`;
   }
   return Prisma.sql`(l.kind <> 'school' AND (l.audience = 'public'
-    OR l.audience = 'company' AND l."companyId" = (SELECT "companyId" FROM "User" WHERE id = ${userId}::uuid)
+    OR l.audience = 'company' AND EXISTS (SELECT FROM "User" u WHERE u.id = ${userId}::uuid AND l."companyId" IN (u."companyId", u."managedCompanyId"))
     OR EXISTS (SELECT FROM "LineMember" m WHERE m."userId" = ${userId}::uuid AND m."childId" IS NULL
       AND m."lineId" = l.id AND ${isApproved})))`;
 }

@@ -13,6 +13,7 @@ import {
   serviceDaysBetween,
   signalLostAfterS,
 } from '@fleet/contracts';
+import { namesOf } from '../lines/line-rows';
 import { fareFor } from './fares';
 import { toleratedLateS } from './strike-rules';
 
@@ -90,9 +91,9 @@ export function describeStop(
   stop: Omit<PassageStop, 'plannedAt' | 'departedAt'> & { plannedAt: Date | string },
   lateS: number,
 ): JourneyStop {
-  const { stopId, nameAr, nameEn, lat, lng, plannedAt } = stop;
+  const { stopId, lat, lng, plannedAt } = stop;
   const at = new Date(new Date(plannedAt).getTime() + lateS * 1000).toISOString();
-  return { stopId, name: { ar: nameAr, en: nameEn }, lat, lng, at };
+  return { stopId, name: namesOf(stop), lat, lng, at };
 }
 
 export const fareOf = ({ rules, board, alight }: Passage): number =>

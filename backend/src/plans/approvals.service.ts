@@ -72,7 +72,7 @@ export class Approvals {
       });
       await this.audit.record({
         actorId: actor.id,
-        action: 'planApproved',
+        action: 'plan.approved',
         label: {
           en: `Approved lines of plan ${plan.number} at ${site.name}`,
           ar: `اعتماد خطوط من الخطة ${plan.number} في ${site.name}`,

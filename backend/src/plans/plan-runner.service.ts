@@ -103,6 +103,7 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
       if (dayPiastres !== undefined) curve.push({ elapsedS, dayPiastres });
       return toJson(curve);
     };
+    let ending: Prisma.PlanUpdateManyMutationInput;
     try {
       if (plan.attempt > MOST_ATTEMPTS) throw new Error('The search was cut off too many times');
       const { city } = await this.prisma.db.company.findUniqueOrThrow({
@@ -116,17 +117,22 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
       });
       let outcome: PlanOutcome | undefined;
       while (!(outcome = await Promise.race([finished, sleep(BEAT_MS, undefined)]))) {
-        const shown = news.outcome && resultColumns(news.outcome, job.inputs.shifts);
-        news.outcome = undefined;
-        await write({ ...shown, curve: curveTo(news.dayPiastres), heartbeatAt: this.clock.now() });
+        const latest = news.outcome;
+        const shown = latest && resultColumns(latest, job.inputs.shifts);
+        const beat = { ...shown, curve: curveTo(news.dayPiastres), heartbeatAt: this.clock.now() };
+        // A database that is away for a moment must not cost the search: the next beat tries again.
+        await write(beat).then(
+          () => news.outcome === latest && delete news.outcome,
+          (error: unknown) => this.logger.warn({ err: error, planId: plan.id }),
+        );
       }
-      await write({
+      ending = {
         ...resultColumns(outcome, job.inputs.shifts),
         ...(outcome.clustering && { clustering: toJson(outcome.clustering) }),
         curve: curveTo(sumOf(outcome.lines, (line) => line.dayPiastres)),
         state: 'ready',
         stopping: false,
-      });
+      };
     } catch (error) {
       stop.abort();
       if (this.isClosing) return write({ state: 'queued', attempt: 0 });
@@ -134,6 +140,8 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
       await write({ state: plan.result ? 'ready' : 'failed', stopping: false });
       throw error;
     }
+    // If this fails the plan stays running, and is claimed again from its last checkpoint.
+    await write(ending);
   }
 }
 

@@ -68,7 +68,7 @@ export class PlansService {
       });
       await this.audit.record({
         actorId: actor.id,
-        action: 'planSettingsSaved',
+        action: 'plan.settingsSaved',
         label: {
           en: `Set the rates and limits of ${site.name}`,
           ar: `ضبط أسعار وحدود ${site.name}`,

@@ -153,7 +153,7 @@ export class RosterImports implements OnModuleInit {
       };
       await this.audit.record({
         actorId: actor.id,
-        action: 'rosterImported',
+        action: 'roster.imported',
         label: { en: `Imported the roster of ${site.name}`, ar: `استيراد كشف ${site.name}` },
         subjectId: site.id,
         companyId: site.companyId,

@@ -20,8 +20,15 @@ export interface Grid {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** UTF-16 is as Excel saves it: little-endian, which is all that the decoder takes the name for. */
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'windows-1256', 'windows-1252'];
+const ENCODINGS = [
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'windows-1256',
+  'windows-1252',
+];
 
 /** Reads CSV or .xlsx bytes. Of several sheets or delimiters, the best header row decides. */
 export async function readGrid(bytes: Buffer): Promise<Grid> {
@@ -43,7 +50,9 @@ export async function readGrid(bytes: Buffer): Promise<Grid> {
 function readCsv(bytes: Buffer): GridRow[] {
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
   if (!encoding) throw new ApiError(bytes.length ? 'rosterUnreadable' : 'rosterEmpty');
-  const text = decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  // The decoder takes plain UTF-16 to mean little-endian, whatever the byte-order mark says.
+  const name = bytes[0] === 0xfe && bytes[1] === 0xff ? 'utf-16be' : encoding.replace(/-sig$/i, '');
+  const text = decode(bytes, name).replace(/\r\n?/g, '\n');
   // Papa's own guess is misled by title rows, and by the commas inside addresses.
   const opening = text.trimStart().slice(0, 64 * 1024);
   const delimiter = bestOf(DELIMITERS, (delimiter) =>

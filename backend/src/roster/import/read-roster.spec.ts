@@ -36,7 +36,7 @@ describe('reading a roster', () => {
   it('gives the same people however the file was saved', () =>
     fc.assert(
       fc.asyncProperty(
-        fc.constantFrom('utf8', 'utf8+bom', 'utf16le+bom', 'windows-1256', 'xlsx'),
+        fc.constantFrom('utf8', 'utf8+bom', 'utf16le+bom', 'utf16be+bom', 'windows-1256', 'xlsx'),
         fc.constantFrom(',', ';', '\t'),
         fc.constantFrom('\n', '\r\n', '\r'),
         fc.constantFrom(
