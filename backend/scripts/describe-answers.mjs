@@ -16,13 +16,18 @@ const config = {
 };
 const program = generator.createProgram(config);
 
-/** The calls in `const someApi = { route: endpoint(…).returns<Answer>() }`. */
+/** The exported value that an expression is, or is a property of. */
+function valueOf({ parent }) {
+  const holder = ts.isPropertyAssignment(parent) ? valueOf(parent.parent) : contracts;
+  return holder[parent.name.text];
+}
+
+/** Every `endpoint(…).returns<Answer>()`. */
 function listRoutes(node) {
   if (!ts.isCallExpression(node) || node.expression.name?.text !== 'returns') {
     return node.getChildren().flatMap(listRoutes);
   }
-  const [route, api] = [node.parent, node.parent.parent.parent].map(({ name }) => name.text);
-  const { method, path } = contracts[api][route];
+  const { method, path } = valueOf(node);
   return node.typeArguments ? { key: `${method} ${path}`, type: node.typeArguments[0] } : [];
 }
 
