@@ -1,4 +1,13 @@
-import { dispatchApi, drivingApi, listAlerts, tripControlApi } from '@fleet/contracts';
+import {
+  dispatchApi,
+  drivingApi,
+  historyApi,
+  listAlerts,
+  membersApi,
+  trackingApi,
+  tripControlApi,
+  tripsApi,
+} from '@fleet/contracts';
 import { PGlite } from '@electric-sql/pglite';
 import { TestApp } from './support';
 import { addCommute } from './support/commute';
@@ -72,19 +81,60 @@ it("keeps yesterday's running trip on today's board, but not on another day's", 
   expect(await idsOn('2027-01-12')).not.toContain(id);
 });
 
-it('asks the database no more often for four lines than for one', async () => {
-  const organisations = await addCommute(app);
-  const countQueries = async () => {
-    await app.settle();
-    const query = jest.spyOn(PGlite.prototype, 'query');
-    await organisations.dispatcher.call(dispatchApi.board);
-    const { length } = query.mock.calls;
-    query.mockRestore();
-    return length;
-  };
-  const forOne = await countQueries();
-  for (let more = 0; more < 3; more++) await addCommute(app, { organisations });
+it('says of a trip what its own page says', async () => {
+  const { dispatcher, driver, trip, start } = await addCommute(app);
+  const { id } = await trip('2027-01-10');
+  await start(id);
+  const at = app.clock.now().toISOString();
+  await driver.call(trackingApi.send, { body: { tripId: id, lat: 30.093, lng: 31.315, at } });
+  const { path, stops, passengers, dispatchPhone, ...shared } = await dispatcher.call(
+    tripControlApi.inspect,
+    { params: { id } },
+  );
+  expect([path.length > 0, passengers, dispatchPhone]).toEqual([true, [], null]);
+  expect((await dispatcher.call(dispatchApi.board)).trips[0]).toMatchObject({
+    ...shared,
+    position: { ...shared.position, at },
+    stopNames: stops.map(({ name }) => name),
+  });
+});
 
-  expect(forOne).toBeGreaterThan(0);
-  expect(await countQueries()).toBe(forOne);
+it('asks the database no more often for four lines than for one, on any main screen', async () => {
+  const organisations = await addCommute(app);
+  const { dispatcher, driver } = organisations;
+  const rider = await organisations.join();
+  const dates = { fromDate: '2027-01-10', toDate: '2027-01-11' };
+  const screens = [
+    () => dispatcher.call(dispatchApi.board),
+    () => dispatcher.call(historyApi.list, { query: dates }),
+    () => driver.call(drivingApi.trips),
+    () => rider.call(tripsApi.mine),
+    () => rider.call(membersApi.mine),
+  ];
+  async function countQueries() {
+    app.clock.set('2027-01-10T08:00:00Z');
+    await app.settle();
+    const counts = [];
+    for (const open of screens) {
+      const query = jest.spyOn(PGlite.prototype, 'query');
+      await open();
+      counts.push(query.mock.calls.length);
+      query.mockRestore();
+    }
+    app.clock.set('2027-01-10T00:00:00Z');
+    return counts;
+  }
+  const forOne = await countQueries();
+  for (const departTime of ['03:00', '09:30', '12:00']) {
+    const departures = [{ direction: 'toSite', days: [0, 1], departTime }];
+    const more = await addCommute(app, { organisations, departures });
+    await rider.call(membersApi.join, { body: { code: more.line.code, stopId: more.stopIds[0] } });
+    await app.db.trip.updateMany({
+      where: { lineId: more.line.id },
+      data: { driverId: driver.id },
+    });
+  }
+
+  expect(Math.min(...forOne)).toBeGreaterThan(0);
+  expect(await countQueries()).toEqual(forOne);
 });

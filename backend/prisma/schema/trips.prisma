@@ -103,6 +103,7 @@ model Trip {
   ratings  TripRating[]
 
   @@unique([departureId, serviceDate])
+  @@index([serviceDate, city])
   @@index([lineId, serviceDate])
   @@index([partnerId, serviceDate])
   @@index([companyId, serviceDate])

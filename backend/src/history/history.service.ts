@@ -6,13 +6,14 @@ import {
   type Page,
   type PastTrip,
   type TripReplay,
+  addServiceDays,
   cairoClock,
   maxHistoryDays,
   pageWindow,
   serviceDaysBetween,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
-import { type Actor, isOperator, managesPartner } from '../common/actor';
+import type { Actor } from '../common/actor';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import type { Prisma, Trip } from '../generated/prisma/client';
@@ -24,6 +25,7 @@ import { exportTable } from '../spreadsheets/export-table';
 import { summariseTrack } from '../tracking/clean-track';
 import { TrackService } from '../tracking/track.service';
 import { PassengerLists } from '../trips/passenger-lists';
+import { overseenBy } from '../trips/trip-access';
 import { toSummary } from '../trips/trip-rows';
 
 const maxExported = 100_000;
@@ -74,14 +76,10 @@ function toPastTrip(trip: Trip, crew: CrewView): PastTrip {
 }
 
 function tripsSeenBy(actor: Actor): Prisma.TripWhereInput {
-  if (isOperator(actor)) return {};
-  const { managedCompanyId: companyId, partnerId } = actor;
-  return {
-    OR: [
-      ...(companyId ? [{ companyId }] : []),
-      ...(partnerId && managesPartner(actor, partnerId) ? [{ partnerId }] : []),
-    ],
-  };
+  const owners = overseenBy(actor);
+  if (!owners) return {};
+  const { companyId, partnerId } = owners;
+  return { OR: [...(companyId ? [{ companyId }] : []), ...(partnerId ? [{ partnerId }] : [])] };
 }
 
 @Injectable()
@@ -98,14 +96,14 @@ export class HistoryService {
     const where = this.toFilter(actor, query);
     const [items, total] = await Promise.all([
       this.read(where, pageWindow(query)),
-      this.prisma.db.trip.count({ where }),
+      this.count(where),
     ]);
     return { items, total };
   }
 
   async export(actor: Actor, query: HistoryQuery): Promise<FileReply> {
     const where = this.toFilter(actor, query);
-    if ((await this.prisma.db.trip.count({ where })) > maxExported)
+    if ((await this.count(where)) > maxExported)
       throw new ApiError('tooManyTrips', { max: maxExported });
     const rows = (await this.read(where)).map((trip) => [
       trip.serviceDate,
@@ -151,11 +149,22 @@ export class HistoryService {
     return {
       serviceDate: { gte: toDbDate(fromDate), lte: toDbDate(toDate) },
       vehicleId: vehicleId ?? undefined,
-      AND: [
-        tripsSeenBy(actor),
-        { OR: [{ startedAt: { not: null } }, { plannedStartAt: { lte: this.clock.now() } }] },
-      ],
+      ...tripsSeenBy(actor),
     };
+  }
+
+  private get stillToCome(): Prisma.TripWhereInput {
+    return { startedAt: null, plannedStartAt: { gt: this.clock.now() } };
+  }
+
+  /** All of the dates are counted from an index alone, and only the latest days from the table. */
+  private async count(where: Prisma.TripWhereInput): Promise<number> {
+    const { trip } = this.prisma.db;
+    const latest = { serviceDate: { gte: toDbDate(addServiceDays(this.clock.today(), -2)) } };
+    const all = await trip.count({ where, select: { serviceDate: true } });
+    return (
+      all.serviceDate - (await trip.count({ where: { AND: [where, latest, this.stillToCome] } }))
+    );
   }
 
   private async read(
@@ -163,7 +172,7 @@ export class HistoryService {
     window?: { skip: number; take: number },
   ): Promise<PastTrip[]> {
     const trips = await this.prisma.db.trip.findMany({
-      where,
+      where: { ...where, NOT: this.stillToCome },
       orderBy: [{ serviceDate: 'desc' }, { plannedStartAt: 'desc' }, { id: 'asc' }],
       ...window,
     });

@@ -22,6 +22,8 @@ export const transactionLimitsMs = { maxWait: 60_000, timeout: 120_000 };
 const sessionSettings = [
   // Prisma's adapters send times without a zone.
   'TimeZone=UTC',
+  // Compiling a large query takes longer than running it.
+  'jit=off',
   // A machine that dies closes nothing, and by default its locks would stand for two hours.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=5',

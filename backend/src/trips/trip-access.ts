@@ -22,6 +22,15 @@ export function overseesTrip(actor: Actor, trip: Owned): boolean {
   );
 }
 
+export type Overseen = { companyId: string | null; partnerId: string | null };
+
+/** Whose trips `overseesTrip` allows, for a query. Null is everyone's. */
+export function overseenBy(actor: Actor): Overseen | null {
+  if (isOperator(actor)) return null;
+  const partnerId = managesPartner(actor, actor.partnerId) ? actor.partnerId : null;
+  return { companyId: actor.managedCompanyId, partnerId };
+}
+
 export const fleetRoomsOf = (trip: Owned): Room[] =>
   distinct([trip.partnerId, trip.companyId]).map(fleetRoom);
 

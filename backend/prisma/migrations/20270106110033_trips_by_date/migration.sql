@@ -1,0 +1,2 @@
+-- CreateIndex
+CREATE INDEX "Trip_serviceDate_city_idx" ON "Trip"("serviceDate", "city");
