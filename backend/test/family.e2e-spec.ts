@@ -7,9 +7,12 @@ import {
   meApi,
   membersApi,
   profileApi,
+  rosterApi,
+  sitesApi,
   tripControlApi,
   tripsApi,
 } from '@fleet/contracts';
+import { RosterSeats } from '../src/members/roster-seats.service';
 import { TestApp, addCommute, waitFor } from './support';
 
 const sunday = '2027-01-10';
@@ -102,6 +105,36 @@ it('lets neither the driver nor the automatic close end a trip with a child aboa
   await school.mark('dropped');
   await school.end();
   expect((await school.trip(sunday)).state).toBe('completed');
+});
+
+it("links a pupil's seat to their guardian, and leaves it with the school when the child is removed", async () => {
+  const { admin, company, line, stopIds } = await addCommute(app, { kind: 'school' });
+  await app.db.company.update({ where: { id: company.id }, data: { kind: 'school' } });
+  const place = { lat: 30.0735, lng: 31.0175, label: 'Gate' };
+  const params = {
+    siteId: (await admin.call(sitesApi.create, { body: { name: 'School', place } })).id,
+  };
+  const file = Buffer.from('name,phone,home address,shift\nLaila Adel,01555000222,Roxy,8-2');
+  const { id: uploadId } = await admin.call(rosterApi.upload, { params, file });
+  await admin.call(rosterApi.commit, { params: { id: uploadId }, body: {} });
+  const [{ id }] = (await admin.call(rosterApi.list, { params })).items;
+  await app
+    .get(RosterSeats)
+    .place([{ staffId: id, name: 'Laila', lineId: line.id, stopId: stopIds[0] }], sunday);
+
+  const parent = await app.person({ contact: '+201555000222' });
+  await parent.call(rosterApi.acceptInvitation, { params: { id } });
+  const [child] = await parent.call(childrenApi.list);
+  expect((await parent.call(tripsApi.mine))[0].ride.childId).toBe(child.id);
+
+  await parent.call(childrenApi.remove, { params: { id: child.id } });
+  expect(await parent.call(tripsApi.mine)).toEqual([]);
+  expect(await findTablesWith(child.id)).toEqual([]);
+  expect(await app.db.seat.findFirst({ where: { member: { staffId: id } } })).toMatchObject({
+    state: 'held',
+    name: 'Laila',
+    userId: null,
+  });
 });
 
 it('changes a phone only with its code', async () => {

@@ -102,6 +102,8 @@ export class ChildrenService implements OnModuleInit {
   remove(parentId: string, childId: string): Promise<void> {
     return this.prisma.transaction(async () => {
       await this.prisma.db.child.delete({ where: { id: childId, parentId } });
+      // First, so that a seat from the school's roster stays the school's.
+      await this.roster.unlinkChild(childId);
       await this.members.erase({ childId });
       await this.ledger.erase({ childId });
       await this.inbox.forgetSubjects([childId]);

@@ -50,7 +50,7 @@ export const childrenApi = {
   remove: endpoint({
     method: 'DELETE',
     path: '/children/:id',
-    summary: 'Remove a child and end their place',
+    summary: "Remove a child and end their place; a seat from the school's roster stays",
     access: ['parent'],
   }).returns(),
 };
