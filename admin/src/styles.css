@@ -2,6 +2,10 @@ body {
   font-variant-numeric: tabular-nums;
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-Input-input:not(:disabled) {
   background-color: var(--console-page);
 }
@@ -57,6 +61,10 @@ body {
   font-size: 0.75rem;
   font-weight: 600;
   white-space: nowrap;
+}
+
+.mantine-Table-td .mantine-Button-root {
+  min-width: max-content;
 }
 
 .mantine-Table-thead {
@@ -185,6 +193,14 @@ body {
   text-align: start;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+/* The figures of a row stay level when one label wraps. */
+.stat-card {
+  display: grid;
+  grid-row: span 3;
+  grid-template-rows: subgrid;
+  row-gap: 0;
 }
 
 .board-row {

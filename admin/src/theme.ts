@@ -103,7 +103,15 @@ export const theme = createTheme({
     Card: { defaultProps: { radius: 'lg', padding: 'lg', withBorder: true } },
     Modal: { defaultProps: { radius: 'lg', padding: 'lg', centered: true } },
     Alert: { defaultProps: { radius: 'md' } },
-    Menu: { defaultProps: { position: 'bottom-end', shadow: 'lg', radius: 'md' } },
+    // Its focus placeholder is an element that a menu may not hold.
+    Menu: {
+      defaultProps: {
+        withInitialFocusPlaceholder: false,
+        position: 'bottom-end',
+        shadow: 'lg',
+        radius: 'md',
+      },
+    },
     Tooltip: { defaultProps: { events: { hover: true, focus: true, touch: false } } },
   },
 });

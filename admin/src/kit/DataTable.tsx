@@ -1,17 +1,6 @@
 import { useText } from '@fleet/client';
 import type { Page } from '@fleet/contracts';
-import {
-  ActionIcon,
-  Group,
-  Menu,
-  Pagination,
-  Table,
-  Text,
-  TextInput,
-  VisuallyHidden,
-} from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
-import { IconDots, IconSearch } from '@tabler/icons-react';
+import { Group, Pagination, Table, Text, VisuallyHidden } from '@mantine/core';
 import { useEffect, type ReactNode } from 'react';
 import { colors } from '../theme';
 import { kitMessages } from './messages';
@@ -76,6 +65,16 @@ function Pager({
   );
 }
 
+/** A date or an amount stays on one line, so that the long names beside it do the wrapping. */
+function Cell({ align, children }: { align?: 'end'; children: ReactNode }): ReactNode {
+  const isShort = typeof children === 'string' && children.length <= 24;
+  return (
+    <Table.Td ta={align} style={isShort ? { whiteSpace: 'nowrap' } : undefined}>
+      {children}
+    </Table.Td>
+  );
+}
+
 /** With `paging`, a plain list is paged here, and a `Page` is taken as paged by the server. */
 export function DataTable<Row>({
   rows,
@@ -95,7 +94,12 @@ export function DataTable<Row>({
   return (
     <>
       <Table.ScrollContainer minWidth={columns.length * 80} type="native" pos="relative">
-        <Table horizontalSpacing="md" verticalSpacing={10} highlightOnHover={Boolean(onRowClick)}>
+        <Table
+          miw={{ base: columns.length * 130, md: 0 }}
+          horizontalSpacing="md"
+          verticalSpacing={10}
+          highlightOnHover={Boolean(onRowClick)}
+        >
           <Table.Thead>
             <Table.Tr>
               {columns.map(({ title, align, width }, index) => (
@@ -122,9 +126,9 @@ export function DataTable<Row>({
                 }}
               >
                 {columns.map(({ cell, align }, index) => (
-                  <Table.Td key={index} ta={align}>
+                  <Cell key={index} align={align}>
                     {cell(row)}
-                  </Table.Td>
+                  </Cell>
                 ))}
               </Table.Tr>
             ))}
@@ -142,72 +146,4 @@ export function QueryTable<Row>({
   ...table
 }: TableProps<Row> & { query: Loadable<Row[] | Page<Row>> }): ReactNode {
   return <Loaded query={query}>{(rows) => <DataTable rows={rows} {...table} />}</Loaded>;
-}
-
-export interface RowAction {
-  label: string;
-  onClick: () => void;
-  danger?: boolean;
-}
-
-/** The dots at the end of a row. Entries that are false are left out. */
-export function RowMenu({
-  name,
-  actions,
-  framed,
-}: {
-  name: string;
-  actions: (RowAction | false)[];
-  /** For a place among buttons, outside a table. */
-  framed?: boolean;
-}): ReactNode {
-  const t = useText(kitMessages);
-  const offered = actions.filter((action) => action !== false);
-  if (offered.length === 0) return null;
-  return (
-    <Menu>
-      <Menu.Target>
-        <ActionIcon
-          variant={framed ? 'default' : 'subtle'}
-          color="gray"
-          size={framed ? 36 : 'lg'}
-          aria-label={t('actionsFor', { name })}
-        >
-          <IconDots size={18} />
-        </ActionIcon>
-      </Menu.Target>
-      <Menu.Dropdown miw={180}>
-        {offered.map(({ label, onClick, danger }) => (
-          <Menu.Item key={label} c={danger ? 'red.4' : undefined} onClick={onClick}>
-            {label}
-          </Menu.Item>
-        ))}
-      </Menu.Dropdown>
-    </Menu>
-  );
-}
-
-export function SearchBox({
-  value,
-  onChange,
-}: {
-  value: string;
-  onChange: (text: string) => void;
-}): ReactNode {
-  const t = useText(kitMessages);
-  const report = useDebouncedCallback(onChange, 250);
-  return (
-    <TextInput
-      type="search"
-      w={240}
-      maxLength={80}
-      aria-label={t('search')}
-      placeholder={t('search')}
-      leftSection={<IconSearch size={16} />}
-      defaultValue={value}
-      // Inside a form, Enter would otherwise submit it.
-      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
-      onChange={(event) => report(event.currentTarget.value.trim())}
-    />
-  );
 }

@@ -13,6 +13,8 @@ interface Props<Values extends FieldValues> {
   onSave: (values: Values) => Promise<unknown>;
   onClose: () => void;
   saveLabel?: string;
+  /** For a dialog whose own action is to cancel something. */
+  closeLabel?: string;
   danger?: boolean;
   size?: ModalProps['size'];
   children?: ReactNode;
@@ -26,6 +28,7 @@ export function FormDialog<Values extends FieldValues>({
   onSave,
   onClose,
   saveLabel,
+  closeLabel,
   danger,
   size,
   children,
@@ -55,7 +58,7 @@ export function FormDialog<Values extends FieldValues>({
     ) : (
       <Group justify="flex-end" gap="xs" mt="xs">
         <Button variant="default" onClick={onClose}>
-          {word('cancel')}
+          {closeLabel ?? word('cancel')}
         </Button>
         <Button type="submit" color={danger ? 'red' : undefined} loading={isSubmitting}>
           {saveLabel ?? word('save')}

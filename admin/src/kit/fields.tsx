@@ -52,7 +52,7 @@ export function DateField({ name, ...props }: FieldProps<DateBoxProps>): ReactNo
 export function MoneyField({ name, ...props }: FieldProps<TextInputProps>): ReactNode {
   const { field, fieldState } = useController({ name });
   const [typed, setTyped] = useState(
-    typeof field.value === 'number' ? String(field.value / 100) : '',
+    typeof field.value === 'number' ? (field.value / 100).toFixed(field.value % 100 ? 2 : 0) : '',
   );
   const unit = useFormat().money(0).replace('0', '').trim();
   const change = (text: string): void => {

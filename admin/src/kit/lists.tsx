@@ -3,8 +3,8 @@ import { cityLabels, cityNames, type CityName } from '@fleet/contracts';
 import { Button } from '@mantine/core';
 import { IconPlus } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { SearchBox } from './DataTable';
 import { kitMessages } from './messages';
+import { SearchBox } from './SearchBox';
 import type { EmptyStateProps } from './states';
 import { usePaging, useUrlState, type Paging } from './url-state';
 

@@ -18,10 +18,10 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import { IconBell } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
-import { generatePath, useNavigate } from 'react-router';
+import { generatePath, useLocation, useNavigate } from 'react-router';
 import { useShowError } from '../kit/feedback';
 import { StatusPill } from '../kit/labels';
 import { EmptyState, Loaded } from '../kit/states';
@@ -47,6 +47,7 @@ export function Inbox(): ReactNode {
   const client = useClient();
   // An offer, an answer or a new member also changes what the Lines pages show.
   useServerEvent(noticeEvent, () => client.refetch([linesApi.list.path]));
+  useDidUpdate(drawer.close, [useLocation()]);
   const unread = inbox.data?.unread ?? 0;
 
   function open({ id, kind, subject }: NoticeView): void {
@@ -55,7 +56,6 @@ export function Inbox(): ReactNode {
       opens?.some((key) => key === `kind:${kind}` || key === subject?.type),
     );
     if (!route) return;
-    drawer.close();
     void navigate(generatePath(route.path, { id: subject?.id }));
   }
 

@@ -5,7 +5,7 @@ import { IconLogout } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { NavLink, useNavigate } from 'react-router';
 import { navGroups, type ConsoleRoute } from '../kit/console-route';
-import { joinDetails, TwoLines } from '../kit/labels';
+import { joinDetails } from '../kit/labels';
 import { NextStepLink } from '../pages/start/NextStepLink';
 import { Brand, LanguageSwitch } from './Brand';
 import { Inbox } from './Inbox';
@@ -27,7 +27,11 @@ export function Sidebar({
   const company = useEndpoint(companyApi.get, me.roles.includes('companyAdmin') ? {} : null).data;
   const partner = useEndpoint(partnerApi.get, me.roles.includes('partner') ? {} : null).data;
   const detail = joinDetails([me.name, me.isSample && t('sample')]);
-  const places = [company?.name, partner?.name, me.roles.includes('operator') && word('operator')];
+  const places = joinDetails([
+    company?.name,
+    partner?.name,
+    me.roles.includes('operator') && word('operator'),
+  ]);
 
   return (
     <>
@@ -65,7 +69,12 @@ export function Sidebar({
       </AppShell.Section>
       <Box p="sm" className="sidebar-foot">
         <Box px="sm" mb={6}>
-          <TwoLines main={joinDetails(places)} detail={detail} />
+          <Text size="sm" fw={600} lineClamp={2} title={places}>
+            {places}
+          </Text>
+          <Text size="xs" c="dimmed" truncate title={detail}>
+            {detail}
+          </Text>
         </Box>
         <Group justify="space-between" gap={0}>
           <LanguageSwitch />

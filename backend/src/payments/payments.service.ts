@@ -43,10 +43,10 @@ export class PaymentsService {
   }
 
   /** False when the payment is missing, or cannot reach that state from the one it is in. */
-  async settle(providerRef: string, state: Outcome, collectedById?: string): Promise<boolean> {
+  async settle(providerRef: string, state: Outcome): Promise<boolean> {
     const { count } = await this.prisma.db.payment.updateMany({
       where: { providerRef, state: { in: reachedFrom[state] } },
-      data: { state, collectedById, paidAt: state === 'paid' ? this.clock.now() : undefined },
+      data: { state, paidAt: state === 'paid' ? this.clock.now() : undefined },
     });
     return count > 0;
   }

@@ -22,7 +22,15 @@ export function DateBox({ value, onChange, min, ...props }: DateBoxProps): React
   const [opened, setOpened] = useState(false);
   const date = isServiceDate(value) ? value : null;
   const calendar = (
-    <Popover trapFocus returnFocus shadow="lg" radius="md" opened={opened} onChange={setOpened}>
+    <Popover
+      trapFocus
+      returnFocus
+      position="bottom-end"
+      shadow="lg"
+      radius="md"
+      opened={opened}
+      onChange={setOpened}
+    >
       <Popover.Target>
         <ActionIcon
           variant="subtle"

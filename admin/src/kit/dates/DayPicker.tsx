@@ -19,6 +19,7 @@ export function DayPicker({ value, min, onPick }: Props): ReactNode {
     <DatePicker
       locale={useLanguage()}
       firstDayOfWeek={6}
+      hideOutsideDates
       weekendDays={[]}
       maxLevel="month"
       defaultDate={value ?? today}

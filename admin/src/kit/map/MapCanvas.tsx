@@ -84,6 +84,9 @@ export function MapCanvas(props: MapViewProps): ReactNode {
     created.keyboard.disableRotation();
     created.addControl(new NavigationControl({ showCompass: false }));
     frame(created, 0);
+    let isMovedByHand = false;
+    created.on('movestart', ({ originalEvent }) => (isMovedByHand ||= Boolean(originalEvent)));
+    created.on('resize', () => isMovedByHand || frame(created, 0));
     created.on('style.load', () => {
       addOverlay(created);
       created.on('click', (event) => clicked(event));

@@ -9,7 +9,7 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import { colors, mapColors } from '../../theme';
-import type { MapHit, MapPoint, MapRoute, MapVehicle } from './types';
+import type { MapHit, MapDot, MapRoute, MapVehicle } from './types';
 
 export const toLngLat = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
 
@@ -27,11 +27,17 @@ export const routeFeatures = (routes: MapRoute[]): FeatureCollection =>
     })),
   );
 
-export const pointFeatures = (points: (MapPoint | MapVehicle)[]): FeatureCollection =>
+/** A longer label would cover the route that it names. */
+const LONGEST_LABEL = 26;
+
+const shorten = (label: string): string =>
+  label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL - 1).trimEnd()}…` : label;
+
+export const pointFeatures = (points: (MapDot | MapVehicle)[]): FeatureCollection =>
   collect(
     points.map((point) => ({
       type: 'Feature',
-      properties: point,
+      properties: { ...point, label: point.label && shorten(point.label) },
       geometry: { type: 'Point', coordinates: toLngLat(point) },
     })),
   );

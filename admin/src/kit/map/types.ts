@@ -11,7 +11,7 @@ export interface MapRoute {
 }
 
 /** Drawn on the graphics card, so thousands are fine. */
-export interface MapPoint extends LatLng {
+export interface MapDot extends LatLng {
   id: string;
   /** A `home` is a small dot, a `stop` a ring, a `site` a large disc. */
   kind: 'home' | 'stop' | 'site';
@@ -49,7 +49,7 @@ export interface MapViewProps {
   /** Pixels or any CSS height. */
   height?: number | string;
   routes?: MapRoute[];
-  points?: MapPoint[];
+  points?: MapDot[];
   pins?: MapPin[];
   vehicles?: MapVehicle[];
   /** The camera frames these, or else all that is drawn, at first and whenever `fitKey` changes. */

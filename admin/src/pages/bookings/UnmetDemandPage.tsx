@@ -16,7 +16,7 @@ import {
   Section,
   useCityChoices,
   useUrlState,
-  type MapPoint,
+  type MapDot,
   type MapRoute,
 } from '../../kit';
 import { colors } from '../../theme';
@@ -31,7 +31,7 @@ const keyOf = ({ from, to }: UnmetDemandView): string =>
 function draw(
   journeys: UnmetDemandView[],
   selectedKey: string | null,
-): { routes: MapRoute[]; points: MapPoint[] } {
+): { routes: MapRoute[]; points: MapDot[] } {
   const drawn = journeys.map((journey) => ({
     journey,
     id: keyOf(journey),
@@ -44,7 +44,7 @@ function draw(
       path: [from, to],
       dashed: true,
     })),
-    points: drawn.flatMap(({ journey: { from, to, searches }, ...look }): MapPoint[] => [
+    points: drawn.flatMap(({ journey: { from, to, searches }, ...look }): MapDot[] => [
       { ...look, lat: from.lat, lng: from.lng, kind: 'stop', label: String(searches) },
       { ...look, lat: to.lat, lng: to.lng, kind: 'site' },
     ]),

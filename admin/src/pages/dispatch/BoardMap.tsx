@@ -1,7 +1,7 @@
 import { useFormat } from '@fleet/client';
 import type { CityName, DriverTrip } from '@fleet/contracts';
 import { useMemo, type ReactNode } from 'react';
-import { MapView, type MapPoint } from '../../kit';
+import { MapView, type MapDot } from '../../kit';
 import { colors } from '../../theme';
 import type { LiveTrip } from './useLiveBoard';
 
@@ -20,7 +20,7 @@ export function BoardMap({ city, height, trips, opened, onOpen }: Props): ReactN
   const routes = useMemo(() => opened && [{ id: opened.id, path: opened.path }], [opened]);
   const points = useMemo(
     () =>
-      opened?.stops.map(({ stopId, lat, lng, name }): MapPoint => ({
+      opened?.stops.map(({ stopId, lat, lng, name }): MapDot => ({
         id: stopId,
         lat,
         lng,

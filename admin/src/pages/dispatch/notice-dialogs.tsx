@@ -1,4 +1,4 @@
-import { useAction, useDtoForm, useText } from '@fleet/client';
+import { useAction, useDtoForm, useText, words } from '@fleet/client';
 import { DelayTripsDto, ManyTripsDto, tripControlApi } from '@fleet/contracts';
 import type { ReactNode } from 'react';
 import { FormDialog, NumberField, showDone, TextField } from '../../kit';
@@ -47,6 +47,7 @@ export function DelayDialog({ tripIds, onDone, onClose }: Props): ReactNode {
 
 export function CancelDialog({ tripIds, onDone, onClose }: Props): ReactNode {
   const t = useText(messages);
+  const word = useText(words);
   const cancel = useAction(tripControlApi.cancel, { onSuccess: useAnnounce(onDone) });
   const form = useDtoForm(ManyTripsDto, { defaultValues: { tripIds, note: '' } });
   return (
@@ -54,6 +55,7 @@ export function CancelDialog({ tripIds, onDone, onClose }: Props): ReactNode {
       danger
       title={`${t('cancel')} · ${t('chosen', { count: tripIds.length })}`}
       saveLabel={t('cancelTrips')}
+      closeLabel={word('back')}
       form={form}
       onSave={(body) => cancel.mutateAsync({ body })}
       onClose={onClose}

@@ -1,7 +1,7 @@
 import { useEndpoint, useMe, useText } from '@fleet/client';
 import { linesApi, lineStatuses, type LineListing } from '@fleet/contracts';
 import { Button, Group, Progress, SegmentedControl, Stack, Text } from '@mantine/core';
-import { IconRoute } from '@tabler/icons-react';
+import { IconRouteSquare } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import {
@@ -70,7 +70,7 @@ export function LinesPage(): ReactNode {
       ? 'partner'
       : 'operator';
   const noLines = {
-    icon: IconRoute,
+    icon: IconRouteSquare,
     title: t('noLines'),
     hint: t(`${role}Empty`),
     action: role === 'companyAdmin' && (
@@ -108,7 +108,9 @@ export function LinesPage(): ReactNode {
           paging={paging}
           rowKey={({ id }) => id}
           onRowClick={({ id }) => navigate(`/lines/${id}`)}
-          empty={empty(filter === 'current' ? noLines : { icon: IconRoute, title: t('noneHere') })}
+          empty={empty(
+            filter === 'current' ? noLines : { icon: IconRouteSquare, title: t('noneHere') },
+          )}
           columns={[
             {
               title: t('line'),

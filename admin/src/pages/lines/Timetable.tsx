@@ -116,11 +116,7 @@ export function Timetable({
           { title: t('stop'), cell: ({ name }) => <TwoLines main={format.name(name)} /> },
           {
             title: t('distance'),
-            cell: ({ alongM }) => (
-              <Text size="sm" c="dimmed">
-                {format.distance(alongM)}
-              </Text>
-            ),
+            cell: ({ alongM }) => format.distance(alongM),
           },
           ...departures.map((departure) => ({
             title: (

@@ -1,4 +1,4 @@
-import { IconCalendar, IconRoute } from '@tabler/icons-react';
+import { IconCalendar, IconRouteSquare } from '@tabler/icons-react';
 import { lazyPage, type ConsoleRoute } from '../../kit/console-route';
 
 const roles: ConsoleRoute['roles'] = ['companyAdmin', 'partner', 'operator'];
@@ -8,7 +8,7 @@ export const linesRoutes: ConsoleRoute[] = [
     path: '/lines',
     roles,
     page: lazyPage(() => import('./LinesPage'), 'LinesPage'),
-    nav: { group: 'run', icon: IconRoute, label: { en: 'Lines', ar: 'الخطوط' } },
+    nav: { group: 'run', icon: IconRouteSquare, label: { en: 'Lines', ar: 'الخطوط' } },
     opens: ['kind:lineAccepted', 'kind:lineDeclined', 'kind:memberJoined', 'kind:memberApplied'],
   },
   {

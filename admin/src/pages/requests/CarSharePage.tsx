@@ -1,7 +1,7 @@
 import { carShareWords, useEndpoint, useFormat, useText } from '@fleet/client';
 import { carShareApi, type CarShareGroupView } from '@fleet/contracts';
 import { Button } from '@mantine/core';
-import { IconUsersGroup } from '@tabler/icons-react';
+import { IconFriends } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
 import {
   joinDetails,
@@ -60,7 +60,7 @@ export function CarSharePage(): ReactNode {
           query={groups}
           paging={paging}
           rowKey={({ id }) => id}
-          empty={{ icon: IconUsersGroup, title: word('noGroups'), hint: t('noneHint') }}
+          empty={{ icon: IconFriends, title: word('noGroups'), hint: t('noneHint') }}
           columns={[
             {
               title: t('members'),

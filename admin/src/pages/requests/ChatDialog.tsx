@@ -40,6 +40,9 @@ export function ChatDialog({ request: { id, riderName }, onClose }: RequestDialo
             <Stack
               gap="xs"
               mah={360}
+              tabIndex={0}
+              role="log"
+              aria-label={t('chat')}
               style={{ flexDirection: 'column-reverse', overflowY: 'auto' }}
             >
               {lines.length === 0 && <Text c="dimmed">{t('noMessages')}</Text>}
@@ -65,6 +68,7 @@ export function ChatDialog({ request: { id, riderName }, onClose }: RequestDialo
               dir="auto"
               data-autofocus
               aria-label={t('message')}
+              placeholder={t('message')}
               maxLength={maxMessageLength}
               value={draft.text}
               error={send.error && errorText(send.error)}

@@ -44,7 +44,6 @@ export function RequestActions({ request }: { request: RequestView }): ReactNode
           <Button
             key={name}
             size="xs"
-            miw="fit-content"
             variant={name === 'chat' || state === 'quoted' ? 'default' : 'filled'}
             onClick={() => setOpen(name)}
           >

@@ -92,10 +92,10 @@ export function RentalActions({ rental }: { rental: RentalView }): ReactNode {
     });
 
   return (
-    <Group gap="xs" justify="flex-end">
+    <Group gap="xs" justify="flex-end" wrap="nowrap">
       {isOperator && (
-        <Button size="xs" onClick={() => setOffering(true)}>
-          {t('offer')}
+        <Button size="xs" variant={offer ? 'default' : 'filled'} onClick={() => setOffering(true)}>
+          {t(offer ? 'changeOffer' : 'offer')}
         </Button>
       )}
       {!isOperator && offer && (

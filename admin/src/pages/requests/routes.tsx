@@ -1,4 +1,4 @@
-import { IconCar, IconKey, IconReceipt, IconUsersGroup } from '@tabler/icons-react';
+import { IconCar, IconFriends, IconKey, IconReceipt } from '@tabler/icons-react';
 import { lazyPage, type ConsoleRoute } from '../../kit/console-route';
 
 export const requestsRoutes: ConsoleRoute[] = [
@@ -20,7 +20,7 @@ export const requestsRoutes: ConsoleRoute[] = [
     path: '/carshare',
     roles: ['companyAdmin'],
     page: lazyPage(() => import('./CarSharePage'), 'CarSharePage'),
-    nav: { group: 'plan', icon: IconUsersGroup, label: { en: 'CarShare', ar: 'مشاركة سيارة' } },
+    nav: { group: 'plan', icon: IconFriends, label: { en: 'CarShare', ar: 'مشاركة سيارة' } },
   },
   {
     path: '/request-rates',

@@ -7,7 +7,7 @@ import {
   sitesApi,
   type CompanyRequestView,
 } from '@fleet/contracts';
-import { Group, Radio, Select, Stack } from '@mantine/core';
+import { Group, Radio, Select, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { FormDialog, joinDetails, Loaded, SearchBox } from '../../kit';
 import { messages } from './company-messages';
@@ -82,19 +82,25 @@ export function AcceptRequestDialog({
             <Radio value="" label={t('noRow')} />
             <Loaded query={staff}>
               {({ items }) =>
-                items.map((row) => (
-                  <Radio
-                    key={row.id}
-                    value={row.id}
-                    label={row.name}
-                    disabled={row.account === 'linked'}
-                    description={joinDetails([
-                      row.staffNo,
-                      row.lineName,
-                      row.account === 'linked' && t('rowTaken'),
-                    ])}
-                  />
-                ))
+                items.length === 0 ? (
+                  <Text size="sm" c="dimmed">
+                    {t('noRowFound')}
+                  </Text>
+                ) : (
+                  items.map((row) => (
+                    <Radio
+                      key={row.id}
+                      value={row.id}
+                      label={row.name}
+                      disabled={row.account === 'linked'}
+                      description={joinDetails([
+                        row.staffNo,
+                        row.lineName,
+                        row.account === 'linked' && t('rowTaken'),
+                      ])}
+                    />
+                  ))
+                )
               }
             </Loaded>
           </Stack>

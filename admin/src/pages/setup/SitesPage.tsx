@@ -24,7 +24,7 @@ import {
   TwoLines,
   useAddDialog,
   useConfirm,
-  type MapPoint,
+  type MapDot,
 } from '../../kit';
 import { messages } from './company-messages';
 import { ShiftDialog, SiteDialog } from './site-dialogs';
@@ -121,7 +121,7 @@ function Sites({ city, sites }: { city: CityName; sites: SiteView[] }): ReactNod
   const t = useText(messages);
   const points = useMemo(
     () =>
-      sites.map(({ id, lat, lng, name }): MapPoint => ({
+      sites.map(({ id, lat, lng, name }): MapDot => ({
         id,
         lat,
         lng,

@@ -2,7 +2,7 @@ import {
   IconBuilding,
   IconBuildingWarehouse,
   IconBus,
-  IconHistory,
+  IconListDetails,
   IconMap2,
   IconMapPin,
   IconSteeringWheel,
@@ -60,6 +60,6 @@ export const setupRoutes: ConsoleRoute[] = [
     path: '/audit',
     roles: ['operator', 'companyAdmin', 'partner'],
     page: lazyPage(() => import('./AuditPage'), 'AuditPage'),
-    nav: { group, icon: IconHistory, label: { en: 'Audit log', ar: 'سجل التغييرات' } },
+    nav: { group, icon: IconListDetails, label: { en: 'Audit log', ar: 'سجل التغييرات' } },
   },
 ];

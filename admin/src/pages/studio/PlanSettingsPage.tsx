@@ -42,7 +42,7 @@ import {
   showDone,
   TextField,
   useShowError,
-  type MapPoint,
+  type MapDot,
 } from '../../kit';
 import { colors, toneColors } from '../../theme';
 import { planMessages } from './plan/messages';
@@ -191,7 +191,7 @@ function SpecialStops({ site }: { site: StudioSite }): ReactNode {
       .call(citiesApi.describe, { params: { city }, query: point })
       .then(({ label }) => add(point, label), showError);
   const points = stopLists.flatMap((name) =>
-    lists[name].fields.map(({ id, lat, lng }): MapPoint => ({
+    lists[name].fields.map(({ id, lat, lng }): MapDot => ({
       id,
       lat,
       lng,

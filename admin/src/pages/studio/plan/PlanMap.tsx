@@ -7,7 +7,7 @@ import {
   type PlannedLine,
 } from '@fleet/contracts';
 import { useMemo, type ReactNode } from 'react';
-import { MapView, type MapPoint, type MapRoute } from '../../../kit';
+import { MapView, type MapDot, type MapRoute } from '../../../kit';
 import { colors } from '../../../theme';
 import { colorOf } from './parts';
 
@@ -58,10 +58,10 @@ export function PlanMap({
     return [...roads, ...walks];
   }, [lines, paths, selected, direction, homes]);
 
-  const points = useMemo((): MapPoint[] => {
+  const points = useMemo((): MapDot[] => {
     const onLines = lines.flatMap((line) => {
       const look = { color: colorOf(line), dimmed: selected && line !== selected };
-      return line[direction].stops.flatMap(({ lat, lng, riders }, index): MapPoint[] => [
+      return line[direction].stops.flatMap(({ lat, lng, riders }, index): MapDot[] => [
         ...riders.map(({ id }) => ({
           ...(homes.get(id) ?? { lat, lng }),
           ...look,
@@ -73,7 +73,7 @@ export function PlanMap({
           : []),
       ]);
     });
-    const leftOut = unplaced.flatMap(({ id }): MapPoint[] => {
+    const leftOut = unplaced.flatMap(({ id }): MapDot[] => {
       const home = homes.get(id);
       return home
         ? [{ ...home, id: `0 ${id}`, kind: 'home', color: colors.danger, label: '!' }]
