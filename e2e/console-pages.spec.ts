@@ -4,7 +4,7 @@ import { type Language, languages } from '@fleet/contracts';
 import type { Page } from 'playwright-core';
 import { describeInBrowser, listAccessFaults, listTextFaults, watchConsoleErrors } from './support';
 import { addBusyDay, rosterFile } from './support/busy-day';
-import { ConsoleTour } from './support/console-tour';
+import { ConsoleTour, skipMapPixels } from './support/console-tour';
 
 /** Opens a dialog or a view. Buttons are found by place, which is the same in both languages. */
 type Step = (page: Page) => Promise<unknown>;
@@ -15,6 +15,13 @@ const click =
     page.locator(selector).nth(nth).click();
 const headButton = (nth = 0) => click('main header button.mantine-Button-root', nth);
 const rowButton = (nth = 0) => click('main tbody button.mantine-Button-root', nth);
+const instead =
+  (step: Step): Step =>
+  async (page) => {
+    await page.keyboard.press('Escape');
+    await step(page);
+  };
+const menuItem: Step = (page) => page.locator('[role=menuitem]').first().dispatchEvent('click');
 const submitEmpty = click('[role=dialog] [type=submit]');
 
 /**
@@ -27,36 +34,28 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
     ['/companies', headButton(), submitEmpty],
     ['/partners', click('tbody [aria-haspopup=menu]')],
     ['/cities'],
-    ['/requests', rowButton()],
-    ['/requests', click('tbody tr:first-child button', -1)],
+    ['/requests', rowButton(), instead(rowButton(1))],
     ['/request-rates', rowButton()],
     ['/rentals', rowButton()],
     ['/demand'],
     ['/audit'],
   ],
   companyAdmin: [
-    ['/sites', click('main section button')],
-    ['/sites?add=1'],
+    ['/sites', headButton(), instead(click('main section button'))],
     ['/join-requests', rowButton(1)],
     ['/lines', rowButton()],
     ['/lines/new', click('main [type=submit]')],
-    ['/lines/:id', click('main th [aria-haspopup=menu]'), click('[role=menuitem]')],
+    ['/lines/:id', click('main th [aria-haspopup=menu]'), menuItem],
     ['/lines/:id/stops'],
     ['/calendar', headButton(), click('[role=dialog] [aria-haspopup=dialog]')],
-    ['/bookings', rowButton()],
-    ['/bookings', headButton()],
+    ['/bookings', rowButton(), instead(headButton())],
     ['/rentals', headButton()],
     ['/carshare', rowButton()],
     ['/roster', (page) => page.locator('input[type=file]').setInputFiles(rosterFile)],
     ['/plans', click('nav button')],
     ['/plans/settings'],
-    [
-      '/plans/:id?line=1',
-      click(
-        'main header button[data-variant=filled], main header button.mantine-Button-root:not([data-variant])',
-        -1,
-      ),
-    ],
+    ['/plans/:id', headButton(-1)],
+    ['/plans/:id?line=1'],
     ['/plans/:id/compare'],
     ['/plans/:id/print'],
   ],
@@ -79,12 +78,10 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
   ],
 };
 
-/** The last is a 1280-wide window at 200 %, where a table may scroll inside its card. */
-const sizes = [
-  { width: 1920, height: 1080 },
-  { width: 640, height: 430 },
-  { width: 1280, height: 860 },
-];
+const wide = { width: 1920, height: 1080 };
+const usual = { width: 1280, height: 860 };
+/** The usual window at 200 %, where a table may scroll inside its card. */
+const zoomed = { width: 640, height: 430 };
 
 it('has a visit for every page of the console', () => {
   const pages = join(__dirname, '../admin/src/pages');
@@ -115,62 +112,58 @@ describeInBrowser('every page of the console', (stage) => {
     return route.replace(':id', ids[route.split('/')[1]]).replace(':date', day.comingDate);
   }
 
-  async function check(tour: ConsoleTour, name: string, language: Language, withAxe: boolean) {
-    const { page } = tour;
-    const report = (where: string, faults: string[]) =>
-      stage.faults.push(...faults.map((fault) => `${where}: ${fault}`));
-    for (const size of sizes) {
+  /** A page is seen at every size. A dialog has one width, so each language sees it in one window. */
+  async function check(tour: ConsoleTour, name: string, { isPage, withAxe }) {
+    const { page, language } = tour;
+    const own = language === 'ar' ? usual : wide;
+    const others = isPage || process.env.SCREENS ? [zoomed, own === usual ? wide : usual] : [];
+    for (const size of [...others, own]) {
       await page.setViewportSize(size);
       await tour.rest();
       const where = `${language}-${size.width}/${name}`;
-      const faults = await listTextFaults(page);
-      report(
-        where,
-        faults.filter((fault) => size.width > 640 || !fault.startsWith('overflow: the table')),
-      );
+      const faults = [
+        ...(await listTextFaults(page)).filter(
+          (fault) => size !== zoomed || !fault.startsWith('overflow: the table'),
+        ),
+        ...(withAxe && size === own ? await listAccessFaults(page) : []),
+      ];
+      stage.faults.push(...faults.map((fault) => `${where}: ${fault}`));
       if (process.env.SCREENS) await stage.screenshot(page, `console/${where}`);
     }
-    if (withAxe) report(`${language}/${name}`, await listAccessFaults(page));
   }
 
   async function start(language: Language, as?: typeof day.partner) {
-    const page = await stage.open('/console/', { as, language });
+    const page = await stage.open('/console/nowhere', { as, language });
     watchConsoleErrors(page, stage.faults);
-    await page.locator('main h1').waitFor();
-    return new ConsoleTour(page);
+    if (!process.env.SCREENS) await page.evaluate(skipMapPixels);
+    await page.locator('main').waitFor();
+    return new ConsoleTour(page, language);
+  }
+
+  async function visitAll(tour: ConsoleTour, role: string, turn: number) {
+    let count = 0;
+    for (const [route, ...steps] of tours[role]) {
+      await tour.goTo(toPath(route));
+      for (const step of [null, ...steps]) {
+        await step?.(tour.page);
+        const name = `${role}-${String(++count).padStart(2, '0')}${route.replace(/\W+/g, '-')}`;
+        // Axe is the slow check, and the languages share their markup, so they take it in turns.
+        await check(tour, name, { isPage: !step, withAxe: count % 2 === turn });
+      }
+    }
   }
 
   it('signing in', async () => {
-    for (const language of languages) await check(await start(language), 'sign-in', language, true);
+    await Promise.all(
+      languages.map(async (language) =>
+        check(await start(language), 'sign-in', { isPage: true, withAxe: true }),
+      ),
+    );
   });
 
   it.each(Object.keys(tours))('as the %s', async (role) => {
-    const opened = [];
-    for (const language of languages) opened.push(await start(language, day[role]));
-    await Promise.all(
-      languages.map(async (language, turn) => {
-        const tour = opened[turn];
-        let count = 0;
-        // Axe is the slow check, and the languages share their markup, so they take it in turns.
-        const checkNext = (route: string) =>
-          check(
-            tour,
-            `${role}-${String(++count).padStart(2, '0')}${route.replace(/\W+/g, '-')}`,
-            language,
-            count % 2 === turn,
-          );
-        let lastRoute = '';
-        for (const [route, ...steps] of tours[role]) {
-          await tour.goTo(toPath(route));
-          if (route !== lastRoute) await checkNext(route);
-          lastRoute = route;
-          for (const step of steps) {
-            await step(tour.page);
-            await tour.rest();
-            await checkNext(route);
-          }
-        }
-      }),
-    );
+    // One after the other, since each sign-in takes the latest code.
+    const opened = [await start('ar', day[role]), await start('en', day[role])];
+    await Promise.all(opened.map((tour, turn) => visitAll(tour, role, turn)));
   });
 });

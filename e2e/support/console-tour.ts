@@ -1,11 +1,15 @@
 import { waitFor } from '@fleet/backend/testing';
+import type { Language } from '@fleet/contracts';
 import type { Page, Request } from 'playwright-core';
 
 /** Moves about an open console without reloading it, and knows when it has come to rest. */
 export class ConsoleTour {
   private readonly pending = new Set<Request>();
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    readonly language: Language,
+  ) {
     page.on('request', (request) => {
       if (!/socket\.io|\/tiles\/|maplibre-gl-worker/.test(request.url())) this.pending.add(request);
     });
@@ -40,4 +44,10 @@ export class ConsoleTour {
       });
     await waitFor(async () => !(await isBusy()) && this.pending.size === 0);
   }
+}
+
+/** Runs in the page. Maps still load and lay out, but painting them without a graphics card takes seconds. */
+export function skipMapPixels() {
+  for (const method of ['clear', 'drawArrays', 'drawElements'])
+    WebGL2RenderingContext.prototype[method] = () => undefined;
 }

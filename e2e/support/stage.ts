@@ -17,6 +17,9 @@ const browserName = process.env.CHROMIUM ?? 'chromium';
 const browserFlags = [
   '--use-angle=swiftshader',
   '--enable-unsafe-swiftshader',
+  // Only maps need the emulated graphics card; whole pages are drawn much faster without it.
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
   '--disable-quic',
   '--disable-background-networking',
   '--disable-component-update',
