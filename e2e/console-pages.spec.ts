@@ -9,20 +9,34 @@ import { ConsoleTour, skipMapPixels } from './support/console-tour';
 /** Opens a dialog or a view. Buttons are found by place, which is the same in both languages. */
 type Step = (page: Page) => Promise<unknown>;
 
-const click =
-  (selector: string, nth = 0): Step =>
-  (page) =>
-    page.locator(selector).nth(nth).click();
-const headButton = (nth = 0) => click('main header button.mantine-Button-root', nth);
-const rowButton = (nth = 0) => click('main tbody button.mantine-Button-root', nth);
+const dialog = '[role=dialog]';
+
+/** Presses something, and waits for what that shows. */
+const press =
+  (selector: string, shows = dialog, nth = 0): Step =>
+  async (page) => {
+    await page.locator(selector).nth(nth).click();
+    await page.locator(shows).first().waitFor();
+  };
+const headButton = (nth = 0) => press('main header button.mantine-Button-root', dialog, nth);
+const rowButton = (nth = 0) => press('main tbody button.mantine-Button-root', dialog, nth);
+const menu = (within: string) => press(`${within} [aria-haspopup=menu]`, '[role=menu]');
+const tab = (nth: number) =>
+  press('[role=tab]', `[role=tab]:nth-child(${nth + 1})[data-active]`, nth);
+const submitEmpty = press('[type=submit]', '[aria-invalid=true]');
+
 const instead =
   (step: Step): Step =>
   async (page) => {
-    await page.keyboard.press('Escape');
+    await page.locator(`${dialog} header button`).click();
+    await page.locator(dialog).waitFor({ state: 'detached' });
     await step(page);
   };
-const menuItem: Step = (page) => page.locator('[role=menuitem]').first().dispatchEvent('click');
-const submitEmpty = click('[role=dialog] [type=submit]');
+
+const importRoster: Step = async (page) => {
+  await page.locator('input[type=file]').setInputFiles(rosterFile);
+  await page.getByText('cairo-office-30.csv').waitFor();
+};
 
 /**
  * For each role, its visits: a route as the console declares it, with any query, and then steps.
@@ -32,7 +46,7 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
   operator: [
     ['/start'],
     ['/companies', headButton(), submitEmpty],
-    ['/partners', click('tbody [aria-haspopup=menu]')],
+    ['/partners', menu('tbody')],
     ['/cities'],
     ['/requests', rowButton(), instead(rowButton(1))],
     ['/request-rates', rowButton()],
@@ -41,18 +55,27 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
     ['/audit'],
   ],
   companyAdmin: [
-    ['/sites', headButton(), instead(click('main section button'))],
+    ['/sites', headButton(), instead(press('main section button'))],
     ['/join-requests', rowButton(1)],
     ['/lines', rowButton()],
-    ['/lines/new', click('main [type=submit]')],
-    ['/lines/:id', click('main th [aria-haspopup=menu]'), menuItem],
+    ['/lines/new', submitEmpty],
+    [
+      '/lines/:id',
+      menu('main header'),
+      press('[role=menuitem]'),
+      instead(press('main section button.mantine-Button-root')),
+    ],
     ['/lines/:id/stops'],
-    ['/calendar', headButton(), click('[role=dialog] [aria-haspopup=dialog]')],
+    [
+      '/calendar',
+      headButton(),
+      press(`${dialog} [aria-haspopup=dialog]`, '[aria-current=date]:not(main *)'),
+    ],
     ['/bookings', rowButton(), instead(headButton())],
     ['/rentals', headButton()],
     ['/carshare', rowButton()],
-    ['/roster', (page) => page.locator('input[type=file]').setInputFiles(rosterFile)],
-    ['/plans', click('nav button')],
+    ['/roster', importRoster],
+    ['/plans', press('nav button')],
     ['/plans/settings'],
     ['/plans/:id', headButton(-1)],
     ['/plans/:id?line=1'],
@@ -61,11 +84,11 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
   ],
   partner: [
     ['/dispatch', headButton()],
-    ['/dispatch/:id', click('main section button.mantine-Button-root', -2)],
+    ['/dispatch/:id', press('main section button.mantine-Button-root', dialog, -2)],
     [
       '/dispatch?date=:date',
-      click('main [type=checkbox]'),
-      click('.board-row .mantine-Button-root'),
+      press('main [type=checkbox]', '.board-row .mantine-Button-root'),
+      press('.board-row .mantine-Button-root'),
     ],
     ['/lines', rowButton()],
     ['/vehicles', headButton()],
@@ -74,7 +97,7 @@ const tours: Record<string, [route: string, ...steps: Step[]][]> = {
     ['/cash'],
     ['/history'],
     ['/history/:id'],
-    ['/reports', click('[role=tab]', 1), click('[role=tab]', 3)],
+    ['/reports', tab(1), tab(3)],
   ],
 };
 
