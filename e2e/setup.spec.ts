@@ -1,4 +1,5 @@
 import { companyRequestsApi, meApi, membersApi, tripsApi } from '@fleet/contracts';
+import type { Page } from 'playwright-core';
 import { fill, goTo, listAccessFaults, press, submit } from './support/console';
 import { describeInBrowser } from './support/stage';
 
@@ -12,9 +13,15 @@ describeInBrowser('setting up in the console', (stage) => {
     return page;
   }
 
+  /** Follows the sidebar's next step, as someone new would. */
+  async function takeStep(page: Page, step: string, button = step) {
+    await page.getByRole('navigation').getByRole('link', { name: step }).click();
+    await page.getByRole('main').getByRole('link', { name: button, exact: true }).click();
+  }
+
   it('goes from an empty server to a running line', async () => {
-    const operator = await stage.open('/console/companies?sample=operator');
-    await press(operator, 'Add company');
+    const operator = await stage.open('/console/?sample=operator');
+    await takeStep(operator, 'Add a company');
     await submit(operator, {
       Name: 'Nile Textiles',
       "Admin's name": 'Mona Samir',
@@ -22,8 +29,7 @@ describeInBrowser('setting up in the console', (stage) => {
     });
     await operator.getByText('010 0123 4567').waitFor();
     expect(await listAccessFaults(operator)).toEqual([]);
-    await goTo(operator, 'Partners');
-    await press(operator, 'Add partner');
+    await takeStep(operator, 'Add a partner');
     await submit(operator, {
       Name: 'Delta Coaches',
       "Admin's name": 'Omar Nabil',
@@ -32,16 +38,13 @@ describeInBrowser('setting up in the console', (stage) => {
     expect(await operator.evaluate(() => localStorage.getItem('fleet-console'))).toBeNull();
 
     const partner = await signIn('omar@example.com');
-    await goTo(partner, 'Vehicles');
-    await press(partner, 'Add vehicle');
+    await takeStep(partner, 'Add a vehicle');
     await submit(partner, { Plate: 'قطر١٢٣٤', Type: /Minibus/, 'Passenger seats': '٢٨' });
-    await goTo(partner, 'Drivers');
-    await press(partner, 'Add driver');
+    await takeStep(partner, 'Add a driver');
     await submit(partner, { Name: 'Hossam Fathy', 'Mobile or email': '01112345678' });
 
     const company = await signIn('01001234567');
-    await goTo(company, 'Sites and shifts');
-    await press(company, 'Add site');
+    await takeStep(company, 'Add a site');
     await fill(company, { Name: 'Head office', 'Where the buses stop': 'Smart Village' });
     await company.getByRole('option').first().click();
     await submit(company, {});
@@ -49,9 +52,9 @@ describeInBrowser('setting up in the console', (stage) => {
     await submit(company, { Name: 'Night', Starts: '٢٢:٠٠', Ends: '6:00' });
     await company.getByText('06:00 (next day)').waitFor();
 
-    await goTo(company, 'Lines');
-    await press(company, 'Draw a line');
-    for (const place of ['Heliopolis', 'Ramses', 'Smart Village']) {
+    await takeStep(company, 'Plan or draw a line', 'Draw a line');
+    await press(company, 'End at Head office');
+    for (const place of ['Heliopolis', 'Ramses']) {
       await fill(company, { 'Add a stop': place });
       await company.getByRole('option', { name: place }).first().click();
     }
@@ -62,15 +65,18 @@ describeInBrowser('setting up in the console', (stage) => {
     await submit(company, { Partner: /Delta Coaches/, 'Rate for one trip': '650.5' }, 'Send offer');
     await company.getByText('EGP 650.50').waitFor();
 
-    await goTo(partner, 'Lines');
+    await takeStep(partner, 'Run a line', 'See offers');
     await press(partner, 'Accept and assign');
+    await partner.getByRole('dialog').getByText('EGP 650.50').waitFor();
     await submit(partner, { Vehicle: /1234/, Driver: /Hossam/ });
     await partner.getByRole('row', { name: /Heliopolis 1.*Running.*Hossam/ }).waitFor();
+    await partner.getByRole('link', { name: /Get started/ }).waitFor({ state: 'detached' });
 
     await company.reload();
     const code = await company.locator('code').innerText();
     const rider = await stage.person({ name: 'Salma Adel' });
     const { line } = await rider.call(membersApi.lookUp, { body: { code } });
+    expect(line.ways.toSite.stops.at(-1).name.en).toBe('Head office');
     await rider.call(membersApi.join, { body: { code, stopId: line.ways.toSite.stops[0].id } });
     await company.getByRole('row', { name: /Salma.*Member/ }).waitFor();
     expect((await rider.call(tripsApi.mine))[0]).toMatchObject({

@@ -94,6 +94,7 @@ it('lists who was late because of the bus, and who did not show up', async () =>
     total: 5,
     items: [{ name: 'Salma', lateS: 18 * 60 }],
   });
+  expect(await list('late', { offset: 25 })).toEqual({ total: 5, items: [] });
   expect((await list('noShows')).items).toMatchObject([{ name: 'Omar', date: '2027-01-11' }]);
 });
 

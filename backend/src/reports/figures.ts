@@ -19,8 +19,8 @@ export interface TripFacts {
   capacity: number;
   /** Null when the time is not known. */
   lateS: number | null;
-  /** Seats on the driver's list. */
-  expected: number;
+  /** It was driven with people on the driver's list, and none of them was marked. */
+  unmarked: boolean;
   boarded: number;
   noShows: number;
 }
@@ -37,8 +37,7 @@ export const chargeOf = ({ outcome, ratePiastres }: TripFacts): number =>
   outcome === 'run' ? (ratePiastres ?? 0) : 0;
 
 /** A trip on which the driver marked none of the passengers says nothing about how full it was. */
-const isCounted = ({ outcome, expected, boarded, noShows }: TripFacts): boolean =>
-  outcome === 'run' && (expected === 0 || boarded + noShows > 0);
+const isCounted = ({ outcome, unmarked }: TripFacts): boolean => outcome === 'run' && !unmarked;
 
 export function sumFigures(trips: TripFacts[]): Figures {
   const count = (wanted: Outcome): number => sum(trips, ({ outcome }) => outcome === wanted);

@@ -20,6 +20,8 @@ import { type TripFacts, runsHalfEmpty, sumFigures } from './figures';
 import { incidentsSql, tripFactsSql } from './report-queries';
 import { incidentsTable, statementTable, tripsTable } from './report-tables';
 
+type IncidentRow = Omit<RiderIncident, 'plannedAt'> & { plannedAt: Date; total: number };
+
 /** A company and its partner read the same trips through the same sums, so their figures agree. */
 @Injectable()
 export class ReportsService {
@@ -62,13 +64,10 @@ export class ReportsService {
   async listIncidents(actor: Actor, query: IncidentsQuery): Promise<Page<RiderIncident>> {
     const all = incidentsSql(actor, query, query.kind);
     const { skip, take } = pageWindow(query);
-    const [{ total }] = await this.prisma.db.$queryRaw<
-      { total: number }[]
-    >`SELECT count(*)::int AS total FROM (${all}) incidents`;
-    return {
-      total,
-      items: await this.readIncidents(Prisma.sql`${all} LIMIT ${take} OFFSET ${skip}`),
-    };
+    const page = await this.readIncidents(Prisma.sql`${all} LIMIT ${take} OFFSET ${skip}`);
+    if (page.items.length > 0 || skip === 0) return page;
+    // A page past the end has no row to carry the total.
+    return { ...(await this.readIncidents(Prisma.sql`${all} LIMIT 1`)), items: [] };
   }
 
   async export(actor: Actor, query: ReportExportQuery): Promise<FileReply> {
@@ -98,21 +97,22 @@ export class ReportsService {
         language,
       );
     }
-    return incidentsTable(
-      await this.readIncidents(incidentsSql(actor, query, query.table)),
-      language,
-    );
+    const { items } = await this.readIncidents(incidentsSql(actor, query, query.table));
+    return incidentsTable(items, language);
   }
 
   private listTrips(actor: Actor, query: MonthQuery): Promise<TripFacts[]> {
     return this.prisma.db.$queryRaw<TripFacts[]>(tripFactsSql(actor, query));
   }
 
-  private async readIncidents(sql: Prisma.Sql): Promise<RiderIncident[]> {
-    const rows =
-      await this.prisma.db.$queryRaw<(Omit<RiderIncident, 'plannedAt'> & { plannedAt: Date })[]>(
-        sql,
-      );
-    return rows.map((row) => ({ ...row, plannedAt: row.plannedAt.toISOString() }));
+  private async readIncidents(sql: Prisma.Sql): Promise<Page<RiderIncident>> {
+    const rows = await this.prisma.db.$queryRaw<IncidentRow[]>(sql);
+    return {
+      total: rows[0]?.total ?? 0,
+      items: rows.map(({ total: _total, ...row }) => ({
+        ...row,
+        plannedAt: row.plannedAt.toISOString(),
+      })),
+    };
   }
 }
