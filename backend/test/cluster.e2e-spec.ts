@@ -128,4 +128,12 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     await waitFor(() => socket.disconnected);
     expect(two.process.output + worker.process.output).not.toMatch(/"level":(50|60)/);
   });
+
+  it('stop on SIGTERM while Redis is down', async () => {
+    const last = await startFleet(['serve'], { env: { ...env, RUN_JOBS: 'true' } });
+    await redis.process.stop('SIGKILL');
+    await (await app.person()).at(last.url).call(meApi.update, { body: { name: 'Omar' } });
+    await last.close();
+    expect(last.process.output).not.toMatch(/"level":(50|60)|\n {4}at /);
+  });
 });

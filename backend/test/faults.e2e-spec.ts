@@ -8,11 +8,11 @@ import {
   needing,
   startFleet,
   startPostgres,
+  startProxy,
   startRedis,
   waitFor,
 } from './support';
 import { startBusyTrip } from './support/busy-trip';
-import { startProxy } from './support/real-client';
 
 jest.setTimeout(240_000);
 

@@ -41,6 +41,8 @@ export class ApiCaller {
     const socket = io(this.url, { ...options, auth: { token: this.accessToken } });
     await new Promise<void>((resolve, reject) => {
       socket.once('connect', resolve).once('connect_error', reject);
+      // A connection that closes during its handshake gives no `connect_error`.
+      socket.once('disconnect', (reason) => reject(new Error(reason)));
     });
     return socket;
   }

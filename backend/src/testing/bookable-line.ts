@@ -28,7 +28,7 @@ export function draftStops(points: LatLng[]): StopDraft[] {
   });
 }
 
-export interface BookableLineOptions extends Partial<Omit<LineDraft, 'booking' | 'stops'>> {
+export interface BookableLineOptions extends Partial<Omit<LineDraft, 'booking'>> {
   points?: LatLng[];
   booking?: Partial<BookingRules>;
 }

@@ -43,7 +43,7 @@ export class LiveLink {
   private readonly holders = new Map<Room, number>();
   private isWanted = false;
   private failures = 0;
-  private connectedMs = 0;
+  private connectedMs = Infinity;
   private wroteMs = 0;
   private token = '';
   private retry?: ReturnType<typeof setTimeout>;
@@ -60,6 +60,7 @@ export class LiveLink {
     socket.on('connect_error', ({ message }) => this.onLost(message === 'signedOut'));
     socket.on('disconnect', (reason) => {
       if (Date.now() - this.connectedMs >= steadyMs) this.failures = 0;
+      this.connectedMs = Infinity;
       this.onLost(reason === 'io server disconnect');
     });
   }
