@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   evictedEvent,
-  inboxApi,
   linesApi,
   membersApi,
   profileApi,
@@ -19,6 +18,7 @@ import {
   sendOver,
   waitFor,
 } from './support';
+import { noticeKinds } from './support/booking';
 
 const sunday = '2027-01-10';
 let app: TestApp;
@@ -26,7 +26,6 @@ let app: TestApp;
 beforeAll(async () => (app = await TestApp.start({ now: `${sunday}T04:00:00Z` })));
 afterAll(() => app.close());
 
-const kindsOf = async (person) => (await person.call(inboxApi.list)).items.map(({ kind }) => kind);
 const firstRide = async (rider) => (await rider.call(tripsApi.mine))[0];
 
 it('joins by code once, and gets a seat both ways', async () => {
@@ -44,7 +43,7 @@ it('joins by code once, and gets a seat both ways', async () => {
     alight: { name: { en: 'Smart Village' } },
   });
   expect(toHome.ride).toMatchObject({ board: { order: 0 }, alight: { name: { en: 'Abbassia' } } });
-  expect(await kindsOf(admin)).toContain('memberJoined');
+  expect(await noticeKinds(admin)).toContain('memberJoined');
 });
 
 it('waitlists on a full line, and admits in order when someone leaves', async () => {
@@ -86,7 +85,7 @@ it('holds an applicant back until the owner approves', async () => {
     params: { ...params, memberId: rider.membership.id },
     body: { approve: true },
   });
-  expect(await kindsOf(rider)).toEqual(['placeGiven']);
+  expect(await noticeKinds(rider)).toEqual(['placeGiven']);
 });
 
 it("never admits an adult to a school's line, or anyone to two lines at once", async () => {
@@ -145,16 +144,17 @@ it('re-seats the riders of a stop that is removed, and tells the others their ne
       alight: { order: 2 },
     });
   }
-  expect(await kindsOf(moved)).toContain('stopChanged');
+  expect(await noticeKinds(moved)).toContain('stopChanged');
   // The shorter road brings the bus to the other stop earlier.
-  expect(await kindsOf(kept)).toEqual(['tripRetimed']);
+  expect(await noticeKinds(kept)).toEqual(['tripRetimed']);
 });
 
 it('pauses the line of a driver who deletes their account, and tells both admins', async () => {
   const { admin, dispatcher, driver, params } = await addCommute(app);
   await driver.call(profileApi.erase);
   expect(await admin.call(linesApi.get, { params })).toMatchObject({ status: 'paused' });
-  for (const each of [admin, dispatcher]) expect(await kindsOf(each)).toContain('lineLostDriver');
+  for (const each of [admin, dispatcher])
+    expect(await noticeKinds(each)).toContain('lineLostDriver');
 });
 
 it('keeps a line from other companies and partners, and its code from its own partner', async () => {

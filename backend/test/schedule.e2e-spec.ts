@@ -1,12 +1,6 @@
-import {
-  cairoClock,
-  calendarApi,
-  inboxApi,
-  linesApi,
-  tripControlApi,
-  tripsApi,
-} from '@fleet/contracts';
+import { cairoClock, calendarApi, linesApi, tripControlApi, tripsApi } from '@fleet/contracts';
 import { TestApp, addCommute } from './support';
+import { noticeKinds } from './support/booking';
 
 const [sunday, monday, friday] = ['2027-01-10', '2027-01-11', '2027-01-15'];
 let app: TestApp;
@@ -15,7 +9,6 @@ beforeAll(async () => (app = await TestApp.start({ now: `${sunday}T04:00:00Z` })
 beforeEach(() => app.clock.set(`${sunday}T04:00:00Z`));
 afterAll(() => app.close());
 
-const kindsOf = async (person) => (await person.call(inboxApi.list)).items.map(({ kind }) => kind);
 const addEntry = (admin, kind, fromDate, more = {}) =>
   admin.call(calendarApi.add, {
     body: { kind, name: 'Feast', fromDate, toDate: fromDate, ...more },
@@ -41,7 +34,7 @@ it('cancels existing trips for a holiday, and brings them back with their seats'
   await admin.call(calendarApi.remove, { params: { id } });
   const live = await rider.call(tripsApi.get, { params: { id: (await trip(monday)).id } });
   expect(live).toMatchObject({ state: 'scheduled', rides: [{ seatState: 'held' }] });
-  expect(await kindsOf(rider)).toEqual(['tripRestored', 'tripsCancelled']);
+  expect(await noticeKinds(rider)).toEqual(['tripRestored', 'tripsCancelled']);
 });
 
 it('adds an extra day, and shifts hours without losing seats', async () => {
@@ -60,7 +53,7 @@ it('adds an extra day, and shifts hours without losing seats', async () => {
   expect(times).toEqual(['07:00', '08:00', '15:00']);
   const seat = await app.db.seat.findFirst({ where: { tripId: (await trip(friday)).id } });
   expect([seat.state, cairoClock(seat.boardAt)]).toEqual(['held', '08:00']);
-  expect(await kindsOf(rider)).toEqual(['tripRetimed']);
+  expect(await noticeKinds(rider)).toEqual(['tripRetimed']);
 });
 
 it("does not strand a night shift's trip home on a holiday", async () => {

@@ -2,12 +2,10 @@ import {
   type CrewView,
   type FileReply,
   type HistoryQuery,
-  type Language,
   type Page,
   type PastTrip,
   type TripReplay,
   addServiceDays,
-  cairoClock,
   maxHistoryDays,
   pageWindow,
   serviceDaysBetween,
@@ -21,48 +19,21 @@ import { requireOrdered } from '../lines/departures.service';
 import { LineParties } from '../lines/line-parties';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
-import { exportTable } from '../spreadsheets/export-table';
+import { type TableCell, exportTable } from '../spreadsheets/export-table';
 import { summariseTrack } from '../tracking/clean-track';
 import { TrackService } from '../tracking/track.service';
 import { PassengerLists } from '../trips/passenger-lists';
 import { overseenBy } from '../trips/trip-access';
 import { toSummary } from '../trips/trip-rows';
+import { exportedFields, headers, toExportedRow } from './history-table';
 
 const maxExported = 100_000;
 
-const headers: Record<Language, string[]> = {
-  en: [
-    'Date',
-    'Trip',
-    'Plate',
-    'Driver',
-    'State',
-    'Planned start',
-    'Started',
-    'Ended',
-    'km',
-    'Max km/h',
-  ],
-  ar: [
-    'التاريخ',
-    'الرحلة',
-    'اللوحة',
-    'السائق',
-    'الحالة',
-    'الموعد',
-    'البداية',
-    'النهاية',
-    'كم',
-    'أقصى سرعة',
-  ],
-};
-
-const arabicStates = {
-  scheduled: 'لم تبدأ',
-  started: 'جارية',
-  completed: 'مكتملة',
-  cancelled: 'ملغاة',
-};
+const newestFirst: Prisma.TripOrderByWithRelationInput[] = [
+  { serviceDate: 'desc' },
+  { plannedStartAt: 'desc' },
+  { id: 'asc' },
+];
 
 function toPastTrip(trip: Trip, crew: CrewView): PastTrip {
   const { maxSpeedKmh, distanceM } = trip;
@@ -105,16 +76,18 @@ export class HistoryService {
     const where = this.toFilter(actor, query);
     if ((await this.count(where)) > maxExported)
       throw new ApiError('tooManyTrips', { max: maxExported });
-    const rows = (await this.read(where)).map((trip) => [
-      trip.serviceDate,
-      trip.name,
-      trip.plate,
-      trip.driverName,
-      actor.language === 'ar' ? arabicStates[trip.state] : trip.state,
-      ...[trip.plannedStartAt, trip.startedAt, trip.endedAt].map((at) => at && cairoClock(at)),
-      Math.round(trip.distanceM / 100) / 10,
-      Math.round(trip.maxSpeedKmh),
-    ]);
+    const rows: TableCell[][] = [];
+    // A week at a time, so that live positions get their turn in between.
+    for (let day = query.toDate; day >= query.fromDate; day = addServiceDays(day, -7)) {
+      const week = { gt: toDbDate(addServiceDays(day, -7)), lte: toDbDate(day) };
+      const trips = await this.prisma.db.trip.findMany({
+        where: { AND: [where, { serviceDate: week }], NOT: this.stillToCome },
+        select: exportedFields,
+        orderBy: newestFirst,
+      });
+      const names = await this.parties.name(trips);
+      for (const trip of trips) rows.push(toExportedRow(trip, names.crew(trip), actor.language));
+    }
     return exportTable({
       name: `trips-${query.fromDate}-${query.toDate}`,
       format: 'csv',
@@ -169,11 +142,11 @@ export class HistoryService {
 
   private async read(
     where: Prisma.TripWhereInput,
-    window?: { skip: number; take: number },
+    window: { skip: number; take: number },
   ): Promise<PastTrip[]> {
     const trips = await this.prisma.db.trip.findMany({
       where: { ...where, NOT: this.stillToCome },
-      orderBy: [{ serviceDate: 'desc' }, { plannedStartAt: 'desc' }, { id: 'asc' }],
+      orderBy: newestFirst,
       ...window,
     });
     const names = await this.parties.name(trips);

@@ -1,6 +1,6 @@
 import { useAction, useEndpoint, useFormat, useText, words } from '@fleet/client';
 import { directions, linesApi, type Direction, type LineDetail } from '@fleet/contracts';
-import { Button, Grid, SegmentedControl, Stack, Switch } from '@mantine/core';
+import { Alert, Button, Grid, SegmentedControl, Stack, Switch } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import {
@@ -116,6 +116,8 @@ function Line({ line }: { line: LineDetail }): ReactNode {
         </>
       }
     >
+      {line.routeFrom && <Alert>{t('routeFrom', { date: format.date(line.routeFrom) })}</Alert>}
+      {line.members > line.seats && <Alert color="yellow">{t('overfull')}</Alert>}
       <Grid>
         <Grid.Col span={{ base: 12, lg: 7.6 }}>
           <Stack>

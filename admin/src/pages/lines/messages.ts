@@ -59,6 +59,9 @@ export const messages = defineMessages({
     archive: 'Archive',
     archiveBody:
       'The line stops for good and its riders are told. Past trips stay in the reports. This cannot be undone.',
+    routeFrom: 'This route begins on %{date}. Trips until then keep the old one.',
+    overfull:
+      'This line has more members than seats. Its partner needs to assign a larger vehicle.',
     service: 'Service',
     code: 'Line code',
     codeHint: 'Riders type it in the app to join.',
@@ -164,6 +167,8 @@ export const messages = defineMessages({
     archive: 'أرشفة',
     archiveBody:
       'يتوقف الخط نهائيًا ويتم إبلاغ ركابه، وتبقى الرحلات السابقة في التقارير. لا يمكن التراجع عن ذلك.',
+    routeFrom: 'يبدأ هذا المسار في %{date}، وتبقى الرحلات قبله على المسار القديم.',
+    overfull: 'مشتركو هذا الخط أكثر من مقاعده، وعلى الشريك تعيين مركبة أكبر.',
     service: 'التشغيل',
     code: 'كود الخط',
     codeHint: 'يكتبه الركاب في التطبيق للانضمام.',

@@ -13,9 +13,21 @@ const cairoHour = new Intl.DateTimeFormat('en-US', { timeZone: 'Africa/Cairo', h
  * Cairo is two or three whole hours ahead, so its hour on any dial gives the offset. Time zone
  * libraries ask `Intl` for a `longOffset`, which Hermes, the phones' engine, does not have.
  */
-function offsetMs(instantMs: number): number {
+function readOffsetMs(instantMs: number): number {
   const hoursAhead = parseInt(cairoHour.format(instantMs), 10) - new Date(instantMs).getUTCHours();
   return ((hoursAhead + 24) % 12) * 60 * minuteMs;
+}
+
+const knownOffsetsMs = new Map<number, number>();
+
+/** `Intl` is slow, and the clocks only ever change on the hour. */
+function offsetMs(instantMs: number): number {
+  const hour = Math.floor(instantMs / (60 * minuteMs));
+  if (!knownOffsetsMs.has(hour)) {
+    if (knownOffsetsMs.size >= 10_000) knownOffsetsMs.clear();
+    knownOffsetsMs.set(hour, readOffsetMs(instantMs));
+  }
+  return knownOffsetsMs.get(hour)!;
 }
 
 /** What Cairo's clocks show at an instant, as an ISO string. */
