@@ -152,7 +152,7 @@ describeInBrowser('the dispatch board', (stage) => {
     const date = addServiceDays(firstDay, 1);
     const page = await stage.open('/console/calendar', { as: admin });
     await press(page, 'Add days');
-    await submit(page, { Name: 'Stocktaking', 'First day': date, 'Last day': date });
+    await submit(page, { Name: 'Stocktaking', 'First day': date.split('-').reverse().join('/') });
     await page.getByRole('region', { name: 'Coming up' }).getByText('Stocktaking').waitFor();
     expect(await listAccessFaults(page)).toEqual([]);
 

@@ -1,5 +1,5 @@
 import { useFormat } from '@fleet/client';
-import { latinDigits } from '@fleet/contracts';
+import { isServiceDate, latinDigits } from '@fleet/contracts';
 import {
   Chip,
   Group,
@@ -13,7 +13,7 @@ import {
   type TextInputProps,
 } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { DateBox, type DateBoxProps } from './dates/DateBox';
 
 /** Fields take their form from the `FormDialog`, or other `FormProvider`, around them. */
@@ -41,10 +41,27 @@ export const TimeField = (props: FieldProps<TextInputProps>): ReactNode => (
   <TextField dir="ltr" placeholder="07:30" {...props} />
 );
 
-export function DateField({ name, ...props }: FieldProps<DateBoxProps>): ReactNode {
+/** `pushes` names the period's last day, which moves along when this one passes it. */
+export function DateField({
+  name,
+  pushes,
+  ...props
+}: FieldProps<DateBoxProps> & { pushes?: string }): ReactNode {
   const { field, fieldState } = useController({ name });
+  const form = useFormContext();
+  const change = (value: string): void => {
+    field.onChange(value);
+    const last = pushes && form.getValues(pushes);
+    if (last && isServiceDate(value) && last < value) form.setValue(pushes, value);
+  };
   return (
-    <DateBox {...field} value={field.value ?? ''} error={fieldState.error?.message} {...props} />
+    <DateBox
+      {...field}
+      onChange={change}
+      value={field.value ?? ''}
+      error={fieldState.error?.message}
+      {...props}
+    />
   );
 }
 

@@ -3,9 +3,8 @@ import { defineMessages } from '@fleet/client';
 export const kitMessages = defineMessages({
   en: {
     product: 'Ride Sharing Fleet',
-    loading: 'Loading…',
     loadFailed: 'This could not be loaded',
-    retry: 'Try again',
+    goHome: 'Go to the first page',
     map: 'Map',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
@@ -39,9 +38,8 @@ export const kitMessages = defineMessages({
   },
   ar: {
     product: 'أسطول الرحلات المشتركة',
-    loading: 'جارٍ التحميل…',
     loadFailed: 'تعذّر التحميل',
-    retry: 'حاول مرة أخرى',
+    goHome: 'إلى الصفحة الأولى',
     map: 'الخريطة',
     zoomIn: 'تكبير',
     zoomOut: 'تصغير',

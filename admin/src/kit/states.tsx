@@ -1,7 +1,9 @@
-import { useErrorText, useText } from '@fleet/client';
+import { useErrorText, useText, words } from '@fleet/client';
+import { Refusal } from '@fleet/contracts';
 import { Button, Skeleton, Stack, Text, ThemeIcon } from '@mantine/core';
 import { IconAlertTriangle, IconInbox, type Icon } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { kitMessages } from './messages';
 
 export interface EmptyStateProps {
@@ -35,9 +37,9 @@ export function EmptyState({
 }
 
 export function LoadingState(): ReactNode {
-  const t = useText(kitMessages);
+  const word = useText(words);
   return (
-    <Stack role="status" aria-label={t('loading')} p="lg" gap="md">
+    <Stack role="status" aria-label={word('loading')} p="lg" gap="md">
       {['90%', '75%', '55%'].map((width) => (
         <Skeleton key={width} h={18} w={width} />
       ))}
@@ -45,9 +47,12 @@ export function LoadingState(): ReactNode {
   );
 }
 
+/** Trying again is offered only where it could help. */
 function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   const t = useText(kitMessages);
+  const word = useText(words);
   const errorText = useErrorText();
+  const isGone = error instanceof Refusal && (error.status === 403 || error.status === 404);
   return (
     <div role="alert">
       <EmptyState
@@ -55,9 +60,15 @@ function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown
         title={t('loadFailed')}
         hint={errorText(error)}
         action={
-          <Button variant="default" onClick={() => onRetry()}>
-            {t('retry')}
-          </Button>
+          isGone ? (
+            <Button variant="default" component={Link} to="/">
+              {t('goHome')}
+            </Button>
+          ) : (
+            <Button variant="default" onClick={() => onRetry()}>
+              {word('retry')}
+            </Button>
+          )
         }
       />
     </div>

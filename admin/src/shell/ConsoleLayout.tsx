@@ -5,6 +5,7 @@ import { IconLock, IconMapOff, IconWifiOff } from '@tabler/icons-react';
 import { Suspense, type ReactNode } from 'react';
 import { Link, Navigate, Route, Routes, useLocation } from 'react-router';
 import { Boundary } from '../kit/Boundary';
+import { kitMessages } from '../kit/messages';
 import { EmptyState, LoadingState } from '../kit/states';
 import { useFirstSteps } from '../pages/start/useFirstSteps';
 import { colors } from '../theme';
@@ -22,6 +23,7 @@ function Landing({ home }: { home: string }): ReactNode {
 
 export function ConsoleLayout(): ReactNode {
   const t = useText(messages);
+  const kit = useText(kitMessages);
   const routes = listRoutesFor(useMe());
   const [menuOpen, menu] = useDisclosure();
   const { pathname } = useLocation();
@@ -88,7 +90,7 @@ export function ConsoleLayout(): ReactNode {
                         hint={t('notFoundHint')}
                         action={
                           <Button component={Link} to="/" variant="default">
-                            {t('goHome')}
+                            {kit('goHome')}
                           </Button>
                         }
                       />

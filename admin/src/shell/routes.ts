@@ -19,10 +19,10 @@ const routes = [
   ...linesRoutes,
   ...studioRoutes,
   ...bookingsRoutes,
-  ...setupRoutes,
-  ...requestsRoutes,
   ...reportsRoutes,
   ...historyRoutes,
+  ...setupRoutes,
+  ...requestsRoutes,
   ...startRoutes,
 ].sort((a, b) => groupOrder(a) - groupOrder(b));
 

@@ -4,11 +4,13 @@ import { Button, Group, Select } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { IconArmchair } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
 import {
   DateFilter,
   EmptyState,
   Loaded,
   Page,
+  Section,
   StatusPill,
   useUrlDate,
   useUrlState,
@@ -74,7 +76,18 @@ export function BookingsPage(): ReactNode {
               <LineLoad lineId={lineId} fromDate={fromDate} />
             </>
           ) : (
-            <EmptyState icon={IconArmchair} title={t('noLines')} hint={t('noLinesHint')} />
+            <Section>
+              <EmptyState
+                icon={IconArmchair}
+                title={t('noLines')}
+                hint={t('noLinesHint')}
+                action={
+                  <Button component={Link} to="/lines" variant="default">
+                    {t('openLines')}
+                  </Button>
+                }
+              />
+            </Section>
           )
         }
       </Loaded>

@@ -67,6 +67,7 @@ export function ExtraRunDialog({ date, onAdded, onClose }: Props): ReactNode {
         name="lineId"
         label={t('line')}
         searchable
+        description={lines?.length === 0 && t('noRunningLine')}
         data={lines?.map(({ id, name }) => ({ value: id, label: name }))}
         onOptionSubmit={takeCrewOf}
       />

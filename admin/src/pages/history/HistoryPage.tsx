@@ -1,5 +1,11 @@
 import { historyMessages, useEndpoint, useFormat, useMe, useText, words } from '@fleet/client';
-import { historyApi, vehiclesApi } from '@fleet/contracts';
+import {
+  addServiceDays,
+  historyApi,
+  maxHistoryDays,
+  serviceDaysBetween,
+  vehiclesApi,
+} from '@fleet/contracts';
 import { Button, Group, Select, type SelectProps } from '@mantine/core';
 import { IconDownload } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -56,6 +62,19 @@ export function HistoryPage(): ReactNode {
   const [toDate, setToDate] = useUrlDate('to');
   const [vehicleId, setVehicleId] = useUrlState('vehicle', '');
   const isPartner = useMe().roles.includes('partner');
+  // The other end follows, so that the period stays in order and within the limit.
+  const isAllowed = (from: string, to: string): boolean =>
+    from <= to && serviceDaysBetween(from, to) < maxHistoryDays;
+  const changeFrom = (date: string): void => {
+    setFromDate(date);
+    if (!isAllowed(date, toDate))
+      setToDate(date > toDate ? date : addServiceDays(date, maxHistoryDays - 1));
+  };
+  const changeTo = (date: string): void => {
+    setToDate(date);
+    if (!isAllowed(fromDate, date))
+      setFromDate(date < fromDate ? date : addServiceDays(date, 1 - maxHistoryDays));
+  };
   const filter = { fromDate, toDate, vehicleId };
   const trips = useEndpoint(historyApi.list, { query: { ...filter, ...paging.query } });
   return (
@@ -74,8 +93,8 @@ export function HistoryPage(): ReactNode {
       }
     >
       <Group align="flex-end">
-        <DateFilter label={t('from')} value={fromDate} onChange={setFromDate} />
-        <DateFilter label={t('to')} value={toDate} onChange={setToDate} />
+        <DateFilter label={t('from')} value={fromDate} onChange={changeFrom} />
+        <DateFilter label={t('to')} value={toDate} onChange={changeTo} />
         {isPartner && <VehicleFilter value={vehicleId || null} onChange={setVehicleId} />}
       </Group>
       <Section flush>

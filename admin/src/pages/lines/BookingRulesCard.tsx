@@ -1,13 +1,23 @@
 import { useFormat, useText } from '@fleet/client';
 import type { LineDetail } from '@fleet/contracts';
 import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { Facts, Section } from '../../kit';
+import { Facts, kitMessages, Section } from '../../kit';
+import { BookingSettings } from '../bookings/BookingSettings';
 import { bookingMessages } from './booking-messages';
 
-export function BookingRulesCard({ line }: { line: LineDetail }): ReactNode {
+export function BookingRulesCard({
+  line,
+  editable,
+}: {
+  line: LineDetail;
+  editable: boolean;
+}): ReactNode {
   const t = useText(bookingMessages);
+  const kit = useText(kitMessages);
+  const [editing, dialog] = useDisclosure();
   const format = useFormat();
   const { audience, payer, baseFarePiastres, farePerKmPiastres } = line.booking;
   const fare = [
@@ -19,9 +29,18 @@ export function BookingRulesCard({ line }: { line: LineDetail }): ReactNode {
     <Section
       title={t('booking')}
       actions={
-        <Button component={Link} to={`/bookings?line=${line.id}`} size="xs" variant="default">
-          {t('open')}
-        </Button>
+        <>
+          {line.status === 'active' && (
+            <Button component={Link} to={`/bookings?line=${line.id}`} size="xs" variant="default">
+              {t('open')}
+            </Button>
+          )}
+          {editable && (
+            <Button size="xs" variant="default" onClick={dialog.open}>
+              {kit('edit')}
+            </Button>
+          )}
+        </>
       }
     >
       <Facts
@@ -30,6 +49,7 @@ export function BookingRulesCard({ line }: { line: LineDetail }): ReactNode {
           ...(audience === 'closed' ? [] : fare),
         ]}
       />
+      {editing && <BookingSettings line={line} onClose={dialog.close} />}
     </Section>
   );
 }

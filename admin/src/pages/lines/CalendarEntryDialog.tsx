@@ -53,7 +53,7 @@ export function CalendarEntryDialog({
       />
       {forCity && <SelectField name="city" label={t('city')} data={cities} />}
       <Group grow align="flex-start">
-        <DateField name="fromDate" label={t('fromDate')} />
+        <DateField name="fromDate" pushes="toDate" label={t('fromDate')} />
         <DateField name="toDate" label={t('toDate')} />
       </Group>
       {form.watch('kind') === 'shiftedHours' && (

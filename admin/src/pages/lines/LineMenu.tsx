@@ -20,7 +20,7 @@ export function LineMenu({ line }: { line: LineDetail }): ReactNode {
   const params = { id: line.id };
   const askTo = (verb: 'pause' | 'archive'): void =>
     confirm({
-      title: line.name,
+      title: t(`${verb}Ask`, { name: line.name }),
       body: t(`${verb}Body`),
       confirmLabel: t(verb),
       danger: true,

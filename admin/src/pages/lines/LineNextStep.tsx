@@ -4,12 +4,13 @@ import {
   linesApi,
   OfferLineDto,
   partnersApi,
+  vehiclesApi,
   type LineListing,
 } from '@fleet/contracts';
-import { Button, type ButtonProps } from '@mantine/core';
+import { Alert, Button, type ButtonProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Facts, FormDialog, joinDetails, MoneyField, SelectField } from '../../kit';
+import { Facts, FormDialog, joinDetails, MoneyField, SelectField, useAllPages } from '../../kit';
 import { CrewFields } from './CrewFields';
 import { messages } from './messages';
 
@@ -63,6 +64,8 @@ function AssignDialog({ line, onClose }: DialogProps): ReactNode {
   const form = useDtoForm(AssignCrewDto, {
     defaultValues: { vehicleId: line.vehicleId ?? '', driverId: line.driverId ?? '' },
   });
+  const vehicleId = form.watch('vehicleId');
+  const { seats } = useAllPages(vehiclesApi.list).data?.find(({ id }) => id === vehicleId) ?? line;
   return (
     <FormDialog
       title={t(assignLabel(line))}
@@ -84,6 +87,9 @@ function AssignDialog({ line, onClose }: DialogProps): ReactNode {
         ].filter(({ value }) => value)}
       />
       <CrewFields />
+      {seats < line.seats && (
+        <Alert color="yellow">{t('smallerVehicle', { from: line.seats, to: seats })}</Alert>
+      )}
     </FormDialog>
   );
 }

@@ -149,7 +149,7 @@ function Line({ line }: { line: LineDetail }): ReactNode {
               />
             </Section>
             {editable && line.code && <JoiningCard line={line} code={line.code} />}
-            {line.kind !== 'school' && <BookingRulesCard line={line} />}
+            {line.kind !== 'school' && <BookingRulesCard line={line} editable={editable} />}
           </Stack>
         </Grid.Col>
       </Grid>

@@ -60,6 +60,10 @@ export const setupRoutes: ConsoleRoute[] = [
     path: '/audit',
     roles: ['operator', 'companyAdmin', 'partner'],
     page: lazyPage(() => import('./AuditPage'), 'AuditPage'),
-    nav: { group, icon: IconListDetails, label: { en: 'Audit log', ar: 'سجل التغييرات' } },
+    nav: {
+      group: 'review',
+      icon: IconListDetails,
+      label: { en: 'Audit log', ar: 'سجل التغييرات' },
+    },
   },
 ];
