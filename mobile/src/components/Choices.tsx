@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touch,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: sizes.touch / 2,
   },
   chosen: { backgroundColor: colors.chosen, borderColor: colors.lines },

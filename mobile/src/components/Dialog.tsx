@@ -1,4 +1,4 @@
-import { useText } from '@fleet/client';
+import { useText, words } from '@fleet/client';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,6 @@ import { colors, radii, sizes, space, surface } from '../theme';
 import { IconButton } from './Button';
 import { Directed } from './direction';
 import { Column, Row } from './layout';
-import { messages } from './messages';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -18,7 +17,7 @@ interface DialogProps {
 
 /** A dark card within reach of the thumb. Render it only while it is open. */
 export function Dialog({ title, body, onClose, children }: DialogProps): ReactElement {
-  const t = useText(messages);
+  const word = useText(words);
   const insets = useSafeAreaInsets();
   const clear = { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap };
   return (
@@ -31,7 +30,7 @@ export function Dialog({ title, body, onClose, children }: DialogProps): ReactEl
                 <Text grow role="heading" variant={title.length > 32 ? 'cardTitle' : 'headline'}>
                   {title}
                 </Text>
-                <IconButton icon="close" label={t('close')} onPress={onClose} />
+                <IconButton icon="close" label={word('close')} onPress={onClose} />
               </Row>
               {body ? <Text color="secondary">{body}</Text> : null}
             </Column>

@@ -1,4 +1,4 @@
-import { useText } from '@fleet/client';
+import { useText, words } from '@fleet/client';
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +33,7 @@ const lowestSheet = 110;
 /** A full-screen map with floating buttons and a bottom sheet. */
 export function MapPage({ rest = 0.55, ...props }: MapPageProps): ReactElement {
   const t = useText(messages);
+  const word = useText(words);
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const inTab = useContext(NavigationContext)?.getState().type === 'tab';
@@ -59,7 +60,7 @@ export function MapPage({ rest = 0.55, ...props }: MapPageProps): ReactElement {
           <OfflineStrip />
           <Row spread style={[styles.bar, styles.through]}>
             {props.menu ??
-              (goBack && <IconButton icon="arrow-back" label={t('back')} onPress={goBack} />)}
+              (goBack && <IconButton icon="arrow-back" label={word('back')} onPress={goBack} />)}
             <Row gap={8}>
               {props.actions}
               <IconButton

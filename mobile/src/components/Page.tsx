@@ -1,4 +1,4 @@
-import { useText } from '@fleet/client';
+import { useText, words } from '@fleet/client';
 import { NavigationContext } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useContext } from 'react';
@@ -8,7 +8,6 @@ import { type ColorName, colors, space } from '../theme';
 import { Badge } from './badges';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
-import { messages } from './messages';
 import { type Fetched, Loaded, OfflineStrip } from './states';
 import { Text } from './Text';
 
@@ -49,7 +48,7 @@ export function PageFrame({
 }: Pick<PageProps, 'menu' | 'actions' | 'footer' | 'onBack' | 'children'> & {
   lead?: ReactNode;
 }): ReactElement {
-  const t = useText(messages);
+  const word = useText(words);
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const back = onBack ?? goBack;
@@ -59,7 +58,7 @@ export function PageFrame({
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <OfflineStrip />
       <Row style={styles.bar}>
-        {menu ?? (back && <IconButton icon="arrow-back" label={t('back')} onPress={back} />)}
+        {menu ?? (back && <IconButton icon="arrow-back" label={word('back')} onPress={back} />)}
         <Row grow>{lead}</Row>
         {actions}
       </Row>

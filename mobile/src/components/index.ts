@@ -24,6 +24,7 @@ export { MapPage } from './MapPage';
 export { ListPage, Page, PageFrame } from './Page';
 export { PinPicker } from './place/PinPicker';
 export { PlaceChooser } from './place/PlaceChooser';
+export { PlaceSearch } from './place/PlaceSearch';
 export type { Place } from './place/types';
 export { Prompts, ask, showToast } from './prompts';
 export { EmptyState, ErrorNote, type Fetched, Loaded, Loading } from './states';

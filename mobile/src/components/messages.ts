@@ -2,13 +2,9 @@ import { defineMessages } from '@fleet/client';
 
 export const messages = defineMessages({
   en: {
-    back: 'Back',
-    close: 'Close',
-    cancel: 'Cancel',
     ok: 'OK',
     done: 'Done',
     choose: 'Choose',
-    retry: 'Try again',
     loading: 'Loading',
     failed: 'That did not load',
     offline: 'You are offline. Showing what was saved.',
@@ -38,13 +34,9 @@ export const messages = defineMessages({
     usePlace: 'Use this place',
   },
   ar: {
-    back: 'رجوع',
-    close: 'إغلاق',
-    cancel: 'إلغاء',
     ok: 'تمام',
     done: 'تم',
     choose: 'اختر',
-    retry: 'حاول مرة أخرى',
     loading: 'جارٍ التحميل',
     failed: 'تعذّر التحميل',
     offline: 'أنت غير متصل. نعرض آخر بيانات محفوظة.',

@@ -1,4 +1,4 @@
-import { useText } from '@fleet/client';
+import { useText, words } from '@fleet/client';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +46,7 @@ export function showToast(text: string, detail?: string): void {
 /** Draws what `ask` and `showToast` raise. The app has one. */
 export function Prompts(): ReactElement {
   const t = useText(messages);
+  const word = useText(words);
   const { question, toast } = usePrompts();
   const top = useSafeAreaInsets().top + space.gap;
 
@@ -59,11 +60,9 @@ export function Prompts(): ReactElement {
     <>
       {toast && (
         <View role="status" style={[styles.toast, { top }]}>
-          <Text center variant="strong" color="onLight">
-            {toast.text}
-          </Text>
+          <Text variant="strong">{toast.text}</Text>
           {toast.detail ? (
-            <Text center variant="detail" color="onLight">
+            <Text variant="detail" color="text">
               {toast.detail}
             </Text>
           ) : null}
@@ -79,7 +78,7 @@ export function Prompts(): ReactElement {
           {question.confirmLabel ? (
             <Button
               kind="secondary"
-              label={question.cancelLabel ?? t('cancel')}
+              label={question.cancelLabel ?? word('cancel')}
               onPress={() => question.answer(false)}
             />
           ) : null}
@@ -95,8 +94,10 @@ const styles = StyleSheet.create({
     start: space.gutter,
     end: space.gutter,
     padding: 13,
+    borderWidth: 1,
+    borderColor: colors.lines,
     borderRadius: radii.list,
-    backgroundColor: colors.text,
+    backgroundColor: colors.chosen,
     pointerEvents: 'none',
   },
 });

@@ -1,4 +1,4 @@
-import { useConnection, useErrorText, useText } from '@fleet/client';
+import { useConnection, useErrorText, useText, words } from '@fleet/client';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type ColorName, colors } from '../theme';
@@ -48,10 +48,11 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
 
 export function ErrorState(props: { error: unknown; onRetry: () => unknown }): ReactElement {
   const t = useText(messages);
+  const word = useText(words);
   const errorText = useErrorText();
   return (
     <EmptyState icon="cloud-offline-outline" title={t('failed')} body={errorText(props.error)}>
-      <Button small kind="secondary" icon="refresh" label={t('retry')} onPress={props.onRetry} />
+      <Button small kind="secondary" icon="refresh" label={word('retry')} onPress={props.onRetry} />
     </EmptyState>
   );
 }

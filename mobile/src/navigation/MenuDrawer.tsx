@@ -1,4 +1,4 @@
-import { useClient, useFormat, useMe, useText } from '@fleet/client';
+import { useClient, useFormat, useMe, useText, words } from '@fleet/client';
 import { cityLabels } from '@fleet/contracts';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
@@ -43,6 +43,7 @@ export function MenuDrawer({
   onClose: () => void;
 }): ReactElement {
   const t = useText(messages);
+  const word = useText(words);
   const format = useFormat();
   const client = useClient();
   const me = useMe();
@@ -74,7 +75,7 @@ export function MenuDrawer({
             >
               <Column style={styles.content}>
                 <Row spread>
-                  <IconButton icon="close" label={t('close')} onPress={onClose} />
+                  <IconButton icon="close" label={word('close')} onPress={onClose} />
                   <LanguageButton />
                 </Row>
                 <Column gap={0}>

@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { buildMapStyle, useLanguage, useText } from '@fleet/client';
 import { Asset } from 'expo-asset';
-import { type GeoJSONSource, Map as LibreMap, Marker, setWorkerUrl } from 'maplibre-gl';
+import { type GeoJSONSource, Map as LibreMap, Marker, getVersion, setWorkerUrl } from 'maplibre-gl';
 import {
   type ReactElement,
   createContext,
@@ -21,7 +21,7 @@ import { Text } from '../Text';
 import type { CanvasMarkerProps, CanvasProps } from './types';
 import { useMapCredit } from './useMapCredit';
 
-setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
+setWorkerUrl(`${process.env.EXPO_BASE_URL}/_expo/maplibre-worker-${getVersion()}.mjs`);
 
 const MapContext = createContext<LibreMap | null>(null);
 const routeSource = 'routes';

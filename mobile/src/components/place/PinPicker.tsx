@@ -1,5 +1,12 @@
 import { useEndpoint, useLanguage, useText } from '@fleet/client';
-import { type LatLng, citiesApi, cityCentres, describeError, isServed } from '@fleet/contracts';
+import {
+  type LatLng,
+  citiesApi,
+  cityCentres,
+  describeError,
+  isServed,
+  straightM,
+} from '@fleet/contracts';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCity } from '../../hooks/useCity';
@@ -23,6 +30,7 @@ interface PinPickerProps {
 }
 
 const pinSize = 44;
+const unmovedM = 25;
 
 /** A whole page: the map moves under a fixed pin, which has to end inside the service area. */
 export function PinPicker(props: PinPickerProps): ReactElement {
@@ -37,6 +45,8 @@ export function PinPicker(props: PinPickerProps): ReactElement {
   const named = useEndpoint(citiesApi.describe, { params: { city }, query: centre });
   const label = named.data?.label[language] || t('pinned');
   const served = isServed(centre, city);
+  // The middle of the city is only where the map opens, and must not pass for an answer.
+  const isPlaced = !!props.start || straightM(centre, cityCentres[city]) > unmovedM;
   const start = props.start ? [props.start] : undefined;
 
   const locate = async (): Promise<void> => {
@@ -72,7 +82,7 @@ export function PinPicker(props: PinPickerProps): ReactElement {
           </View>
           <Button
             label={props.confirmLabel ?? t('usePlace')}
-            disabled={!served}
+            disabled={!served || !isPlaced}
             busy={props.busy}
             onPress={() => props.onChoose({ ...centre, label })}
           />

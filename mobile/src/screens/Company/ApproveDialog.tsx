@@ -15,7 +15,7 @@ export function ApproveDialog({
   const t = useText(messages);
   const tomorrow = addServiceDays(serverToday(), 1);
   const [startsOn, setStartsOn] = useState(tomorrow);
-  const [partnerId, setPartnerId] = useState<string | null>(null);
+  const [partnerId, setPartnerId] = useState('');
   const options = (useEndpoint(partnersApi.choices).data ?? []).map(({ id: value, name }) => ({
     value,
     label: name,
@@ -37,12 +37,22 @@ export function ApproveDialog({
         max={addServiceDays(tomorrow, 30)}
       />
       <Text variant="section">{t('partner')}</Text>
-      <Choices label={t('partner')} options={options} value={partnerId} onChoose={setPartnerId} />
+      <Choices
+        label={t('partner')}
+        options={[...options, { value: '', label: t('partnerLater') }]}
+        value={partnerId}
+        onChoose={setPartnerId}
+      />
       <ErrorNote error={approve.error} />
       <Button
         label={t('approve')}
         busy={approve.isPending}
-        onPress={() => approve.mutate({ params: { id }, body: { revision, startsOn, partnerId } })}
+        onPress={() =>
+          approve.mutate({
+            params: { id },
+            body: { revision, startsOn, partnerId: partnerId || null },
+          })
+        }
       />
     </Dialog>
   );

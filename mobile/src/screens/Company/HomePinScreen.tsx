@@ -1,7 +1,7 @@
 import { useAction, useEndpoint, useErrorText, useText } from '@fleet/client';
-import { rosterApi } from '@fleet/contracts';
-import type { ReactElement } from 'react';
-import { Loaded, Page, PinPicker, showToast } from '../../components';
+import { LatLng, rosterApi } from '@fleet/contracts';
+import { type ReactElement, useState } from 'react';
+import { Loaded, Page, PinPicker, PlaceSearch, showToast } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { messages } from './messages';
 
@@ -10,6 +10,8 @@ export function HomePinScreen({ route, navigation }: ScreenProps<'HomePin'>): Re
   const errorText = useErrorText();
   const { staffId: id } = route.params;
   const places = useEndpoint(rosterApi.myPlaces);
+  // A search gets near the home, and the pin finds the door.
+  const [pinning, setPinning] = useState<{ near?: LatLng }>();
   const confirm = useAction(rosterApi.confirmPin, {
     onError: (error) => showToast(errorText(error)),
     onSuccess: () => {
@@ -23,13 +25,24 @@ export function HomePinScreen({ route, navigation }: ScreenProps<'HomePin'>): Re
         <Loaded query={places}>{() => null}</Loaded>
       </Page>
     );
+  const saved = places.data.find((place) => place.id === id)?.home;
+  if (!saved && !pinning)
+    return (
+      <PlaceSearch
+        title={t('yourHome')}
+        onChoose={(near) => setPinning({ near })}
+        onPin={() => setPinning({})}
+        onBack={navigation.goBack}
+      />
+    );
+
   return (
     <PinPicker
       title={t('yourHome')}
       confirmLabel={t('confirmHome')}
-      start={places.data.find((place) => place.id === id)?.home}
+      start={pinning?.near ?? saved}
       busy={confirm.isPending}
-      onBack={() => navigation.goBack()}
+      onBack={pinning ? () => setPinning(undefined) : navigation.goBack}
       onChoose={({ lat, lng }) => confirm.mutate({ params: { id }, body: { lat, lng } })}
     />
   );

@@ -1,7 +1,7 @@
 import { isSearching, useAction, useEndpoint, useFormat, useText } from '@fleet/client';
-import { plansApi, wholePounds, type PlanSummary } from '@fleet/contracts';
+import { plansApi, wholePounds, type PlanSummary, rosterApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Badge, Button, ErrorNote, ListRow, Loaded, ListHeading } from '../../components';
+import { Badge, Button, ErrorNote, Text, ListRow, Loaded, ListHeading } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { messages } from './messages';
 
@@ -21,6 +21,7 @@ export function SitePlans({ siteId }: { siteId: string }): ReactElement {
   const fewestChanges = Boolean(
     useEndpoint(plansApi.joiners, { params, query: { limit: 1 } }).data?.runningLines,
   );
+  const isRosterEmpty = useEndpoint(rosterApi.summary, { params }).data?.people === 0;
   const create = useAction(plansApi.create, { onSuccess: open });
 
   function row(plan: PlanSummary): ReactElement {
@@ -33,7 +34,7 @@ export function SitePlans({ siteId }: { siteId: string }): ReactElement {
         detail={
           figures
             ? t('planFigures', {
-                lines: figures.lineCount,
+                count: figures.lineCount,
                 cost: format.money(wholePounds(figures.dayPiastres)),
               })
             : undefined
@@ -52,10 +53,12 @@ export function SitePlans({ siteId }: { siteId: string }): ReactElement {
     <>
       <ListHeading>{t('proposedLines')}</ListHeading>
       <Loaded query={plans}>{({ items }) => items.map(row)}</Loaded>
+      {isRosterEmpty && <Text color="secondary">{t('importFirst')}</Text>}
       <ErrorNote error={create.error} />
       <Button
         label={t(fewestChanges ? 'replan' : 'planLines')}
         busy={create.isPending}
+        disabled={isRosterEmpty}
         onPress={() => create.mutate({ params, body: { fewestChanges } })}
       />
     </>

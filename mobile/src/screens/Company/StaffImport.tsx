@@ -66,10 +66,14 @@ function PreviewDialog({
     return <Dialog title={t('preview')} body={t('needsDesk')} onClose={onClose} />;
   return (
     <Dialog title={t('preview')} body={fileName} onClose={onClose}>
-      <ValueRow label={t('unchanged')} value={format.number(preview.unchangedCount)} />
-      {(['added', 'changed', 'missing', 'duplicates'] as const).map((list) => (
-        <ValueRow key={list} label={t(list)} value={format.number(preview[list].length)} />
-      ))}
+      {(['added', 'changed', 'missing', 'duplicates'] as const)
+        .filter((list) => preview[list].length > 0)
+        .map((list) => (
+          <ValueRow key={list} label={t(list)} value={format.number(preview[list].length)} />
+        ))}
+      {preview.unchangedCount > 0 && (
+        <ValueRow label={t('unchanged')} value={format.number(preview.unchangedCount)} />
+      )}
       {shifts
         .filter(({ assumed }) => assumed)
         .map(({ key, name, startTime, endTime }) => (

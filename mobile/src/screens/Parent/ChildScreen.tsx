@@ -11,6 +11,7 @@ import {
   Page,
   Text,
   ask,
+  isolated,
 } from '../../components';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
@@ -56,7 +57,7 @@ function ChildEvents({ childId }: { childId: string }): ReactElement {
                 icon={icons[status]}
                 accent={status === 'no_show' ? 'dangerText' : 'school'}
                 title={t(status)}
-                detail={`${format.dateTime(at)} · ${format.name(stop)}`}
+                detail={`${format.dateTime(at)}\n${isolated(format.name(stop))}`}
               />
             ))
           )

@@ -1,7 +1,17 @@
 import { useAction, useFormat, useText, words } from '@fleet/client';
 import { type RentalView, rentalStateLabels, rentalsApi } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, ErrorNote, Row, Text, ValueRow, ask } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorNote,
+  Row,
+  Text,
+  ValueRow,
+  ask,
+  isolated,
+} from '../../components';
 import { messages } from './messages';
 
 const stateColors = {
@@ -43,7 +53,7 @@ export function RentalCard({ rental }: { rental: RentalView }): ReactElement {
       <ValueRow label={t('months')} value={format.number(rental.months)} />
       {offer && <ValueRow label={t('monthly')} value={format.money(offer.monthPiastres)} />}
       {offer && <ValueRow label={t('total')} value={format.money(offer.totalPiastres)} />}
-      {offer?.note ? <Text color="secondary">{offer.note}</Text> : null}
+      {offer?.note ? <Text color="secondary">{isolated(offer.note)}</Text> : null}
       <ErrorNote error={accept.error ?? decline.error} />
       {(state === 'submitted' || state === 'offered') && (
         <Row>

@@ -6,7 +6,7 @@ import {
   requestStateLabels,
 } from '@fleet/contracts';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components';
+import { isolated, ListRow } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 
 export function RequestRow({ request }: { request: RequestView }): ReactElement {
@@ -19,7 +19,7 @@ export function RequestRow({ request }: { request: RequestView }): ReactElement 
       icon={carriesCargo(category) ? 'cube' : 'car'}
       accent={endedRequestStates.includes(state) ? 'secondary' : 'requests'}
       title={`${word(category)} · ${format.name(requestStateLabels[state])}`}
-      detail={`${format.dateTime(request.when)} · ${request.dropoff.label}`}
+      detail={`${format.dateTime(request.when)}\n${isolated(request.dropoff.label)}`}
       onPress={() => navigation.navigate('RequestStatus', { requestId: id })}
     />
   );
