@@ -13,7 +13,8 @@ import { Sheet } from './sheet/Sheet';
 import { OfflineStrip } from './states';
 
 interface MapPageProps {
-  map: MapContent;
+  /** Left out until it is known, so that the map neither opens elsewhere nor slows that answer. */
+  map?: MapContent;
   /** On a tab, in place of the back button. */
   menu?: ReactNode;
   /** Float at the end of the top bar. */
@@ -49,7 +50,7 @@ export function MapPage({ rest = 0.55, ...props }: MapPageProps): ReactElement {
         // A screen that is covered by another measures as nothing; keep its last height.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       >
-        {height > 0 && (
+        {height > 0 && props.map && (
           <CityMap
             {...props.map}
             covered={{ top: barHeight - 2 * space.gap, bottom: restHeight }}

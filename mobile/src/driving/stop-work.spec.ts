@@ -1,7 +1,7 @@
 import { aPassenger, aTrip, inS } from '../../test/fixtures';
 import { toFix } from '../location/fixes';
 import { applyAction, applyQueued } from './apply-action';
-import { currentStop, detectStopEvent, listLeftUnmarked, nextStep } from './stop-work';
+import { currentStop, detectStopEvent, listLeftUnmarked, nextStep, tripTotals } from './stop-work';
 
 const passengers = [aPassenger('Salma', { toOrder: 1 }), aPassenger('Omar', { fromOrder: 1 })];
 const trip = aTrip({ state: 'started', passengers });
@@ -76,4 +76,14 @@ it('reads speeds in km/h, and -1 as unknown', () => {
     speedKmh: null,
     heading: null,
   });
+});
+
+it('totals those who rode, those who did not come, and only the cash that was taken', () => {
+  const passengers = [
+    aPassenger('Salma', { status: 'dropped', farePiastres: 2500, cashTaken: true }),
+    aPassenger('Omar', { status: 'picked_up', farePiastres: 2500 }),
+    aPassenger('Nour', { status: 'no_show', farePiastres: 2500 }),
+    aPassenger('Hany'),
+  ];
+  expect(tripTotals(aTrip({ passengers }))).toEqual({ carried: 2, noShows: 1, cashPiastres: 2500 });
 });

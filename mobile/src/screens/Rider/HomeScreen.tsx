@@ -30,11 +30,9 @@ export function HomeScreen(): ReactElement {
   const live = useLiveTrip(isShown && next?.ride.seatState === 'held' ? next.id : undefined).data;
   const lineMap = places.length ? wayMap(places[0].line.ways.toSite, places[0].stopId) : {};
 
+  const map = live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap;
   return (
-    <MapPage
-      map={live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap}
-      menu={<MenuButton />}
-    >
+    <MapPage map={memberships.isPending ? undefined : map} menu={<MenuButton />}>
       <Invitations />
       {next ? (
         <NextTripCard trip={next} position={live?.position ?? null} />
