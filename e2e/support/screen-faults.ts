@@ -3,7 +3,9 @@ import type { Page } from 'playwright-core';
 
 /** What axe finds against WCAG 2.1 AA. */
 export async function listAccessFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so a page that has it is not given it again.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // Otherwise axe opens a second tab for every check, which only pages with frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa'] })
