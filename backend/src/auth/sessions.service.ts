@@ -120,7 +120,7 @@ export class SessionsService implements OnModuleInit {
 
   /** Read on every call, so that signing out or losing a role takes effect at once. */
   async findActor(sessionId: string): Promise<Actor | null> {
-    const [actor] = await this.prisma.db.$queryRaw<Actor[]>`
+    const [actor] = await this.prisma.db.$queryRaw<Actor[]>`/* prepared */
       SELECT u.id, s.id AS "sessionId", u.roles::text[], u.city::text, u.language::text,
         u."companyId", u."managedCompanyId", u."partnerId", u."isSample"
       FROM "Session" s JOIN "User" u ON u.id = s."userId" WHERE s.id = ${sessionId}::uuid`;

@@ -58,7 +58,7 @@ export class Passages {
       ? Prisma.sql`SELECT name, name AS "displayName" FROM "LineMember" WHERE "childId" = ${childId}::uuid ORDER BY seq DESC LIMIT 1`
       : Prisma.sql`SELECT name, "displayName" FROM "User" WHERE id = ${userId}::uuid`;
     type Row = Pick<RiderPassage, 'passage' | 'person'> & { strikes: string[] };
-    const [row] = await this.prisma.db.$queryRaw<Row[]>`
+    const [row] = await this.prisma.db.$queryRaw<Row[]>`/* prepared */
       SELECT ${passageJson} AS passage, (SELECT to_json(person) FROM (${person}) person) AS person,
         to_json(ARRAY(SELECT "struckAt" FROM "Seat" WHERE "userId" = ${userId}::uuid
           AND "childId" IS NOT DISTINCT FROM ${childId}::uuid AND strike IS NOT NULL)) AS strikes

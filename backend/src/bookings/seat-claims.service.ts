@@ -74,7 +74,7 @@ export class SeatClaims {
       if (made) return made;
       throw refusal;
     }
-    const [row] = await this.prisma.db.$queryRaw<ClaimRow[]>`
+    const [row] = await this.prisma.db.$queryRaw<ClaimRow[]>`/* prepared */
       SELECT * FROM claim_seat(${passage.tripId}::uuid, ${passage.board.stopId}::uuid, ${passage.alight.stopId}::uuid,
         ${rider.userId}::uuid, ${rider.childId}::uuid, ${shownName(person)}, ${fareOf(passage)}::int,
         ${passage.rules.payer}::"FarePayer", ${waitlist ?? false}, ${clientId ?? null}::uuid,
