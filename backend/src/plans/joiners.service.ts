@@ -24,6 +24,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { homeOf, isApproximate } from '../roster/locate-homes';
 import { OwnSites } from '../roster/own-sites';
 import { stillThereOn } from '../roster/staff-rows';
+import { PlanRunner } from './plan-runner.service';
 import { holdingOf } from './placements';
 import { kerbOf, kerbStops, pickupTime, type RunningLine, sittingsOn } from './running-lines';
 import { SiteFacts } from './site-facts.service';
@@ -40,6 +41,7 @@ export class Joiners {
     private readonly ownSites: OwnSites,
     private readonly facts: SiteFacts,
     private readonly seats: RosterSeats,
+    private readonly runner: PlanRunner,
   ) {}
 
   async list(
@@ -47,8 +49,10 @@ export class Joiners {
     siteId: string,
     query: PageQuery,
   ): Promise<Page<Joiner> & { runningLines: number }> {
-    const city = this.cities.get((await this.ownSites.get(actor, siteId)).company.city);
-    const { maxWalkM } = (await this.facts.settings(siteId, actor.language)).settings;
+    const site = await this.ownSites.get(actor, siteId);
+    const { settings } = await this.facts.settings(siteId, actor.language);
+    this.runner.warmUp(site, settings);
+    const [city, { maxWalkM }] = [this.cities.get(site.company.city), settings];
     const lines = await this.facts.runningLines(siteId);
     if (lines.length === 0) return { items: [], total: 0, runningLines: 0 };
     const sittings = new Map(sittingsOn(lines).map((sitting) => [sitting.personId, sitting]));

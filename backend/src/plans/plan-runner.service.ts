@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sumOf, type CityName, type CostPoint } from '@fleet/contracts';
+import { sumOf, type CostPoint, type PlanSettings } from '@fleet/contracts';
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { CitiesService } from '../cities/cities.service';
 import { Clock } from '../common/clock';
@@ -7,7 +7,9 @@ import type { Plan, Prisma } from '../generated/prisma/client';
 import { Jobs } from '../jobs/jobs.service';
 import { PrismaService } from '../prisma/prisma.service';
 import { fromJson, toJson } from '../roster/json-column';
+import type { FullSite } from '../roster/own-sites';
 import { Settings } from '../settings/settings';
+import { bandsOf } from './pipeline/bands';
 import { startOf, type PlanJob, type PlanOutcome } from './pipeline/plan-job';
 import { PlanningPool } from './pipeline/planning-pool';
 import { isFixed } from './pipeline/shift-task';
@@ -46,11 +48,11 @@ export class PlanRunner implements OnModuleInit, OnModuleDestroy {
     await Promise.all(this.searches);
   }
 
-  /** Whoever looks at a site's plans is likely to start one, and then need not wait for threads. */
-  warmUp(city: CityName): void {
+  /** Whoever looks at a site's roster or plans is likely to start one, and then need not wait for threads. */
+  warmUp({ company, shifts }: FullSite, settings: PlanSettings): void {
     if (!this.settings.env.RUN_JOBS || this.isClosing) return;
     this.pool
-      .warmUp(this.cities.get(city))
+      .warmUp(this.cities.get(company.city), bandsOf(shifts, settings))
       .catch((error: unknown) => this.isClosing || this.logger.warn(error));
   }
 

@@ -86,7 +86,8 @@ export class PlansService {
   }
 
   async list(actor: Actor, siteId: string, query: PageQuery): Promise<Page<PlanSummary>> {
-    this.runner.warmUp((await this.ownSites.get(actor, siteId)).company.city);
+    const site = await this.ownSites.get(actor, siteId);
+    this.runner.warmUp(site, (await this.facts.settings(siteId, actor.language)).settings);
     const { plan } = this.prisma.db;
     const rows = await plan.findMany({
       where: { siteId },

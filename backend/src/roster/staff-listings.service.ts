@@ -26,7 +26,7 @@ export class StaffListings {
     const groups = await this.prisma.db.staffMember.groupBy({
       by: ['shiftId', 'pinSource'],
       where: { siteId, ...stillThereOn(this.clock.today()) },
-      _count: { _all: true, userId: true },
+      _count: { _all: true, userId: true, leavesOn: true },
     });
     const count = (test: (group: (typeof groups)[number]) => boolean): number =>
       sumOf(groups.filter(test), ({ _count }) => _count._all);
@@ -36,6 +36,7 @@ export class StaffListings {
       noPin: count(({ pinSource }) => pinSource === 'none'),
       approximate: count(({ pinSource }) => pinSource === 'area' || pinSource === 'street'),
       linked: sumOf(groups, ({ _count }) => _count.userId),
+      leaving: sumOf(groups, ({ _count }) => _count.leavesOn),
       byShift: Object.fromEntries(
         groups.map(({ shiftId }) => [shiftId, count((group) => group.shiftId === shiftId)]),
       ),

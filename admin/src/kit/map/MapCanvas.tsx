@@ -14,7 +14,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { mapColors } from '../../theme';
 import { kitMessages } from '../messages';
-import { addOverlay, findHit, pointFeatures, routeFeatures, toLngLat } from './overlay';
+import { addOverlay, drawFocus, findHit, pointFeatures, routeFeatures, toLngLat } from './overlay';
 import { PinMarker } from './PinMarker';
 import type { MapViewProps } from './types';
 import { useGlidingVehicles } from './useGlidingVehicles';
@@ -105,6 +105,9 @@ export function MapCanvas(props: MapViewProps): ReactNode {
   useEffect(() => {
     void map?.getSource<GeoJSONSource>('points')?.setData(pointFeatures(points));
   }, [map, points]);
+  useEffect(() => {
+    if (map) drawFocus(map, props.focus);
+  }, [map, props.focus]);
   useGlidingVehicles(map, vehicles);
 
   const isEmpty = routes.length + points.length + pins.length + vehicles.length === 0;

@@ -3,13 +3,14 @@ import type { LatLng } from '@fleet/contracts';
 import type { Feature, FeatureCollection } from 'geojson';
 import type {
   ExpressionSpecification,
+  GeoJSONSource,
   LayerSpecification,
   LineLayerSpecification,
   Map as MapLibre,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import { colors, mapColors } from '../../theme';
-import type { MapHit, MapDot, MapRoute, MapVehicle } from './types';
+import type { MapHit, MapDot, MapRoute, MapVehicle, MapViewProps } from './types';
 
 export const toLngLat = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
 
@@ -44,7 +45,8 @@ export const pointFeatures = (points: (MapDot | MapVehicle)[]): FeatureCollectio
 
 const flag = (name: string): ExpressionSpecification => ['to-boolean', ['get', name]];
 const colorOr = (color: string): ExpressionSpecification => ['coalesce', ['get', 'color'], color];
-const opacity: ExpressionSpecification = ['case', flag('dimmed'), 0.22, 1];
+const FADED = 0.22;
+const opacity: ExpressionSpecification = ['case', flag('dimmed'), FADED, 1];
 const onTop: ExpressionSpecification = ['case', flag('dimmed'), 0, 1];
 const byKind = (home: number, stop: number, site: number): ExpressionSpecification => [
   'match',
@@ -162,10 +164,28 @@ function drawHeadingArrow(): ImageData {
 /** Adds the console's own layers, empty, over the base map. */
 export function addOverlay(map: MapLibre): void {
   map.addImage('heading', drawHeadingArrow(), { pixelRatio: 2 });
-  for (const source of ['routes', 'points', 'vehicles']) {
+  for (const source of ['routes', 'points', 'vehicles', 'focus-routes', 'focus-points']) {
     map.addSource(source, { type: 'geojson', data: collect([]) });
   }
   for (const layer of layers) map.addLayer(layer);
+  for (const layer of layers) {
+    if (layer.type !== 'line' && layer.id !== 'points') continue;
+    const source = layer.type === 'line' ? 'focus-routes' : 'focus-points';
+    map.addLayer(
+      { ...layer, id: `focus-${layer.id}`, source } as LayerSpecification,
+      'points-labels',
+    );
+  }
+}
+
+export function drawFocus(map: MapLibre, focus: MapViewProps['focus']): void {
+  void map.getSource<GeoJSONSource>('focus-routes')?.setData(routeFeatures(focus?.routes ?? []));
+  void map.getSource<GeoJSONSource>('focus-points')?.setData(pointFeatures(focus?.points ?? []));
+  const behind = focus ? FADED : opacity;
+  map.setPaintProperty('routes', 'line-opacity', behind);
+  map.setPaintProperty('proposed-routes', 'line-opacity', behind);
+  map.setPaintProperty('points', 'circle-opacity', behind);
+  map.setPaintProperty('points', 'circle-stroke-opacity', behind);
 }
 
 /** The topmost thing within a few pixels of the pointer. */

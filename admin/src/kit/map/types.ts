@@ -50,6 +50,8 @@ export interface MapViewProps {
   height?: number | string;
   routes?: MapRoute[];
   points?: MapDot[];
+  /** Drawn over faded `routes` and `points`, which need no redrawing when it changes. */
+  focus?: { routes: MapRoute[]; points: MapDot[] };
   pins?: MapPin[];
   vehicles?: MapVehicle[];
   /** The camera frames these, or else all that is drawn, at first and whenever `fitKey` changes. */

@@ -1,4 +1,4 @@
-import { isSearching, usePlan, useText } from '@fleet/client';
+import { isSearching, useFormat, usePlan, useText } from '@fleet/client';
 import {
   chainBuses,
   listSittings,
@@ -39,6 +39,7 @@ export function PlanPage(): ReactNode {
 
 function Plan({ plan, progress }: { plan: PlanDetail; progress: PlanSummary }): ReactNode {
   const t = useText(planMessages);
+  const format = useFormat();
   const limitsText = useLimitsText();
   const edits = usePlanEdits(plan);
   const { start, isPending } = useStartPlan(plan.siteId);
@@ -69,7 +70,13 @@ function Plan({ plan, progress }: { plan: PlanDetail; progress: PlanSummary }): 
     <Page
       title={t('plan', { number: plan.number })}
       back={{ to: '/plans', label: t('plans') }}
-      subtitle={`${plan.siteName} · ${limitsText(plan)}`}
+      subtitle={[
+        plan.siteName,
+        limitsText(plan),
+        plan.forDate && t('startsFrom', { date: format.date(plan.forDate) }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       badge={
         <>
           <PlanStatePill plan={plan} />

@@ -1,10 +1,26 @@
 import { isSearching, useAction, useEndpoint, useFormat, useText } from '@fleet/client';
-import { plansApi, rosterApi, savingShare, type PlanSummary, wholePounds } from '@fleet/contracts';
-import { Alert, Anchor, Button } from '@mantine/core';
+import {
+  cairoDate,
+  plansApi,
+  rosterApi,
+  savingShare,
+  type PlanSummary,
+  wholePounds,
+} from '@fleet/contracts';
+import { Alert, Anchor, Button, Group } from '@mantine/core';
 import { IconAdjustments, IconRoute } from '@tabler/icons-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
-import { Page, QueryTable, RowMenu, Section, TwoLines, useConfirm, usePaging } from '../../kit';
+import {
+  DateFilter,
+  Page,
+  QueryTable,
+  RowMenu,
+  Section,
+  TwoLines,
+  useConfirm,
+  usePaging,
+} from '../../kit';
 import { planMessages } from './plan/messages';
 import { PlanStatePill, useLimitsText, useStartPlan } from './plan/parts';
 import { SitePage, type StudioSite } from './SitePage';
@@ -33,7 +49,10 @@ function Plans({ site, picker }: { site: StudioSite; picker: ReactNode }): React
       refetchInterval: ({ state }) => (state.data?.items.some(isSearching) ? 1500 : false),
     },
   );
-  const hasPeople = useEndpoint(rosterApi.summary, { params }).data?.people !== 0;
+  const roster = useEndpoint(rosterApi.summary, { params }).data;
+  const hasPeople = roster?.people !== 0;
+  const today = cairoDate(new Date());
+  const [forDate, setForDate] = useState(today);
   const hasLines = Boolean(
     useEndpoint(plansApi.joiners, { params, query: { limit: 1 } }).data?.runningLines,
   );
@@ -65,12 +84,12 @@ function Plans({ site, picker }: { site: StudioSite; picker: ReactNode }): React
         disabled={!hasPeople}
         loading={isPending}
         leftSection={<IconRoute size={16} />}
-        onClick={() => start({})}
+        onClick={() => start({ forDate })}
       >
         {t(hasLines ? 'planAfresh' : 'planLines')}
       </Button>
       {hasLines && (
-        <Button loading={isPending} onClick={() => start({ fewestChanges: true })}>
+        <Button loading={isPending} onClick={() => start({ forDate, fewestChanges: true })}>
           {t('fewestChanges')}
         </Button>
       )}
@@ -79,6 +98,19 @@ function Plans({ site, picker }: { site: StudioSite; picker: ReactNode }): React
   return (
     <Page title={t('plans')} subtitle={`${site.name} · ${t('plansHint')}`} actions={actions}>
       {isExample && <Alert color="blue">{t('exampleRates')}</Alert>}
+      {roster && roster.leaving > 0 && (
+        <Alert color="blue">
+          <Group justify="space-between">
+            {t('leaving', { count: roster.leaving })}
+            <DateFilter
+              aria-label={t('forDate')}
+              min={today}
+              value={forDate}
+              onChange={setForDate}
+            />
+          </Group>
+        </Alert>
+      )}
       <Section flush>
         <QueryTable
           query={plans}

@@ -4,13 +4,14 @@ import {
   firstName,
   plansApi,
   riderIdsOf,
+  seatDifferences,
   type Direction,
   type PlanDetail,
   type PlannedLine,
 } from '@fleet/contracts';
-import { Button, SegmentedControl } from '@mantine/core';
+import { Button, Checkbox, SegmentedControl } from '@mantine/core';
 import { IconPrinter } from '@tabler/icons-react';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { useParams } from 'react-router';
 import { EmptyState, Loaded, Page, useUrlState } from '../../kit';
@@ -34,23 +35,43 @@ export function PrintPage(): ReactNode {
   );
 }
 
+/** Those whose old slip still holds, to the minute. */
+function listUnaffected({ before, lines }: PlanDetail): string[] {
+  const affected = new Set(seatDifferences(before, lines, 1).map((each) => each.before.personId));
+  return before.map(({ personId }) => personId).filter((id) => !affected.has(id));
+}
+
+/** An approved line goes by the name that its driver and riders see in the app. */
+function LineName({ plan, line: { number } }: Omit<PaperProps, 'people'>): ReactNode {
+  const t = useText(planMessages);
+  return <bdi>{plan.approvals[number]?.name ?? t('line', { number })}</bdi>;
+}
+
 function Papers({ plan }: { plan: PlanDetail }): ReactNode {
   const t = useText(planMessages);
   const [kind, setKind] = useUrlState('kind', 'sheets', kinds);
   const people = useMemo(() => new Map(plan.people.map((person) => [person.id, person])), [plan]);
   const approved = plan.lines.filter((line) => line.approved);
-  const withAccount = new Set(plan.withAccount);
+  const [onlyChanged, setOnlyChanged] = useState(true);
+  const needNone = new Set([...plan.withAccount, ...(onlyChanged ? listUnaffected(plan) : [])]);
   const papers = (approved.length > 0 ? approved : plan.lines).flatMap((line) =>
     kind === 'sheets' ? (
       <DriverSheet key={line.number} {...{ plan, line, people }} />
     ) : (
       riderIdsOf(line)
-        .filter((id) => !withAccount.has(id))
+        .filter((id) => !needNone.has(id))
         .map((id) => <Slip key={id} {...{ plan, line, people, id }} />)
     ),
   );
   const actions = (
     <>
+      {kind === 'slips' && plan.before.length > 0 && (
+        <Checkbox
+          label={t('onlyChanged')}
+          checked={onlyChanged}
+          onChange={() => setOnlyChanged(!onlyChanged)}
+        />
+      )}
       <SegmentedControl
         value={kind}
         onChange={(value) => setKind(value as typeof kind)}
@@ -130,7 +151,7 @@ function DriverSheet({ plan, line, people }: PaperProps): ReactNode {
   return (
     <article>
       <h2>
-        {t('line', { number: line.number })} · <bdi>{line.vehicleType}</bdi> ·{' '}
+        <LineName plan={plan} line={line} /> · <bdi>{line.vehicleType}</bdi> ·{' '}
         {word('riders', { count: line.riderCount })}
       </h2>
       <LineFacts plan={plan} line={line} />
@@ -162,7 +183,7 @@ function Slip({ plan, line, people, id }: PaperProps & { id: string }): ReactNod
   return (
     <article>
       <h3>
-        <bdi>{people.get(id)?.name}</bdi> · {t('line', { number: line.number })}
+        <bdi>{people.get(id)?.name}</bdi> · <LineName plan={plan} line={line} />
       </h3>
       {directions.map(way)}
       <LineFacts plan={plan} line={line} />

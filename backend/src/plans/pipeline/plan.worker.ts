@@ -1,9 +1,14 @@
 import type { MessagePort } from 'node:worker_threads';
-import { adoptCity, type City, type CityHandle } from '@fleet/city';
+import { adoptCity, type City, type CityHandle, type TimeBand } from '@fleet/city';
 import { LONGEST_WALK_M } from '@fleet/contracts';
 import { openShift, searchShift, type ShiftOutcome } from './plan-shift';
 import type { ShiftProblem } from './shift-problem';
 import type { ShiftTask } from './shift-task';
+
+export interface WarmUpCall {
+  city: CityHandle;
+  bands: TimeBand[];
+}
 
 export interface OpenCall {
   city: CityHandle;
@@ -31,10 +36,12 @@ function cityOf(handle: CityHandle): City {
 }
 
 /** Sets up the parts of the city that planning uses, by using them. */
-export function warmUp(handle: CityHandle): void {
+export function warmUp({ city: handle, bands }: WarmUpCall): void {
   const city = cityOf(handle);
   const { centre } = city.info;
-  city.table(city.stopOptions([centre], { maxWalkM: LONGEST_WALK_M }).stops, 'day');
+  const { stops } = city.stopOptions([centre], { maxWalkM: LONGEST_WALK_M });
+  city.describe(centre);
+  for (const band of bands) city.table(stops, band);
 }
 
 export function open({ city, task }: OpenCall): ReturnType<typeof openShift> {

@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { MessageChannel } from 'node:worker_threads';
-import { shareCity, type City } from '@fleet/city';
+import { shareCity, type City, type TimeBand } from '@fleet/city';
 import { sumOf } from '@fleet/contracts';
 import Piscina from 'piscina';
 import { installRoot } from '../../common/install-root';
 import { joinShifts, splitByShift, type PlanJob, type PlanOutcome } from './plan-job';
 import type { ShiftOutcome } from './plan-shift';
-import type { open, OpenCall, SearchCall, SearchNews } from './plan.worker';
+import type { open, OpenCall, SearchCall, SearchNews, WarmUpCall } from './plan.worker';
 
 export interface PlanWatcher {
   /** The first valid plan, then a better one now and then. */
@@ -27,13 +27,17 @@ export class PlanningPool {
     idleTimeout: 300_000,
   });
 
-  /** Starts the threads ahead of a plan, unless they are up already. */
-  async warmUp(city: City): Promise<void> {
-    if (this.pool.threads.length > 0) return;
+  private readonly warmed = new Set<string>();
+
+  /** Starts the threads ahead of a plan, and has each work out these hours' speeds. */
+  async warmUp(city: City, bands: TimeBand[]): Promise<void> {
+    if (this.pool.threads.length === 0) this.warmed.clear();
+    const key = String([city.info.city, bands.toSorted()]);
+    if (this.warmed.has(key)) return;
+    this.warmed.add(key);
+    const call: WarmUpCall = { city: shareCity(city), bands };
     await Promise.all(
-      Array.from({ length: this.threads }, () =>
-        this.pool.run(shareCity(city), { name: 'warmUp' }),
-      ),
+      Array.from({ length: this.threads }, () => this.pool.run(call, { name: 'warmUp' })),
     );
   }
 

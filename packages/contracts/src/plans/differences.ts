@@ -31,7 +31,11 @@ export function listSittings(lines: PlannedLine[]): Sitting[] {
 }
 
 /** Whom these lines would affect, of the people who have a seat now. */
-export function seatDifferences(seated: Sitting[], lines: PlannedLine[]): SeatDifference[] {
+export function seatDifferences(
+  seated: Sitting[],
+  lines: PlannedLine[],
+  notableMin = NOTABLE_MIN,
+): SeatDifference[] {
   const planned = new Map(listSittings(lines).map((sitting) => [sitting.personId, sitting]));
   return seated.flatMap((before): SeatDifference[] => {
     const after = planned.get(before.personId);
@@ -39,7 +43,7 @@ export function seatDifferences(seated: Sitting[], lines: PlannedLine[]): SeatDi
     if (after.lineId !== before.lineId) return [{ change: 'line', before, after }];
     if (!isSameKerb(after.stop, before.stop)) return [{ change: 'stop', before, after }];
     const gapMin = Math.abs(clockToMinute(after.time) - clockToMinute(before.time));
-    const isNotable = Math.min(gapMin, minutesPerDay - gapMin) >= NOTABLE_MIN;
+    const isNotable = Math.min(gapMin, minutesPerDay - gapMin) >= notableMin;
     return isNotable ? [{ change: 'time', before, after }] : [];
   });
 }

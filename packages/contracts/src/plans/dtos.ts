@@ -15,8 +15,8 @@ import { LatLngDto } from '../geo';
 import type { NamedPoint, PlanSettings, PlanVehicleType } from './plan.types';
 import { LONGEST_WALK_M } from './settings';
 
-const walkRange = { min: 100, max: LONGEST_WALK_M };
-const rideRange = { min: 10, max: 240 };
+export const walkRange = { min: 100, max: LONGEST_WALK_M };
+export const rideRange = { min: 10, max: 240 };
 const searchRange = { min: 1, max: 300 };
 const lineRange = { min: 1, max: 1_000_000 };
 

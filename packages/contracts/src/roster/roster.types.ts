@@ -40,6 +40,8 @@ export interface RosterSummary {
   noPin: number;
   approximate: number;
   linked: number;
+  /** People with a leaving date that is still ahead. */
+  leaving: number;
   byShift: Record<string, number>;
   rotation: RotationView | null;
 }

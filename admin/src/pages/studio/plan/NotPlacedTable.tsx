@@ -1,11 +1,12 @@
 import { useFormat, useText } from '@fleet/client';
-import { notPlacedTexts, type NotPlaced, type PlanDetail } from '@fleet/contracts';
+import { notPlacedTexts, rideRange, type NotPlaced, type PlanDetail } from '@fleet/contracts';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { DataTable, Section, TwoLines, usePaging } from '../../../kit';
 import { planMessages } from './messages';
 import type { Move } from './MoveDialog';
+import { useStartPlan } from './parts';
 
 export function NotPlacedTable({
   plan,
@@ -17,6 +18,7 @@ export function NotPlacedTable({
   const t = useText(planMessages);
   const format = useFormat();
   const paging = usePaging(5, 'unplaced');
+  const { start, isPending } = useStartPlan(plan.siteId);
   const people = new Map(plan.people.map((person) => [person.id, person]));
 
   function why({ reason, neededRideMin = 0, nearestStopM }: NotPlaced): ReactNode {
@@ -30,14 +32,17 @@ export function NotPlacedTable({
       />
     );
   }
-  function action({ id }: NotPlaced): ReactNode {
+  function action({ id, reason }: NotPlaced): ReactNode {
     const person = people.get(id);
-    if (!person?.home)
-      return (
-        <Button size="xs" variant="default" component={Link} to="/roster?tab=addresses">
-          {t('fixPin')}
-        </Button>
-      );
+    const link = (to: string, label: string): ReactNode => (
+      <Button size="xs" variant="default" component={Link} to={to}>
+        {label}
+      </Button>
+    );
+    if (!person?.home) return link('/roster?tab=addresses', t('fixPin'));
+    if (reason === 'noStopInReach')
+      return link(`/roster?${new URLSearchParams({ search: person.name })}`, t('fixPin'));
+    if (reason === 'noVehicleLeft') return link('/plans/settings', t('settings'));
     const move: Move = {
       name: person.name,
       shiftId: person.shiftId,
@@ -55,8 +60,18 @@ export function NotPlacedTable({
       </Button>
     );
   }
+  const maxRideMin = Math.max(...plan.unplaced.map(({ neededRideMin = 0 }) => neededRideMin));
+  const allowRide = maxRideMin > plan.maxRideMin && maxRideMin <= rideRange.max && (
+    <Button
+      variant="default"
+      loading={isPending}
+      onClick={() => start({ fromPlanId: plan.id, fewestChanges: plan.fewestChanges, maxRideMin })}
+    >
+      {t('allowRide', { ride: format.duration(maxRideMin * 60) })}
+    </Button>
+  );
   return (
-    <Section flush title={`${t('notPlaced')} (${plan.unplaced.length})`}>
+    <Section flush title={`${t('notPlaced')} (${plan.unplaced.length})`} actions={allowRide}>
       <DataTable
         rows={plan.unplaced}
         paging={paging}

@@ -6,11 +6,13 @@ import {
   partnersApi,
   planExportFormats,
   plansApi,
+  rideRange,
+  walkRange,
   type CreatePlanDto,
   type PlanDetail,
 } from '@fleet/contracts';
 import { Button, Menu } from '@mantine/core';
-import { IconArrowBackUp, IconCheck, IconChevronDown } from '@tabler/icons-react';
+import { IconArrowBackUp, IconCheck, IconChevronDown, IconPrinter } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { DateField, FormDialog, SelectField, showDone, useDownload } from '../../../kit';
@@ -39,8 +41,8 @@ export function PlanActions({
     chosen.length > 0 ? t('approveSome', { count: chosen.length }) : t('approveAll');
   const whatIf = (limit: CreatePlanDto): void =>
     start({ ...limit, fromPlanId: id }, (other) => `/plans/${id}/compare?with=${other}`);
-  const maxRideMin = Math.min(240, plan.maxRideMin + 15);
-  const maxWalkM = Math.max(100, plan.maxWalkM - 300);
+  const maxRideMin = Math.min(rideRange.max, plan.maxRideMin + 15);
+  const maxWalkM = Math.max(walkRange.min, plan.maxWalkM - 300);
   return (
     <>
       {plan.undoCount > 0 && (
@@ -65,10 +67,13 @@ export function PlanActions({
           </Button>
         </Menu.Target>
         <Menu.Dropdown>
-          <Menu.Item onClick={() => whatIf({ maxRideMin })}>
+          <Menu.Item
+            disabled={maxRideMin === plan.maxRideMin}
+            onClick={() => whatIf({ maxRideMin })}
+          >
             {t('longerRide', { ride: format.duration(maxRideMin * 60) })}
           </Menu.Item>
-          <Menu.Item onClick={() => whatIf({ maxWalkM })}>
+          <Menu.Item disabled={maxWalkM === plan.maxWalkM} onClick={() => whatIf({ maxWalkM })}>
             {t('shorterWalk', { walk: format.distance(maxWalkM) })}
           </Menu.Item>
           <Menu.Item component={Link} to={`/plans/${id}/compare`}>
@@ -106,6 +111,15 @@ export function PlanActions({
           {approveLabel}
         </Button>
       )}
+      {proposed.length === 0 && plan.lines.length > 0 && (
+        <Button
+          component={Link}
+          to={`/plans/${id}/print?kind=slips`}
+          leftSection={<IconPrinter size={16} />}
+        >
+          {t('printSlips')}
+        </Button>
+      )}
       {isApproving && (
         <ApproveDialog
           plan={plan}
@@ -119,7 +133,7 @@ export function PlanActions({
 }
 
 function ApproveDialog({
-  plan: { id, revision },
+  plan: { id, revision, forDate, before },
   title,
   lines,
   onClose,
@@ -134,18 +148,22 @@ function ApproveDialog({
   const approve = useAction(plansApi.approve, { onSuccess: () => showDone(t('approvedDone')) });
   const today = cairoDate(new Date());
   const form = useDtoForm(ApprovePlanDto, {
-    defaultValues: { revision, lines, startsOn: addServiceDays(today, 1) },
+    defaultValues: {
+      revision,
+      lines,
+      startsOn: forDate && forDate > today ? forDate : addServiceDays(today, 1),
+    },
   });
   return (
     <FormDialog
       title={title}
-      hint={t('approveHint')}
+      hint={t(before.length > 0 ? 'approveAgainHint' : 'approveHint')}
       saveLabel={t('approve')}
       form={form}
       onSave={(body) => approve.mutateAsync({ params: { id }, body })}
       onClose={onClose}
     >
-      <DateField name="startsOn" label={t('startsOn')} min={today} />
+      <DateField name="startsOn" label={t('startsOn')} min={forDate ?? today} />
       <SelectField
         name="partnerId"
         label={t('partner')}

@@ -21,10 +21,29 @@ interface Props {
   onStopMove?: (stop: number, to: LatLng) => void;
 }
 
-/** Beyond this, dashes and rings on every line hide the streets, so only the chosen line has them. */
+/** Beyond this, dashes and rings on every line hide the streets. */
 const FEW_LINES = 16;
 
-/** Every id drawn starts with its line's number, so that a click on anything chooses the line. */
+/** Every id starts with the line's number, so that a click on anything chooses the line. */
+function drawLine(
+  line: PlannedLine,
+  direction: Direction,
+  homes: Map<string, LatLng | null>,
+  inDetail: boolean,
+): { road: MapRoute; dots: MapDot[] } {
+  const [id, color, run] = [String(line.number), colorOf(line), line[direction]];
+  const dots = run.stops.flatMap(({ lat, lng, riders }): MapDot[] => [
+    ...riders.map((rider): MapDot => ({
+      ...(homes.get(rider.id) ?? { lat, lng }),
+      id,
+      color,
+      kind: 'home',
+    })),
+    ...(inDetail ? [{ lat, lng, id, color, kind: 'stop' as const }] : []),
+  ]);
+  return { road: { id, color, path: pathOfRun(run), dashed: !line.approved && inDetail }, dots };
+}
+
 export function PlanMap({
   plan,
   lines,
@@ -37,50 +56,33 @@ export function PlanMap({
   const format = useFormat();
   const { people, site, siteName, unplaced } = plan;
   const homes = useMemo(() => new Map(people.map(({ id, home }) => [id, home])), [people]);
-  const paths = useMemo(() => lines.map((line) => pathOfRun(line[direction])), [lines, direction]);
-
-  const routes = useMemo((): MapRoute[] => {
-    const roads = lines.map((line, index) => ({
-      id: String(line.number),
-      path: paths[index],
-      color: colorOf(line),
-      dashed: !line.approved && lines.length <= FEW_LINES,
-      dimmed: selected && line !== selected,
-    }));
-    const walks = (selected?.[direction].stops ?? []).flatMap((stop) =>
-      stop.riders.map(({ id }) => ({
-        id: `${selected?.number} ${id}`,
-        path: [homes.get(id) ?? stop, stop],
-        color: colors.text,
-        dimmed: true,
-      })),
-    );
-    return [...roads, ...walks];
-  }, [lines, paths, selected, direction, homes]);
-
-  const points = useMemo((): MapDot[] => {
-    const onLines = lines.flatMap((line) => {
-      const look = { color: colorOf(line), dimmed: selected && line !== selected };
-      return line[direction].stops.flatMap(({ lat, lng, riders }, index): MapDot[] => [
-        ...riders.map(({ id }) => ({
-          ...(homes.get(id) ?? { lat, lng }),
-          ...look,
-          id: `${line.number} ${id}`,
-          kind: 'home' as const,
-        })),
-        ...(lines.length <= FEW_LINES
-          ? [{ lat, lng, ...look, id: `${line.number} ${index}`, kind: 'stop' as const }]
-          : []),
-      ]);
-    });
+  const isFew = lines.length <= FEW_LINES;
+  const all = useMemo(() => {
+    const drawn = lines.map((line) => drawLine(line, direction, homes, isFew));
     const leftOut = unplaced.flatMap(({ id }): MapDot[] => {
       const home = homes.get(id);
       return home
         ? [{ ...home, id: `0 ${id}`, kind: 'home', color: colors.danger, label: '!' }]
         : [];
     });
-    return [...onLines, ...leftOut, { ...site, id: '0', kind: 'site', label: siteName }];
-  }, [lines, selected, direction, homes, unplaced, site, siteName]);
+    const siteDot: MapDot = { ...site, id: '0', kind: 'site', label: siteName };
+    const points = [...drawn.flatMap(({ dots }) => dots), ...leftOut, siteDot];
+    return { routes: drawn.map(({ road }) => road), points, siteDot };
+  }, [lines, direction, homes, isFew, unplaced, site, siteName]);
+
+  const focus = useMemo(() => {
+    if (!selected) return undefined;
+    const { road, dots } = drawLine(selected, direction, homes, isFew);
+    const walks = selected[direction].stops.flatMap((stop) =>
+      stop.riders.map(({ id }) => ({
+        id,
+        path: [homes.get(id) ?? stop, stop],
+        color: colors.text,
+        dimmed: true,
+      })),
+    );
+    return { routes: [road, ...walks], points: [...dots, all.siteDot] };
+  }, [selected, direction, homes, isFew, all.siteDot]);
 
   const stops = selected?.[direction].stops;
   const pins = stops?.map(({ lat, lng, name }, index) => ({
@@ -95,10 +97,11 @@ export function PlanMap({
     <MapView
       city={plan.city}
       height={height}
-      routes={routes}
-      points={points}
+      routes={all.routes}
+      points={all.points}
+      focus={focus}
       pins={pins}
-      fitTo={stops ?? points}
+      fitTo={stops ?? all.points}
       fitKey={`${selected?.number} ${lines.at(0)?.shiftId}`}
       onClick={(_, hit) => hit && onSelect?.(Number.parseInt(hit.id, 10) || null)}
       onPinMove={onStopMove && ((id, to) => onStopMove(Number(id), to))}

@@ -102,7 +102,7 @@ export const planMessages = defineMessages({
     time: 'Time',
     stop: 'Stop',
     riders: 'Riders',
-    noSlips: 'Everyone on these lines has the app',
+    noSlips: 'Nobody needs a slip',
     notPlaced: 'Not placed',
     name: 'Name',
     reason: 'Reason, and what would fix it',
@@ -132,6 +132,16 @@ export const planMessages = defineMessages({
     approve: 'Approve',
     approveHint:
       'Riders with the app are told their stop and time. New lines run once the partner accepts them and assigns a vehicle and driver.',
+    approveAgainHint:
+      'A line that continues keeps its code, partner, crew and bookings, and changes on the first day. Only riders whose line, stop or time changes are told. New lines run once a partner accepts them.',
+    leaving: {
+      one: '1 person leaves on a later date. Plan for those still here on:',
+      other: '%{count} people leave on later dates. Plan for those still here on:',
+    },
+    forDate: 'Plan for those still here on',
+    printSlips: 'Print slips',
+    onlyChanged: 'Only those whose ride changes',
+    allowRide: 'Plan with rides up to %{ride}',
     startsOn: 'First day',
     partner: 'Offer to',
     partnerLater: 'Choose a partner later',
@@ -239,7 +249,7 @@ export const planMessages = defineMessages({
     time: 'الموعد',
     stop: 'المحطة',
     riders: 'الركاب',
-    noSlips: 'كل ركاب هذه الخطوط لديهم التطبيق',
+    noSlips: 'لا يحتاج أحد إلى قصاصة',
     notPlaced: 'بدون مقعد',
     name: 'الاسم',
     reason: 'السبب والحل',
@@ -269,6 +279,13 @@ export const planMessages = defineMessages({
     approve: 'اعتماد',
     approveHint:
       'يُبلَّغ مستخدمو التطبيق بمحطاتهم ومواعيدهم. تبدأ الخطوط الجديدة بعد أن يقبلها الشريك ويحدد المركبة والسائق.',
+    approveAgainHint:
+      'الخط المستمر يحتفظ بكوده وشريكه وسائقه وحجوزاته، ويتغيّر من أول يوم. يُبلَّغ فقط من يتغيّر خطه أو محطته أو موعده. تبدأ الخطوط الجديدة بعد أن يقبلها الشريك.',
+    leaving: 'المغادرون في تاريخ لاحق: %{count}. خطّط لمن يبقى حتى:',
+    forDate: 'خطّط لمن يبقى حتى',
+    printSlips: 'طباعة القصاصات',
+    onlyChanged: 'من تتغيّر رحلتهم فقط',
+    allowRide: 'تخطيط برحلات حتى %{ride}',
     startsOn: 'أول يوم',
     partner: 'عرض على',
     partnerLater: 'اختيار الشريك لاحقًا',

@@ -1,9 +1,10 @@
 import { useAction, useFormat, useText, words } from '@fleet/client';
-import { rosterApi, type ImportChoicesDto, type ImportPreview } from '@fleet/contracts';
-import { Alert, Button, Select, TextInput } from '@mantine/core';
+import { cairoDate, rosterApi, type ImportChoicesDto, type ImportPreview } from '@fleet/contracts';
+import { Alert, Button, Select } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import {
   DataTable,
+  DateFilter,
   Page,
   Section,
   showDone,
@@ -34,7 +35,8 @@ export function ImportReview({
   const [preview, setPreview] = useState(uploaded);
   const [choices, setChoices] = useState<ImportChoicesDto>({});
   const [removeIds, setRemoveIds] = useState<string[]>([]);
-  const [fromDate, setFromDate] = useState('');
+  const today = cairoDate(new Date());
+  const [fromDate, setFromDate] = useState(today);
   const again = useAction(rosterApi.preview, { onError, refreshes: [] });
   const commit = useAction(rosterApi.commit, {
     onError,
@@ -59,12 +61,12 @@ export function ImportReview({
   const actions = (
     <>
       {isLiving && (
-        <TextInput
-          type="date"
+        <DateFilter
           label={t('fromDate')}
           mt={-24}
+          min={today}
           value={fromDate}
-          onChange={(event) => setFromDate(event.currentTarget.value)}
+          onChange={setFromDate}
         />
       )}
       <Button variant="default" onClick={onClose}>
