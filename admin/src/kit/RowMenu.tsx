@@ -4,7 +4,7 @@ import { IconDots } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { kitMessages } from './messages';
 
-export interface RowAction {
+interface RowAction {
   label: string;
   onClick: () => void;
   danger?: boolean;

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
-import { LinesModule } from '../lines/lines.module';
 import { RentalsController } from './rentals.controller';
 import { RentalsService } from './rentals.service';
 
-@Module({ imports: [LinesModule], controllers: [RentalsController], providers: [RentalsService] })
+@Module({ controllers: [RentalsController], providers: [RentalsService] })
 export class RentalsModule {}

@@ -18,12 +18,11 @@ import { Clock } from '../common/clock';
 import { byId, distinct } from '../common/collections';
 import type { Prisma, RentalRequest } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
-import { LineParties } from '../lines/line-parties';
+import { listAdminIds, listOperatorIds } from '../organisations/overseers';
 import { ownCompanyId } from '../organisations/own-organisation';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
-import { listOperatorIds } from '../organisations/overseers';
 
 const stillOpen = { in: ['submitted', 'offered'] } satisfies Prisma.EnumRentalStateFilter;
 
@@ -39,7 +38,6 @@ export class RentalsService {
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
-    private readonly parties: LineParties,
     private readonly inbox: InboxService,
     private readonly realtime: Realtime,
     private readonly audit: AuditService,
@@ -106,7 +104,7 @@ export class RentalsService {
   private async announce(actor: Actor, rental: RentalRequest): Promise<RentalView> {
     const { id, companyId, state, monthPiastres } = rental;
     const [view] = await this.views([rental]);
-    const admins = await this.parties.listAdminIds({ companyId });
+    const admins = await listAdminIds(this.prisma.db, { companyId });
     const operators = await listOperatorIds(this.prisma.db);
     const forCompany = state === 'offered' || (state === 'declined' && isOperator(actor));
     await this.inbox.notify(

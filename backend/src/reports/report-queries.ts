@@ -1,11 +1,12 @@
 import { type IncidentKind, type MonthQuery, onTimeWithinS } from '@fleet/contracts';
-import { type Actor, isOperator, managesPartner } from '../common/actor';
+import type { Actor } from '../common/actor';
 import { Prisma } from '../generated/prisma/client';
+import { overseenBy } from '../trips/trip-access';
 
 /** The month's trips that this person oversees, each with its outcome and how late it was. */
 function monthTrips(actor: Actor, { month, lineId }: MonthQuery): Prisma.Sql {
   const first = `${month.slice(0, 7)}-01`;
-  const partnerId = managesPartner(actor, actor.partnerId) ? actor.partnerId : null;
+  const owners = overseenBy(actor);
   return Prisma.sql`
     SELECT t.id, t."lineId", t."departureId", t.name, t."companyId", t."partnerId", t."vehicleId",
       t."driverId", t."serviceDate", t.direction, t."plannedStartAt", t."plannedEndAt", t."ratePiastres",
@@ -34,9 +35,9 @@ function monthTrips(actor: Actor, { month, lineId }: MonthQuery): Prisma.Sql {
       AND t."serviceDate" < (${first}::date + interval '1 month')::date
       AND ${lineId ? Prisma.sql`t."lineId" = ${lineId}::uuid` : Prisma.sql`t."lineId" IS NOT NULL`}
       AND (t.state <> 'cancelled' OR t."cancelCause" IN ('dispatcher', 'notRun'))
-      AND (${isOperator(actor)}::boolean
-        OR t."companyId" = ${actor.managedCompanyId}::uuid
-        OR t."partnerId" = ${partnerId}::uuid)`;
+      AND (${owners === null}::boolean
+        OR t."companyId" = ${owners?.companyId ?? null}::uuid
+        OR t."partnerId" = ${owners?.partnerId ?? null}::uuid)`;
 }
 
 /** Selects `TripFacts`, in order of time. */

@@ -1,4 +1,9 @@
-import { type AssignRequestDto, type SettleRequestDto, cairoClock } from '@fleet/contracts';
+import {
+  type AssignRequestDto,
+  type SettleRequestDto,
+  cairoClock,
+  suitsRequest,
+} from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { max } from 'date-fns';
 import { AuditService } from '../audit/audit.service';
@@ -62,7 +67,7 @@ export class RequestDesk {
       if (request.state !== 'confirmed' || !riderId) throw new ApiError('requestMovedOn');
       const partnerId = ownPartnerId(actor);
       const vehicle = await this.parties.getCrew(partnerId, crew);
-      if (vehicle.category !== request.category || vehicle.seats < (request.passengers ?? 0))
+      if (!suitsRequest(vehicle, request))
         throw ApiError.atField('vehicleId', 'vehicleUnfitForRequest');
 
       const startAt = max([request.when, this.clock.now()]);

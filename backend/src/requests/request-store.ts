@@ -14,9 +14,9 @@ import { Clock } from '../common/clock';
 import { distinct, idsOf } from '../common/collections';
 import type { Prisma, VehicleRequest } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
+import { listOperatorIds } from '../organisations/overseers';
 import { PrismaService } from '../prisma/prisma.service';
 import { Realtime } from '../realtime/realtime.service';
-import { listOperatorIds } from '../organisations/overseers';
 
 type Change = Prisma.VehicleRequestUpdateManyMutationInput & { state: RequestState };
 

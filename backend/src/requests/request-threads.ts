@@ -2,9 +2,9 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ThreadAccess, type ThreadPlace } from '../chat/thread-access';
 import { type Actor, isOperator } from '../common/actor';
 import { distinct } from '../common/collections';
+import { listOperatorIds } from '../organisations/overseers';
 import { PrismaService } from '../prisma/prisma.service';
 import { TripAccess } from '../trips/trip-access';
-import { listOperatorIds } from '../organisations/overseers';
 import { titleOf } from './request-rows';
 
 /** A request's chat: its rider and the operator from the start, then its partner and driver too. */

@@ -1,5 +1,5 @@
 import { useErrorText, useText, words } from '@fleet/client';
-import { driversApi, vehiclesApi } from '@fleet/contracts';
+import { driversApi, vehiclesApi, type VehicleView } from '@fleet/contracts';
 import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -7,7 +7,11 @@ import { joinDetails, kitMessages, SelectField, useAllPages } from '../../kit';
 import { messages } from './messages';
 
 /** The `vehicleId` and `driverId` of a form, from the partner's own fleet. Busy ones name their lines. */
-export function CrewFields(): ReactNode {
+export function CrewFields({
+  fits = () => true,
+}: {
+  fits?: (vehicle: VehicleView) => boolean;
+}): ReactNode {
   const t = useText(messages);
   const kit = useText(kitMessages);
   const word = useText(words);
@@ -16,7 +20,7 @@ export function CrewFields(): ReactNode {
   const drivers = useAllPages(driversApi.list);
   const whyEmpty = ({ error, isPending }: { error: unknown; isPending: boolean }): string =>
     error ? errorText(error) : isPending ? word('loading') : kit('noMatch');
-  const inService = vehicles.data?.filter(({ active }) => active);
+  const usable = vehicles.data?.filter((vehicle) => vehicle.active && fits(vehicle));
   const linkTo = (page: string, text: string): ReactNode => (
     <Anchor component={Link} to={`${page}?add=1`} inherit underline="always">
       {text}
@@ -29,8 +33,8 @@ export function CrewFields(): ReactNode {
         label={t('vehicle')}
         searchable
         nothingFoundMessage={whyEmpty(vehicles)}
-        description={inService?.length === 0 && linkTo('/vehicles', t('noVehicles'))}
-        data={inService?.map(({ id, plate, seats, lines }) => ({
+        description={usable?.length === 0 && linkTo('/vehicles', t('noVehicles'))}
+        data={usable?.map(({ id, plate, seats, lines }) => ({
           value: id,
           label: joinDetails([plate, word('seats', { count: seats }), ...lines]),
         }))}

@@ -1,5 +1,11 @@
 import { useAction, useDtoForm, useFormat, useText, words } from '@fleet/client';
-import { AssignRequestDto, RequestPriceDto, requestsApi, type RequestView } from '@fleet/contracts';
+import {
+  AssignRequestDto,
+  RequestPriceDto,
+  requestsApi,
+  suitsRequest,
+  type RequestView,
+} from '@fleet/contracts';
 import type { ReactNode } from 'react';
 import { FormDialog, joinDetails, MoneyField } from '../../kit';
 import { CrewFields } from '../lines/CrewFields';
@@ -51,7 +57,7 @@ export function AssignDialog({ request, onClose }: RequestDialogProps): ReactNod
       onSave={(body) => assign.mutateAsync({ params: { id }, body })}
       onClose={onClose}
     >
-      <CrewFields />
+      <CrewFields fits={(vehicle) => suitsRequest(vehicle, request)} />
     </FormDialog>
   );
 }

@@ -82,3 +82,10 @@ export function listRequestFaults(
   } else if (!wish.passengers) faults.push({ path: 'passengers', code: 'required' });
   return faults;
 }
+
+export function suitsRequest(
+  vehicle: { category: VehicleCategory; seats: number },
+  request: { category: VehicleCategory; passengers: number | null },
+): boolean {
+  return vehicle.category === request.category && vehicle.seats >= (request.passengers ?? 0);
+}
