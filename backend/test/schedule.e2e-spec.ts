@@ -1,4 +1,11 @@
-import { cairoClock, calendarApi, linesApi, tripControlApi, tripsApi } from '@fleet/contracts';
+import {
+  cairoClock,
+  calendarApi,
+  linesApi,
+  profileApi,
+  tripControlApi,
+  tripsApi,
+} from '@fleet/contracts';
 import { TestApp, addCommute } from './support';
 import { noticeKinds } from './support/booking';
 
@@ -129,4 +136,22 @@ it("offers Egypt's holidays in both languages", async () => {
     date: '2027-10-06',
     name: { en: 'Armed Forces Day', ar: expect.stringMatching(/\p{Script=Arabic}/u) },
   });
+});
+
+it('frees the trips given to a driver who deletes their account', async () => {
+  const { line, driver, dispatcher, addCrew, trip } = await addCommute(app);
+  const [relief, { id }] = [await addCrew(), await trip(monday)];
+  await dispatcher.call(tripControlApi.swap, { params: { id }, body: relief.crew });
+  const run = { lineId: line.id, direction: 'toSite', forMembers: false } as const;
+  await dispatcher.call(tripControlApi.addRun, {
+    body: { ...run, ...relief.crew, startAt: `${monday}T10:00:00Z` },
+  });
+  await relief.driver.call(profileApi.erase);
+
+  expect(await app.db.trip.findUnique({ where: { id } })).toMatchObject({
+    state: 'scheduled',
+    driverId: driver.id,
+  });
+  const left = await app.db.trip.findMany({ where: { driverId: relief.driver.id } });
+  expect(left).toMatchObject([{ departureId: null, state: 'cancelled' }]);
 });

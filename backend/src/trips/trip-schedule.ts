@@ -81,10 +81,7 @@ export class TripSchedule implements OnModuleInit {
     }
   }
 
-  private schedule(
-    lineIds: string[],
-    { refuseClashes }: { refuseClashes: boolean },
-  ): Promise<void> {
+  schedule(lineIds: string[], { refuseClashes }: { refuseClashes: boolean }): Promise<void> {
     return this.prisma.transaction(async () => {
       for (const id of lineIds.toSorted()) await this.prisma.lock(`line:${id}`);
       // Yesterday's service date still has the night shift's trip home.

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CalendarModule } from '../calendar/calendar.module';
 import { LinesModule } from '../lines/lines.module';
 import { DrivingController } from './driving.controller';
+import { LostDriver } from './lost-driver';
 import { PassengerLists } from './passenger-lists';
 import { TripAccess } from './trip-access';
 import { TripActions } from './trip-actions';
@@ -21,6 +22,7 @@ import { TripsController } from './trips.controller';
   imports: [LinesModule, CalendarModule],
   controllers: [DrivingController, TripControlController, TripsController],
   providers: [
+    LostDriver,
     TripAccess,
     TripActions,
     TripControl,
