@@ -1,5 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { authApi, healthApi, meApi, staleEvent } from '@fleet/contracts';
+import { randomUUID } from 'node:crypto';
+import { authApi, chatApi, healthApi, meApi, staleEvent } from '@fleet/contracts';
+import { Redis } from 'ioredis';
+import { JobLeases } from '../src/jobs/job-leases';
 import { Jobs } from '../src/jobs/jobs.service';
 import { PrismaService } from '../src/prisma/prisma.service';
 import {
@@ -23,7 +26,7 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     env = { DATABASE_URL: postgres.url, REDIS_URL: redis.url, RUN_JOBS: 'false' };
     // Both migrate the empty database at once.
     [one, two] = await Promise.all([
-      startFleet(['serve'], { env }),
+      startFleet(['serve'], { env: { ...env, TRUSTED_PROXIES: '1' } }),
       startFleet(['serve'], { env }),
     ]);
     app = await TestApp.start({ env: { DATABASE_URL: postgres.url, LOG_LEVEL: 'silent' } });
@@ -55,6 +58,29 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     await person.at(two.url).call(authApi.signOut);
     await waitFor(() => socket.disconnected);
     await expect(person.at(one.url).call(meApi.get)).rejects.toMatchObject({ status: 401 });
+  });
+
+  it("count one person's calls together", async () => {
+    const person = await app.person();
+    const body = { threadId: randomUUID(), clientId: randomUUID(), text: 'Hello' };
+    const sends = Array.from({ length: chatApi.send.limit.count * 2 }, (_, index) =>
+      person
+        .at([one, two][index % 2].url)
+        .call(chatApi.send, { body })
+        .catch(({ status }) => status),
+    );
+    expect(await Promise.all(sends)).toContain(429);
+  });
+
+  it("count a signed-out caller by a trusted proxy's word, and by nobody else's", async () => {
+    const callAs = ({ url }, chain) =>
+      fetch(`${url}/api/cities`, { headers: { 'X-Forwarded-For': chain } });
+    await callAs(one, '192.0.2.1, 192.0.2.2');
+    await callAs(two, '192.0.2.3');
+    const store = new Redis(redis.url);
+    const keys = await store.keys('limit:GET /cities:*');
+    store.disconnect();
+    expect(keys.map((key) => key.split(':').at(-1)).sort()).toEqual(['127.0.0.1', '192.0.2.2']);
   });
 
   it('answer while Redis is down, and join up again when it comes back empty', async () => {
@@ -96,6 +122,16 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     expect(runs.most).toBe(1);
   });
 
+  it('run a daily job again at once if its process died, and not if it finished', async () => {
+    const leases = app.get(JobLeases);
+    const claim = () => leases.claim('daily', 86_400);
+    expect([await claim(), await claim()]).toEqual([true, false]);
+    await app.db.jobLease.update({ where: { name: 'daily' }, data: { heldUntil: new Date(1000) } });
+    expect(await claim()).toBe(true);
+    await leases.release('daily');
+    expect(await claim()).toBe(false);
+  });
+
   it('run a transaction again when it loses a deadlock', async () => {
     const prisma = app.get(PrismaService);
     const lockBoth = (first, second) =>
@@ -121,11 +157,21 @@ needing(['initdb', 'redis-server'], describe)('two servers on PostgreSQL and Red
     expect(me.name).toBe('Backed Up');
   });
 
-  it('stop on SIGTERM with a socket open, and so does a worker', async () => {
+  it('finish an open request on SIGTERM and then stop, and so does a worker', async () => {
     const worker = await startFleet(['worker'], { env });
-    const socket = await (await app.person()).at(two.url).connect();
-    await Promise.all([two.process.stop(), worker.close()]);
-    await waitFor(() => socket.disconnected);
+    const person = await app.person();
+    const socket = await person.at(two.url).connect();
+    let answer, stopped;
+    // The request waits for this transaction, which ends once the server has begun to stop.
+    await app.get(PrismaService).transaction(async () => {
+      await app.db.user.update({ where: { id: person.id }, data: { name: 'Before' } });
+      answer = person.at(two.url).call(meApi.update, { body: { name: 'After' } });
+      await waitFor(() => app.db.$executeRaw`SELECT FROM pg_locks WHERE NOT granted`);
+      stopped = Promise.all([two.process.stop(), worker.close()]);
+      await waitFor(() => socket.disconnected);
+    });
+    expect(await answer).toMatchObject({ name: 'After' });
+    await stopped;
     expect(two.process.output + worker.process.output).not.toMatch(/"level":(50|60)/);
   });
 

@@ -9,12 +9,13 @@ export const leaseS = 20;
 export class JobLeases {
   constructor(private readonly prisma: PrismaService) {}
 
+  /** A lease that ran out, and was not released, is a run that was cut off: it is due again. */
   async claim(name: string, everyS: number): Promise<boolean> {
     const claimed = await this.prisma.db.$executeRaw`
       INSERT INTO "JobLease" AS lease (name, "dueAt", "heldUntil")
       VALUES (${name}, now() + make_interval(secs => ${everyS}), now() + make_interval(secs => ${leaseS}))
       ON CONFLICT (name) DO UPDATE SET "dueAt" = excluded."dueAt", "heldUntil" = excluded."heldUntil"
-      WHERE lease."dueAt" <= now() AND lease."heldUntil" <= now()`;
+      WHERE lease."heldUntil" <= now() AND (lease."dueAt" <= now() OR lease."heldUntil" > 'epoch')`;
     return claimed > 0;
   }
 
