@@ -74,7 +74,7 @@ async function addCast() {
     message: () => ({ threadId: tripId, clientId: randomUUID(), text: 'Hello' }),
     join: () => ({ room: tripRoom(tripId) }),
     leave: () => ({ room: tripRoom(tripId) }),
-    catchUp: () => ({}),
+    catchUp: () => ({ awayS: 0 }),
     end: () => ours.action(tripId),
   };
   return { ...ours, people, tripId, bodies };
@@ -149,7 +149,7 @@ it('opens each room to its own people, and shows each only what is theirs', asyn
   await driver.call(drivingApi.mark, { body: bodies.pickup() as never });
   await people.rider.call(chatApi.send, { body: bodies.message() });
   // An answer comes after all that was sent to that socket before it.
-  await Promise.all(sockets.map((socket) => ask(socket, 'catchUp')));
+  await Promise.all(sockets.map((socket) => ask(socket, 'catchUp', bodies.catchUp())));
 
   const inOrder = (list) =>
     Object.keys(people).filter((key) => list.some(({ name }) => name === key));
@@ -223,7 +223,9 @@ it('closes a socket that sends more than 2 MB, and no other', async () => {
   const [loud, quiet] = [await connect(person), await connect(person)];
   loud.emit('message', { text: 'x'.repeat(2.1 * 1024 * 1024) });
   await waitFor(() => loud.disconnected);
-  expect(await sendOver(quiet, catchUpCommand, undefined)).toEqual({ waitMs: expect.any(Number) });
+  expect(await sendOver(quiet, catchUpCommand, { awayS: 0 })).toEqual({
+    waitMs: expect.any(Number),
+  });
 });
 
 it("closes a socket when its token runs out, and the app's client is back in its rooms", async () => {

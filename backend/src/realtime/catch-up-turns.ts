@@ -1,10 +1,10 @@
-/** A phone's fetches take the server about half of this. */
-const turnMs = 40;
+/** A phone's fetches take a server about 30 ms, so a rush gets a sixth of its time. */
+const turnMs = 200;
 
 /** The first hundred phones of a rush do not wait. */
 const slackMs = 100 * turnMs;
 
-export const longestWaitMs = 120_000;
+export const longestWaitMs = 900_000;
 
 /** Spaces out the phones that all want to fetch their screens again, as after a server has died. */
 export class CatchUpTurns {

@@ -1,5 +1,6 @@
 import {
   type Ack,
+  type CatchUpDto,
   type Endpoint,
   type Room,
   type RoomDto,
@@ -22,6 +23,7 @@ import { EndpointDirectory } from '../http/endpoint-directory';
 import { toErrorBody } from '../http/error-body';
 import { RedisService } from '../redis/redis.service';
 import { CatchUpTurns } from './catch-up-turns';
+import { Lanes } from './lanes';
 import { joinOtherServers } from './other-servers';
 import { Realtime } from './realtime.service';
 
@@ -39,6 +41,7 @@ interface Command {
 }
 
 const maxRooms = 2000;
+const briefS = 20;
 
 @WebSocketGateway({
   transports: ['websocket'],
@@ -47,7 +50,10 @@ const maxRooms = 2000;
 })
 export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   private readonly commands = new Map<string, Command>();
-  private readonly turns = new CatchUpTurns();
+  /** Apart, so that a phone out of a tunnel does not wait for thousands that missed a few seconds. */
+  private readonly turns = { brief: new CatchUpTurns(), long: new CatchUpTurns() };
+  /** A rush of handshakes must leave the database's connections, and the processor, to the points. */
+  private readonly handshakes = new Lanes(4);
   /** Tells whether access may have changed while it was being read. */
   private recheckCount = 0;
   private readonly logger = new Logger(RealtimeGateway.name);
@@ -75,15 +81,20 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     });
 
     server.use((socket, next) => {
-      const rechecksBefore = this.recheckCount;
-      this.sessions.authenticate(String(socket.handshake.auth.token)).then(
-        (signIn) => {
-          socket.data = { ...signIn, rechecksBefore };
-          next();
-        },
-        (error: unknown) => next(new Error(toErrorBody(error, 'en').code)),
-      );
+      this.handshakes
+        .run(() => this.signIn(socket))
+        .then(
+          () => next(),
+          (error: unknown) => next(new Error(toErrorBody(error, 'en').code)),
+        );
     });
+  }
+
+  private async signIn(socket: SignedInSocket): Promise<void> {
+    if (socket.conn.readyState !== 'open') throw new ApiError('unreachable');
+    const rechecksBefore = this.recheckCount;
+    const signIn = await this.sessions.authenticate(String(socket.handshake.auth.token));
+    socket.data = { ...signIn, rechecksBefore };
   }
 
   async handleConnection(socket: SignedInSocket): Promise<void> {
@@ -112,10 +123,13 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
       // Its own room is how a socket is found when its access changes.
       if (body.room !== userRoom(socket.data.actor.id)) await socket.leave(body.room);
     };
+    const catchUp = ({ body }: { body: CatchUpDto }): { waitMs: number } => ({
+      waitMs: this.turns[body.awayS > briefS ? 'long' : 'brief'].take(),
+    });
     return [
       { endpoint: roomCommands.join, handle: join },
       { endpoint: roomCommands.leave, handle: leave },
-      { endpoint: catchUpCommand, handle: () => ({ waitMs: this.turns.take() }) },
+      { endpoint: catchUpCommand, handle: catchUp },
     ];
   }
 
@@ -160,7 +174,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
         if (socket.connected) await this.recheckOrClose(socket, userRoom(socket.data.actor.id));
         socket.emit(staleEvent.name, { paths: ['/'] });
       };
-      setTimeout(() => void catchUp(), this.turns.take()).unref();
+      setTimeout(() => void catchUp(), this.turns.long.take()).unref();
     }
   }
 

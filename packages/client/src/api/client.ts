@@ -55,6 +55,7 @@ export class FleetClient {
   private readonly http: Http;
   /** Paths that are being fetched again, and whether they went stale once more meanwhile. */
   private readonly refreshing = new Map<string, boolean>();
+  private awaySinceMs?: number;
   private catchingUp?: ReturnType<typeof setTimeout>;
 
   constructor({ serverUrl, store, language, socket }: ClientOptions) {
@@ -69,6 +70,7 @@ export class FleetClient {
     this.live.status.subscribe((status) => {
       clearTimeout(this.catchingUp);
       if (status === 'online') void this.catchUp();
+      else this.awaySinceMs ??= Date.now();
     });
     this.live.on(staleEvent, ({ paths }) => paths.forEach((path) => void this.refresh(path)));
     this.live.on(evictedEvent, () => this.refetch());
@@ -102,7 +104,10 @@ export class FleetClient {
 
   /** The server spaces out phones that connect together, or their fetches would swamp it. */
   private async catchUp(): Promise<void> {
-    const turn = await this.live.send(catchUpCommand, undefined).catch(() => null);
+    const goneS = Math.round((Date.now() - (this.awaySinceMs ?? Date.now())) / 1000);
+    this.awaySinceMs = undefined;
+    const awayS = Math.max(0, Math.min(3600, goneS));
+    const turn = await this.live.send(catchUpCommand, { awayS }).catch(() => null);
     if (this.live.status.getState() !== 'online') return;
     if (turn?.waitMs) this.catchingUp = setTimeout(() => this.refetch(), turn.waitMs);
     else this.refetch();

@@ -125,7 +125,7 @@ export class LiveLink {
     if (!this.socket.connected) throw unreachable();
     const ack: Ack<ResultOf<E>> = await this.socket
       .timeout(ackTimeoutMs)
-      .emitWithAck(endpoint.socketEvent, body ?? {})
+      .emitWithAck(endpoint.socketEvent, body)
       .catch(() => {
         this.drop();
         throw unreachable();

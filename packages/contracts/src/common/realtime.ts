@@ -1,6 +1,6 @@
 import { endpoint } from './endpoint';
 import type { ErrorBody } from './error-shape';
-import { IsText } from './fields';
+import { IsText, IsWhole } from './fields';
 
 export interface ServerEvent<Payload> {
   name: string;
@@ -51,12 +51,18 @@ export const roomCommands = {
   }).returns(),
 };
 
+export class CatchUpDto {
+  /** How long the client was without a connection. */
+  @IsWhole({ min: 0, max: 3600 }) awayS!: number;
+}
+
 /** Served over the socket only. */
 export const catchUpCommand = endpoint({
   method: 'POST',
   access: 'signedIn',
   path: '/catch-up',
   socketEvent: 'catchUp',
+  body: CatchUpDto,
   summary: 'Ask how long to wait before fetching what was missed while disconnected',
 }).returns<{ waitMs: number }>();
 
