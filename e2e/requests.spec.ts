@@ -20,7 +20,7 @@ const inDialog = (page: Page, name: string) =>
 async function choosePlace(page: Page, field: string, { lat, lng }) {
   await button(page, new RegExp(`^${field}`)).click();
   await page.getByLabel('Search for a place').fill(`${lat}, ${lng}`);
-  await page.getByRole('dialog').getByRole('button').nth(2).click();
+  await page.getByRole('dialog').getByRole('listitem').first().click();
 }
 
 describeInBrowser('other services', (stage) => {

@@ -100,6 +100,7 @@ export async function tourBooking(stage: Stage, world: World) {
   await tour.tap(/^Seat booking/);
   await tour.choosePlace(/^From/, stops[0]);
   await tour.choosePlace(/^To/, stops[3]);
+  await tour.radio('Leave after').click();
   await tour.tap('Find seats', /seats left/);
   await tour.page.getByRole('switch').click();
   await tour.tap('Confirm booking');

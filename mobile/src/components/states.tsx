@@ -46,7 +46,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
   );
 }
 
-export function ErrorState(props: { error: unknown; onRetry: () => unknown }): ReactElement {
+function ErrorState(props: { error: unknown; onRetry: () => unknown }): ReactElement {
   const t = useText(messages);
   const word = useText(words);
   const errorText = useErrorText();

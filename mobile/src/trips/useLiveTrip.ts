@@ -8,6 +8,7 @@ import {
   tripRoom,
   tripsApi,
 } from '@fleet/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Fetched } from '../components';
 
@@ -23,12 +24,16 @@ function newer(
 /** A trip with its newest position, kept current over the socket and readable offline. */
 export function useLiveTrip(tripId: string | undefined): Fetched<LiveTrip> {
   const client = useClient();
-  const query = useEndpoint(tripsApi.get, tripId ? { params: { id: tripId } } : null);
+  // A screen that another covers keeps what it has, and catches up when it shows again.
+  const isShown = useIsFocused();
+  const query = useEndpoint(tripsApi.get, tripId ? { params: { id: tripId } } : null, {
+    enabled: isShown,
+  });
   // The position is cached apart, so that a point does not save the whole route again.
   const queryKey = queryKeyOf(trackingApi.send, { tripId });
   const heard = useQuery<LocationUpdate | null>({ queryKey, queryFn: skipToken }).data;
 
-  useRoom(tripId ? tripRoom(tripId) : null);
+  useRoom(tripId && isShown ? tripRoom(tripId) : null);
   useServerEvent(locationEvent, (update) => {
     if (update.tripId !== tripId) return;
     client.queries.setQueryData<LocationUpdate | null>(queryKey, (held) => newer(held, update));

@@ -64,6 +64,8 @@ export function Canvas(props: CanvasProps): ReactElement {
   const refit = useEffectEvent((shown: LibreMap) => {
     if (shownCamera.current === camera || !container.current?.clientHeight) return;
     shownCamera.current = camera;
+    // It may not have noticed yet that it is uncovered.
+    shown.resize();
     shown.fitBounds(camera.bounds, { padding: camera.padding, duration: 500 });
   });
   const onMoveStart = useEffectEvent((byHand: boolean) => byHand && props.onGesture());

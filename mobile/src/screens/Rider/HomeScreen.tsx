@@ -1,6 +1,5 @@
 import { useEndpoint } from '@fleet/client';
 import { membersApi, tripsApi } from '@fleet/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Loaded, MapPage } from '../../components';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -25,9 +24,8 @@ export function HomeScreen(): ReactElement {
     (trip) => trip.lineId && !trip.ride.childId,
   );
   const next = findNextTrip(trips ?? [], nowMs);
-  const isShown = useIsFocused();
   // Fetching it here also saves it, so that it opens at the stop with no connection.
-  const live = useLiveTrip(isShown && next?.ride.seatState === 'held' ? next.id : undefined).data;
+  const live = useLiveTrip(next?.ride.seatState === 'held' ? next.id : undefined).data;
   const lineMap = places.length ? wayMap(places[0].line.ways.toSite, places[0].stopId) : {};
 
   const map = live ? tripMap(live, next?.ride.board.order, nowMs) : lineMap;
