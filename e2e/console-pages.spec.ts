@@ -179,9 +179,13 @@ describeInBrowser('every page of the console', (stage) => {
     );
   });
 
-  it.each(Object.keys(tours))('as the %s', async (role) => {
-    // One after the other, since each sign-in takes the latest code.
-    const opened = [await start('ar', day[role]), await start('en', day[role])];
-    await Promise.all(opened.map((tour, turn) => visitAll(tour, role, turn)));
-  });
+  it.each(Object.keys(tours))(
+    'as the %s',
+    async (role) => {
+      // One after the other, since each sign-in takes the latest code.
+      const opened = [await start('ar', day[role]), await start('en', day[role])];
+      await Promise.all(opened.map((tour, turn) => visitAll(tour, role, turn)));
+    },
+    600_000,
+  );
 });

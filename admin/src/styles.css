@@ -63,6 +63,10 @@ body {
   white-space: nowrap;
 }
 
+.mantine-Table-tr .short {
+  white-space: nowrap;
+}
+
 .mantine-Table-td .mantine-Button-root {
   min-width: max-content;
 }

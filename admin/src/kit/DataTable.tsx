@@ -3,6 +3,7 @@ import type { Page } from '@fleet/contracts';
 import { Group, Pagination, Table, Text, VisuallyHidden } from '@mantine/core';
 import { useEffect, type ReactNode } from 'react';
 import { colors } from '../theme';
+import { wrapClassOf } from './labels';
 import { kitMessages } from './messages';
 import { EmptyState, Loaded, type EmptyStateProps, type Loadable } from './states';
 import type { Paging } from './url-state';
@@ -65,16 +66,6 @@ function Pager({
   );
 }
 
-/** A date or an amount stays on one line, so that the long names beside it do the wrapping. */
-function Cell({ align, children }: { align?: 'end'; children: ReactNode }): ReactNode {
-  const isShort = typeof children === 'string' && children.length <= 24;
-  return (
-    <Table.Td ta={align} style={isShort ? { whiteSpace: 'nowrap' } : undefined}>
-      {children}
-    </Table.Td>
-  );
-}
-
 /** With `paging`, a plain list is paged here, and a `Page` is taken as paged by the server. */
 export function DataTable<Row>({
   rows,
@@ -125,11 +116,14 @@ export function DataTable<Row>({
                     onRowClick?.(row);
                 }}
               >
-                {columns.map(({ cell, align }, index) => (
-                  <Cell key={index} align={align}>
-                    {cell(row)}
-                  </Cell>
-                ))}
+                {columns.map(({ cell, align }, index) => {
+                  const content = cell(row);
+                  return (
+                    <Table.Td key={index} ta={align} className={wrapClassOf(content)}>
+                      {content}
+                    </Table.Td>
+                  );
+                })}
               </Table.Tr>
             ))}
           </Table.Tbody>

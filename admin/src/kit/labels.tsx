@@ -44,11 +44,15 @@ export function Plate({ children }: { children: string }): ReactNode {
   );
 }
 
+/** In a table, a date or an amount stays on one line, so that the long names beside it do the wrapping. */
+export const wrapClassOf = (content: ReactNode): string | undefined =>
+  typeof content === 'string' && content.length <= 24 ? 'short' : undefined;
+
 /** A table cell's main text, with a quieter line under it. */
 export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode }): ReactNode {
   return (
     <Box miw={0} style={{ overflowWrap: 'break-word' }}>
-      <Text component="div" size="sm" fw={600}>
+      <Text component="div" size="sm" fw={600} className={wrapClassOf(main)}>
         <bdi>{main}</bdi>
       </Text>
       {detail && (

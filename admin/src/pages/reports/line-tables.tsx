@@ -178,7 +178,7 @@ export function StatementTable({ report: { lines, total } }: { report: MonthRepo
           {
             title: t('amount'),
             align: 'end',
-            cell: ({ amountPiastres }) => <b>{format.money(amountPiastres)}</b>,
+            cell: ({ amountPiastres }) => <TwoLines main={format.money(amountPiastres)} />,
           },
         ]}
       />
