@@ -1,4 +1,5 @@
-import { alpha, Anchor, Badge, Box, Group, Stack, Text } from '@mantine/core';
+import { useFormat } from '@fleet/client';
+import { alpha, Anchor, Badge, Box, Group, Stack, Text, type TextProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { colors, toneColors, type Tone } from '../theme';
@@ -61,6 +62,24 @@ export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode
         </Text>
       )}
     </Box>
+  );
+}
+
+/** A name on one line. In either script it loses its end, and not its start. */
+export function Shortened({ children, ...props }: TextProps & { children: string }): ReactNode {
+  const { isRtl } = useFormat();
+  return (
+    <Text
+      component="span"
+      display="block"
+      truncate
+      dir="auto"
+      ta={isRtl ? 'right' : 'left'}
+      title={children}
+      {...props}
+    >
+      {children}
+    </Text>
   );
 }
 

@@ -5,7 +5,7 @@ import { IconLogout } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { NavLink, useNavigate } from 'react-router';
 import { navGroups, type ConsoleRoute } from '../kit/console-route';
-import { joinDetails } from '../kit/labels';
+import { joinDetails, Shortened } from '../kit/labels';
 import { NextStepLink } from '../pages/start/NextStepLink';
 import { Brand, LanguageSwitch } from './Brand';
 import { Inbox } from './Inbox';
@@ -72,9 +72,9 @@ export function Sidebar({
           <Text size="sm" fw={600} lineClamp={2} title={places}>
             {places}
           </Text>
-          <Text size="xs" c="dimmed" truncate title={detail}>
+          <Shortened size="xs" c="dimmed">
             {detail}
-          </Text>
+          </Shortened>
         </Box>
         <Group justify="space-between" gap={0}>
           <LanguageSwitch />

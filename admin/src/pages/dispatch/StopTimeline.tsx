@@ -8,7 +8,7 @@ import {
 } from '@fleet/contracts';
 import { Group, Text, Timeline } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { joinDetails, RowMenu, StatusPill, useShowError } from '../../kit';
+import { joinDetails, RowMenu, Shortened, StatusPill, useShowError } from '../../kit';
 import type { Tone } from '../../theme';
 import { messages } from './messages';
 import { newTripAction } from './trip-action';
@@ -44,9 +44,9 @@ function PassengerRow({
   };
   return (
     <Group gap={4} wrap="nowrap" mih={30}>
-      <Text size="sm" c="dark.1" flex={1} truncate>
-        <bdi>{name}</bdi>
-      </Text>
+      <Shortened size="sm" c="dark.1" flex={1}>
+        {name}
+      </Shortened>
       {passenger.status !== 'pending' && (
         <StatusPill tone={tones[passenger.status]}>{t(passenger.status)}</StatusPill>
       )}

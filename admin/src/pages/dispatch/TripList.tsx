@@ -2,7 +2,7 @@ import { useFormat, useText, words } from '@fleet/client';
 import { Box, Button, Checkbox, Group, Text, UnstyledButton } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useRef, useState, type ReactNode } from 'react';
-import { joinDetails, Ltr, Plate } from '../../kit';
+import { joinDetails, Ltr, Plate, Shortened } from '../../kit';
 import { CancelDialog, DelayDialog } from './notice-dialogs';
 import { messages } from './messages';
 import { TripPills } from './TripPills';
@@ -38,9 +38,9 @@ function TripRow({
         <Text component="span" size="sm" fw={700}>
           {format.time(trip.plannedStartAt)}
         </Text>
-        <Text component="span" size="sm" fw={600} flex={1} truncate>
-          <bdi>{trip.name}</bdi>
-        </Text>
+        <Shortened size="sm" fw={600} flex={1}>
+          {trip.name}
+        </Shortened>
         {trip.plate && <Plate>{trip.plate}</Plate>}
       </Group>
       <Text component="span" display="block" size="xs" c="dimmed" truncate my={4}>

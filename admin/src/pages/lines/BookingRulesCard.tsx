@@ -1,6 +1,6 @@
 import { useFormat, useText } from '@fleet/client';
 import type { LineDetail } from '@fleet/contracts';
-import { Button } from '@mantine/core';
+import { Anchor, Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -29,18 +29,11 @@ export function BookingRulesCard({
     <Section
       title={t('booking')}
       actions={
-        <>
-          {line.status === 'active' && (
-            <Button component={Link} to={`/bookings?line=${line.id}`} size="xs" variant="default">
-              {t('open')}
-            </Button>
-          )}
-          {editable && (
-            <Button size="xs" variant="default" onClick={dialog.open}>
-              {kit('edit')}
-            </Button>
-          )}
-        </>
+        editable && (
+          <Button size="xs" variant="default" onClick={dialog.open}>
+            {kit('edit')}
+          </Button>
+        )
       }
     >
       <Facts
@@ -49,6 +42,11 @@ export function BookingRulesCard({
           ...(audience === 'closed' ? [] : fare),
         ]}
       />
+      {line.status === 'active' && (
+        <Anchor component={Link} to={`/bookings?line=${line.id}`} size="sm" display="block" mt="sm">
+          {t('open')}
+        </Anchor>
+      )}
       {editing && <BookingSettings line={line} onClose={dialog.close} />}
     </Section>
   );

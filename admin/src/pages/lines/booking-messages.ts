@@ -3,7 +3,7 @@ import { defineMessages } from '@fleet/client';
 export const bookingMessages = defineMessages({
   en: {
     booking: 'Spare seats',
-    open: 'Bookings',
+    open: "See the week's bookings",
     audience: 'Who may book',
     closed: 'Nobody',
     company: "The company's people",
@@ -16,7 +16,7 @@ export const bookingMessages = defineMessages({
   },
   ar: {
     booking: 'المقاعد الشاغرة',
-    open: 'الحجوزات',
+    open: 'عرض حجوزات الأسبوع',
     audience: 'من يمكنه الحجز',
     closed: 'لا أحد',
     company: 'أفراد الجهة',
