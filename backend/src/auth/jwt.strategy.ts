@@ -2,10 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import type { Actor } from '../common/actor';
+import { batched } from '../common/batched';
 import { type AccessClaims, SessionsService } from './sessions.service';
 
 @Injectable()
 export class JwtStrategy extends PassportStrategy(Strategy) {
+  private readonly findActor = batched((ids: readonly string[]) => this.sessions.findActors(ids));
+
   constructor(private readonly sessions: SessionsService) {
     super({
       jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
@@ -16,6 +19,6 @@ export class JwtStrategy extends PassportStrategy(Strategy) {
   }
 
   validate({ sid }: AccessClaims): Promise<Actor | null> {
-    return this.sessions.findActor(sid);
+    return this.findActor(sid);
   }
 }

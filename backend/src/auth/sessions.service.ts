@@ -120,11 +120,15 @@ export class SessionsService implements OnModuleInit {
 
   /** Read on every call, so that signing out or losing a role takes effect at once. */
   async findActor(sessionId: string): Promise<Actor | null> {
-    const [actor] = await this.prisma.db.$queryRaw<Actor[]>`/* prepared */
+    return (await this.findActors([sessionId]))[0];
+  }
+
+  async findActors(sessionIds: readonly string[]): Promise<(Actor | null)[]> {
+    const actors = await this.prisma.db.$queryRaw<Actor[]>`/* prepared */
       SELECT u.id, s.id AS "sessionId", u.roles::text[], u.city::text, u.language::text,
         u."companyId", u."managedCompanyId", u."partnerId", u."isSample"
-      FROM "Session" s JOIN "User" u ON u.id = s."userId" WHERE s.id = ${sessionId}::uuid`;
-    return actor ?? null;
+      FROM "Session" s JOIN "User" u ON u.id = s."userId" WHERE s.id = ANY(${sessionIds}::uuid[])`;
+    return sessionIds.map((id) => actors.find(({ sessionId }) => sessionId === id) ?? null);
   }
 
   private refreshToken({ id, generation }: Pick<Session, 'id' | 'generation'>): string {

@@ -6,7 +6,6 @@ import { PrismaService } from '../prisma/prisma.service';
 import { BookingReader } from './booking-reader.service';
 import { type BookingRow, isLateToCancel, isLive } from './booking-rows';
 import { busHasLeft } from './passage';
-import type { Rider } from './passage-sql';
 import { Passages } from './passages.service';
 import { SeatClaims } from './seat-claims.service';
 
@@ -23,14 +22,16 @@ export class BookingsService {
   async book(userId: string, { legs, childId }: BookSeatsDto): Promise<BookedSeat[]> {
     const rider = { userId, childId: childId ?? null };
     // One claim is atomic by itself, and a transaction round it would halve the rate of bookings.
-    if (legs.length === 1) return [await this.bookLeg(rider, legs[0])];
+    if (legs.length === 1)
+      return [await this.claims.claim(await this.passages.getAmongOthers(rider, legs[0]), legs[0])];
     return this.prisma.transaction(async () => {
       await this.claims.lock(
         rider,
         legs.map(({ tripId }) => tripId),
       );
       const seats = [];
-      for (const leg of legs) seats.push(await this.bookLeg(rider, leg));
+      for (const leg of legs)
+        seats.push(await this.claims.claim(await this.passages.get(rider, leg), leg));
       return seats;
     });
   }
@@ -64,10 +65,6 @@ export class BookingsService {
       await this.claims.passOn(userId, [seat.passage.tripId]);
       return moved;
     });
-  }
-
-  private async bookLeg(rider: Rider, leg: SeatRequestDto): Promise<BookedSeat> {
-    return this.claims.claim(await this.passages.get(rider, leg), leg);
   }
 
   /** Says whether that earned a strike. Changing stops on the same trip never does. */

@@ -7,25 +7,24 @@ export interface Rider {
 }
 
 /**
- * Whether the rider may book line `l` on a date, by default that of trip `t`.
+ * Whether the rider may book line `l` on a date, by default that of trip `t`. Ids may be SQL.
  * Members may always take another run of their own line. School lines take only children, and
  * only those whom that school has approved.
  */
 export function mayBook(
-  { userId, childId }: Rider,
+  { userId, childId }: Record<keyof Rider, Prisma.Sql | string | null>,
   date = Prisma.sql`t."serviceDate"`,
 ): Prisma.Sql {
   const isApproved = Prisma.sql`m.state = 'active' AND (m."validTo" IS NULL OR m."validTo" >= ${date})`;
-  if (childId) {
-    return Prisma.sql`(l.kind = 'school' AND EXISTS (
+  return Prisma.sql`CASE WHEN ${childId}::uuid IS NOT NULL THEN l.kind = 'school' AND EXISTS (
       SELECT FROM "LineMember" m JOIN "Line" own ON own.id = m."lineId"
       WHERE m."userId" = ${userId}::uuid AND m."childId" = ${childId}::uuid AND ${isApproved}
-        AND (own.id = l.id OR l.audience <> 'closed' AND own."companyId" = l."companyId")))`;
-  }
-  return Prisma.sql`(l.kind <> 'school' AND (l.audience = 'public'
-    OR l.audience = 'company' AND EXISTS (SELECT FROM "User" u WHERE u.id = ${userId}::uuid AND l."companyId" IN (u."companyId", u."managedCompanyId"))
-    OR EXISTS (SELECT FROM "LineMember" m WHERE m."userId" = ${userId}::uuid AND m."childId" IS NULL
-      AND m."lineId" = l.id AND ${isApproved})))`;
+        AND (own.id = l.id OR l.audience <> 'closed' AND own."companyId" = l."companyId"))
+    ELSE l.kind <> 'school' AND (l.audience = 'public'
+      OR l.audience = 'company' AND EXISTS (
+        SELECT FROM "User" u WHERE u.id = ${userId}::uuid AND l."companyId" IN (u."companyId", u."managedCompanyId"))
+      OR EXISTS (SELECT FROM "LineMember" m WHERE m."userId" = ${userId}::uuid AND m."childId" IS NULL
+        AND m."lineId" = l.id AND ${isApproved})) END`;
 }
 
 /** A `Passage`, from trip `t`, its stops `board` and `alight`, and `passageJoins`. */

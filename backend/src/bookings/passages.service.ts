@@ -2,6 +2,7 @@ import { type JourneyDto, addServiceDays, cairoDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { addHours, subHours } from 'date-fns';
 import { orNotFound } from '../common/api-error';
+import { batched } from '../common/batched';
 import { Clock } from '../common/clock';
 import { Prisma } from '../generated/prisma/client';
 import { PrismaService } from '../prisma/prisma.service';
@@ -30,6 +31,8 @@ export interface RiderPassage {
   person: { name: string; displayName: string | null };
 }
 
+type Wish = Rider & JourneyDto;
+
 export const pairOf = ({ lineId, board, alight }: Passage): StopPair => ({
   lineId,
   fromStopId: board.stopId,
@@ -39,6 +42,8 @@ export const pairOf = ({ lineId, board, alight }: Passage): StopPair => ({
 /** Reads what a rider could book. A line that is not open to them looks like no line at all. */
 @Injectable()
 export class Passages {
+  private readonly findBatched = batched((wishes: readonly Wish[]) => this.findAll(wishes));
+
   constructor(
     private readonly prisma: PrismaService,
     private readonly clock: Clock,
@@ -48,23 +53,13 @@ export class Passages {
     return orNotFound(await this.find(rider, journey));
   }
 
-  /** One round trip to the database, since every booking starts here. */
-  async find(
-    rider: Rider,
-    { tripId, fromStopId, toStopId }: JourneyDto,
-  ): Promise<RiderPassage | null> {
-    const { userId, childId } = rider;
-    const person = childId
-      ? Prisma.sql`SELECT name, name AS "displayName" FROM "LineMember" WHERE "childId" = ${childId}::uuid ORDER BY seq DESC LIMIT 1`
-      : Prisma.sql`SELECT name, "displayName" FROM "User" WHERE id = ${userId}::uuid`;
-    type Row = Pick<RiderPassage, 'passage' | 'person'> & { strikes: string[] };
-    const [row] = await this.prisma.db.$queryRaw<Row[]>`/* prepared */
-      SELECT ${passageJson} AS passage, (SELECT to_json(person) FROM (${person}) person) AS person,
-        to_json(ARRAY(SELECT "struckAt" FROM "Seat" WHERE "userId" = ${userId}::uuid
-          AND "childId" IS NOT DISTINCT FROM ${childId}::uuid AND strike IS NOT NULL)) AS strikes
-      FROM "Trip" t ${passageJoins(Prisma.sql`${fromStopId}::uuid`, Prisma.sql`${toStopId}::uuid`)}
-      WHERE t.id = ${tripId}::uuid AND ${mayBook(rider)}`;
-    return row ? { ...row, rider, strikes: row.strikes.map((at) => new Date(at)) } : null;
+  /** As `get`, sharing its query with other requests, and so not for use in a transaction. */
+  async getAmongOthers(rider: Rider, journey: JourneyDto): Promise<RiderPassage> {
+    return orNotFound(await this.findBatched({ ...journey, ...rider }));
+  }
+
+  async find(rider: Rider, journey: JourneyDto): Promise<RiderPassage | null> {
+    return (await this.findAll([{ ...journey, ...rider }]))[0];
   }
 
   /** Every bookable run between these stops in that time, full ones included, earliest first. */
@@ -94,5 +89,32 @@ export class Passages {
       ) found ORDER BY found."plannedAt"`;
     const now = this.clock.now();
     return rows.map(({ passage }) => passage).filter((passage) => !findObstacle(passage, now));
+  }
+
+  /** One round trip to the database, since every booking starts here. */
+  private async findAll(wishes: readonly Wish[]): Promise<(RiderPassage | null)[]> {
+    type Row = Pick<RiderPassage, 'passage' | 'person'> & { at: number; strikes: string[] };
+    const asked = JSON.stringify(wishes.map((wish, at) => ({ ...wish, at })));
+    const rows = await this.prisma.db.$queryRaw<Row[]>`/* prepared */
+      SELECT wish.at, found.* FROM json_to_recordset(${asked}::text::json)
+        wish(at int, "userId" uuid, "childId" uuid, "tripId" uuid, "fromStopId" uuid, "toStopId" uuid),
+      LATERAL (
+        SELECT ${passageJson} AS passage, CASE WHEN wish."childId" IS NULL
+            THEN (SELECT json_build_object('name', name, 'displayName', "displayName") FROM "User" WHERE id = wish."userId")
+            ELSE (SELECT json_build_object('name', name, 'displayName', name) FROM "LineMember"
+              WHERE "childId" = wish."childId" ORDER BY seq DESC LIMIT 1) END AS person,
+          to_json(ARRAY(SELECT "struckAt" FROM "Seat" WHERE "userId" = wish."userId"
+            AND "childId" IS NOT DISTINCT FROM wish."childId" AND strike IS NOT NULL)) AS strikes
+        FROM "Trip" t ${passageJoins(Prisma.sql`wish."fromStopId"`, Prisma.sql`wish."toStopId"`)}
+        WHERE t.id = wish."tripId"
+          AND ${mayBook({ userId: Prisma.sql`wish."userId"`, childId: Prisma.sql`wish."childId"` })}
+        OFFSET 0
+      ) found`;
+    return wishes.map(({ userId, childId }, index) => {
+      const row = rows.find(({ at }) => at === index);
+      if (!row) return null;
+      const strikes = row.strikes.map((struckAt) => new Date(struckAt));
+      return { passage: row.passage, person: row.person, rider: { userId, childId }, strikes };
+    });
   }
 }
