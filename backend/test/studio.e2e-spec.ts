@@ -1,7 +1,9 @@
 import {
+  childrenApi,
   linesApi,
   listSittings,
   meApi,
+  membersApi,
   plansApi,
   profileApi,
   rosterApi,
@@ -105,6 +107,31 @@ describe('a roster', () => {
       (await app.db.user.findUnique({ where: { id: (await rider.call(meApi.get)).id } })).companyId,
     ).toBeNull();
   });
+});
+
+it("seats a school's siblings at one stop, and shows each to the guardian who accepts", async () => {
+  const { company, save, plan, approve } = await addRoster(app);
+  await app.db.company.update({ where: { id: company.id }, data: { kind: 'school' } });
+  const phone = '01099887766';
+  await save([
+    `20,Nour Adel,${phone},House,8-4,30.0385,31.205`,
+    `21,Omar Adel,${phone},House,8-4,30.0425,31.205`,
+  ]);
+  await approve(await plan());
+  const guardian = await app.person({ contact: `+2${phone}` });
+  const invitations = await guardian.call(rosterApi.invitations);
+  expect(invitations).toMatchObject([
+    { firstName: 'Nour', pupil: true },
+    { firstName: 'Omar', pupil: true },
+  ]);
+  for (const { id } of invitations)
+    await guardian.call(rosterApi.acceptInvitation, { params: { id } });
+
+  const places = await guardian.call(membersApi.mine);
+  const children = await guardian.call(childrenApi.list);
+  expect(places.map(({ childId }) => childId).sort()).toEqual(children.map(({ id }) => id).sort());
+  expect(places.map(({ stopId }) => stopId)).toEqual([places[0].stopId, places[0].stopId]);
+  expect(places[0].line.kind).toBe('school');
 });
 
 describe('a plan', () => {
