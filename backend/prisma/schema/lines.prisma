@@ -180,6 +180,8 @@ model LineMember {
   /// Where they get off going home. Null on a line with no way home.
   homeStopId String?     @db.Uuid
   walkM      Int?
+  /// The walk was measured from a home that is known only to its street or district.
+  approximate Boolean @default(false)
   validFrom  DateTime    @db.Date
   /// The last day that they ride.
   validTo    DateTime?   @db.Date

@@ -1,5 +1,5 @@
 import { type ServiceDate, addServiceDays } from '@fleet/contracts';
-import type { Departure, FormerRoute, Stop } from '../generated/prisma/client';
+import type { Departure, FormerRoute } from '../generated/prisma/client';
 import { fromDbDate } from '../prisma/db-dates';
 
 /** What a former route keeps of each departure, by its id. */
@@ -7,7 +7,7 @@ export type FormerTimes = Record<string, Pick<Departure, 'days' | 'departTime' |
 
 /** A line's own rows hold its newest route. `formerRoutes` are in the order that they end. */
 export interface Routed {
-  stops: Stop[];
+  stops: { id: string }[];
   departures: Departure[];
   formerRoutes: FormerRoute[];
 }
@@ -19,7 +19,7 @@ export function routeOn<Line extends Routed>(line: Line, date: ServiceDate): Lin
   const times = former.times as FormerTimes;
   return {
     ...line,
-    stops: former.stops as unknown as Stop[],
+    stops: former.stops as Line['stops'],
     departures: line.departures.map((departure) => ({ ...departure, ...times[departure.id] })),
   };
 }

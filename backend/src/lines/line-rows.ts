@@ -28,8 +28,10 @@ export const namesOf = ({ nameAr, nameEn }: { nameAr: string; nameEn: string }):
   en: nameEn,
 });
 
-export const stopsOf = (line: { stops: Stop[] }, direction: Direction): Stop[] =>
-  line.stops.filter((stop) => stop.direction === direction);
+export const stopsOf = <Row extends Pick<Stop, 'direction'>>(
+  line: { stops: Row[] },
+  direction: Direction,
+): Row[] => line.stops.filter((stop) => stop.direction === direction);
 
 /** Prisma's JSON type does not take interfaces. */
 export const pathAsJson = (path: LatLng[]): Prisma.InputJsonValue =>

@@ -70,6 +70,7 @@ export class MemberAdmin {
       hasAccount: member.userId !== null,
       stop: namesOf(orNotFound(stops.get(member.stopId))),
       walkM: member.walkM,
+      approximate: member.approximate,
       joinedAt: member.joinedAt.toISOString(),
     }));
     return { items, total: await db.lineMember.count({ where }) };

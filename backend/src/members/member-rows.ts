@@ -60,7 +60,7 @@ export function toMembership(
   names: PartyNames,
   today: Date,
 ): Membership {
-  const { id, childId, stopId, homeStopId, walkM, line } = member;
+  const { id, childId, stopId, homeStopId, walkM, approximate, line } = member;
   const isActive = member.state === 'active';
   return {
     id,
@@ -68,6 +68,7 @@ export function toMembership(
     stopId,
     homeStopId,
     walkM,
+    approximate,
     ...(isActive ? names.crew(line) : { driverName: null, plate: null, vehicleCategory: null }),
     state: member.state as MemberState,
     line: toLineView(routeOn(line, firstDateOf(member, today)), names.company(line)),

@@ -21,6 +21,7 @@ export interface Placement {
   stopId: string;
   homeStopId?: string | null;
   walkM?: number | null;
+  approximate?: boolean;
   /** Starts later than the rest. */
   fromDate?: ServiceDate;
   /** A leaver's last day. */
@@ -63,10 +64,10 @@ export class RosterSeats {
       const moves: Placement[] = [];
       for (const placement of placements) {
         const same = heldBy(placement).find((member) => covers(member, placement, fromDate));
-        const walkM = placement.walkM ?? null;
+        const { walkM = null, approximate = false } = placement;
         if (!same) moves.push(placement);
-        else if (same.walkM !== walkM)
-          await lineMember.update({ where: { id: same.id }, data: { walkM } });
+        else if (same.walkM !== walkM || same.approximate !== approximate)
+          await lineMember.update({ where: { id: same.id }, data: { walkM, approximate } });
       }
       for (const [date, group] of groupBy(moves, startOf))
         await this.places.endFrom(group.flatMap(heldBy), date);

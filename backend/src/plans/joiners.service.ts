@@ -15,7 +15,7 @@ import type { Actor } from '../common/actor';
 import { ApiError, orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { minBy } from '../common/collections';
-import type { StaffMember, Stop } from '../generated/prisma/client';
+import type { StaffMember } from '../generated/prisma/client';
 import { lastingRoute } from '../lines/dated-routes';
 import { mostRiding } from '../lines/places-taken';
 import { RosterSeats } from '../members/roster-seats.service';
@@ -26,7 +26,14 @@ import { OwnSites } from '../roster/own-sites';
 import { stillThereOn } from '../roster/staff-rows';
 import { PlanRunner } from './plan-runner.service';
 import { holdingOf } from './placements';
-import { kerbOf, kerbStops, pickupTime, type RunningLine, sittingsOn } from './running-lines';
+import {
+  type BareStop,
+  kerbOf,
+  kerbStops,
+  pickupTime,
+  type RunningLine,
+  sittingsOn,
+} from './running-lines';
 import { SiteFacts } from './site-facts.service';
 
 const OFFERS_SHOWN = 3;
@@ -156,9 +163,9 @@ function offersFor(
 function nearestOnFoot(
   city: City,
   home: LatLng,
-  stops: Stop[],
+  stops: BareStop[],
   maxWalkM: number,
-): { stop: Stop; walkM: number } | undefined {
+): { stop: BareStop; walkM: number } | undefined {
   const near = stops.filter((stop) => straightM(home, stop) <= maxWalkM);
   if (near.length === 0) return undefined;
   const reached = city

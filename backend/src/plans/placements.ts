@@ -4,6 +4,7 @@ import type { StaffMember } from '../generated/prisma/client';
 import type { CreatedLine } from '../lines/line-draft';
 import type { Placement } from '../members/roster-seats.service';
 import { fromDbDate } from '../prisma/db-dates';
+import { isApproximate } from '../roster/locate-homes';
 import type { FullSite } from '../roster/own-sites';
 
 type Holding = Omit<Placement, 'lineId' | 'stopId'> & { fromDate: ServiceDate };
@@ -25,6 +26,7 @@ export function holdingOf(
   return {
     staffId: id,
     name: firstName(name),
+    approximate: isApproximate(person),
     childId,
     userId: company.kind === 'school' && !childId ? null : userId,
     fromDate,

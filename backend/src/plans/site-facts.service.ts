@@ -90,6 +90,7 @@ export class SiteFacts {
       where: { siteId, status: { not: 'archived' }, departures: { some: currentForMembers } },
       include: {
         ...withWays,
+        stops: { ...withWays.stops, omit: { path: true } },
         departures: { ...withWays.departures, where: currentForMembers },
         members: { where: heldFrom(this.clock.today()) },
       },

@@ -40,6 +40,8 @@ export interface Membership extends CrewView {
   homeStopId: string | null;
   /** Known when the place was planned from their home. */
   walkM: number | null;
+  /** The walk is from a home that is known only to its street or district. */
+  approximate: boolean;
   validFrom: ServiceDate;
   validTo: ServiceDate | null;
   skips: SkipView[];
@@ -55,6 +57,8 @@ export interface MemberListing {
   hasAccount: boolean;
   stop: Names;
   walkM: number | null;
+  /** The walk is from a home that is known only to its street or district. */
+  approximate: boolean;
   joinedAt: string;
 }
 

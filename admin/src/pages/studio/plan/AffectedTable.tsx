@@ -4,6 +4,8 @@ import { useMemo, type ReactNode } from 'react';
 import { DataTable, Section, StatusPill, TwoLines, usePaging } from '../../../kit';
 import { planMessages } from './messages';
 
+const WORST_FIRST = ['noSeat', 'line', 'stop', 'time'];
+
 export function AffectedTable({
   plan: { people, before, lines },
 }: {
@@ -15,7 +17,10 @@ export function AffectedTable({
   const { names, seated, differences } = useMemo(() => {
     const names = new Map(people.map(({ id, name }) => [id, name]));
     const seated = before.filter(({ personId }) => names.has(personId));
-    return { names, seated, differences: seatDifferences(seated, lines) };
+    const differences = seatDifferences(seated, lines).sort(
+      (a, b) => WORST_FIRST.indexOf(a.change) - WORST_FIRST.indexOf(b.change),
+    );
+    return { names, seated, differences };
   }, [people, before, lines]);
   const moved = differences.filter(({ change }) => change !== 'time').length;
   const sitting = ({ stop, time }: Sitting, lineName: string): ReactNode => (

@@ -40,7 +40,8 @@ export function MoveDialog({
       awayM: Math.min(...line.toSite.stops.map((stop) => straightM(stop, move.at))),
     }))
     .sort((a, b) => a.awayM - b.awayM);
-  const [target, setTarget] = useState(String(nearestFirst.at(0)?.line.number ?? NEW_LINE));
+  const withRoom = nearestFirst.find(({ line }) => line.riderCount < line.seats);
+  const [target, setTarget] = useState(String(withRoom?.line.number ?? NEW_LINE));
   return (
     <Modal
       opened

@@ -80,9 +80,11 @@ export function ImportShifts({
             <Group justify="space-between" align="flex-start" wrap="nowrap">
               <TwoLines main={shift.name} detail={t('shiftPeople', { count: shift.people })} />
               {shift.shiftId ? (
-                <Text size="sm" c="dimmed">
-                  <Ltr>{`${shift.startTime}–${shift.endTime}`}</Ltr>
-                </Text>
+                !shift.name.includes(shift.startTime) && (
+                  <Text size="sm" c="dimmed">
+                    <Ltr>{`${shift.startTime}–${shift.endTime}`}</Ltr>
+                  </Text>
+                )
               ) : (
                 <StatusPill tone={shift.assumed ? 'warning' : 'info'}>
                   {t(shift.assumed ? 'checkHours' : 'newShift')}

@@ -1,7 +1,8 @@
 import { useAction, useEndpoint, useFormat, useText } from '@fleet/client';
 import { plansApi, type Joiner } from '@fleet/contracts';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import {
   QueryTable,
   Section,
@@ -11,11 +12,15 @@ import {
   usePaging,
   useShowError,
 } from '../../../kit';
+import { planMessages } from '../plan/messages';
+import { useStartPlan } from '../plan/parts';
 import type { StudioSite } from '../SitePage';
 import { rosterMessages } from './messages';
 
 export function JoinersTable({ site }: { site: StudioSite }): ReactNode {
   const t = useText(rosterMessages);
+  const planText = useText(planMessages);
+  const { start, isPending } = useStartPlan(site.id);
   const format = useFormat();
   const paging = usePaging(15);
   const params = { siteId: site.id };
@@ -23,10 +28,16 @@ export function JoinersTable({ site }: { site: StudioSite }): ReactNode {
   const seat = useAction(plansApi.seatJoiner, { onError: useShowError() });
 
   function offers({ id: staffId, name, hasPin, approximate, offers }: Joiner): ReactNode {
+    if (!hasPin)
+      return (
+        <Anchor component={Link} size="sm" to="/roster?tab=addresses">
+          {t('noPin')}
+        </Anchor>
+      );
     if (offers.length === 0)
       return (
         <Text size="sm" c="dimmed">
-          {t(hasPin ? 'noOffer' : 'noPin')}
+          {t('noOffer')}
         </Text>
       );
     return (
@@ -65,8 +76,13 @@ export function JoinersTable({ site }: { site: StudioSite }): ReactNode {
       </Stack>
     );
   }
+  const replan = Boolean(joiners.data?.total) && (
+    <Button variant="default" loading={isPending} onClick={() => start({ fewestChanges: true })}>
+      {planText('fewestChanges')}
+    </Button>
+  );
   return (
-    <Section flush>
+    <Section flush actions={replan}>
       <QueryTable
         query={joiners}
         paging={paging}

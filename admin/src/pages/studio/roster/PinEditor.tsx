@@ -84,6 +84,7 @@ export function PinEditor({
         }))}
         fitTo={pin ? [pin] : [site, ...alternatives]}
         fitKey={`${person.id} ${jumps} ${!person.home && alternatives.length}`}
+        closest={pin ? 'street' : 'district'}
         onClick={drop}
         onPinMove={(_, to) => drop(to)}
       />

@@ -1,0 +1,2 @@
+-- AlterTable
+ALTER TABLE "LineMember" ADD COLUMN     "approximate" BOOLEAN NOT NULL DEFAULT false;
