@@ -255,7 +255,7 @@ describe('a plan', () => {
       data: { state: 'running', heartbeatAt: app.clock.now() },
     });
     app.clock.advance(60);
-    await app.runJob('searchPlans');
+    await app.runJob('search-plans');
     const resumed = await finished(id);
     expect(resumed).toMatchObject({ state: 'ready', figures: { placed: 10 } });
     expect(resumed.revision).toBeGreaterThan(revision);

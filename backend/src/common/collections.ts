@@ -27,3 +27,7 @@ export function minBy<Item>(items: Item[], measure: (item: Item) => number): Ite
     undefined,
   );
 }
+
+export function pick<Row, Key extends keyof Row>(row: Row, keys: Key[]): Pick<Row, Key> {
+  return Object.fromEntries(keys.map((key) => [key, row[key]])) as Pick<Row, Key>;
+}

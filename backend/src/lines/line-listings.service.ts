@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor';
 import { orNotFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { groupBy, idsOf } from '../common/collections';
+import { groupBy, idsOf, pick } from '../common/collections';
 import type { Departure, Line, Prisma } from '../generated/prisma/client';
 import { toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
@@ -75,34 +75,12 @@ export class LineListings {
     });
     const placesByLine = groupBy(places, ({ lineId }) => lineId);
     return lines.map((line) => {
-      const {
-        id,
-        name,
-        kind,
-        status,
-        city,
-        partnerId,
-        offerState,
-        ratePiastres,
-        vehicleId,
-        driverId,
-        seats,
-      } = line;
-      const held = placesByLine.get(id) ?? [];
+      const held = placesByLine.get(line.id) ?? [];
       const active = held.filter(({ state }) => state === 'active');
       const isOwner = ownsLine(actor, line);
       return {
-        id,
-        name,
-        kind,
-        status,
-        city,
-        partnerId,
-        offerState,
-        ratePiastres,
-        vehicleId,
-        driverId,
-        seats,
+        ...pick(line, ['id', 'name', 'kind', 'status', 'city', 'seats']),
+        ...pick(line, ['partnerId', 'offerState', 'ratePiastres', 'vehicleId', 'driverId']),
         isOwner,
         ...names.crew(line),
         companyName: names.company(line),

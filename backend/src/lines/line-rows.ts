@@ -6,6 +6,7 @@ import {
   type Names,
   type Way,
 } from '@fleet/contracts';
+import { pick } from '../common/collections';
 import type { Departure, DepartureChange, Line, Prisma, Stop } from '../generated/prisma/client';
 import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import type { DepartureDraft, StopDraft } from './line-draft';
@@ -81,28 +82,10 @@ export function toDepartureRow({
   };
 }
 
-export function bookingRulesOf(line: Line): BookingRules {
-  const {
-    audience,
-    payer,
-    baseFarePiastres,
-    farePerKmPiastres,
-    freeCancelMin,
-    strikeLimit,
-    strikeWindowDays,
-    restrictionDays,
-  } = line;
-  return {
-    audience,
-    payer,
-    baseFarePiastres,
-    farePerKmPiastres,
-    freeCancelMin,
-    strikeLimit,
-    strikeWindowDays,
-    restrictionDays,
-  };
-}
+export const bookingRulesOf = (line: Line): BookingRules => ({
+  ...pick(line, ['audience', 'payer', 'baseFarePiastres', 'farePerKmPiastres', 'freeCancelMin']),
+  ...pick(line, ['strikeLimit', 'strikeWindowDays', 'restrictionDays']),
+});
 
 function toWay(line: LineWithWays, direction: Direction): Way {
   const stops = stopsOf(line, direction);

@@ -70,9 +70,21 @@ export class LinesService implements OnModuleInit {
     });
   }
 
+  /** The line runs for the last time on the day before. */
   endFrom(lineId: string, fromDate: ServiceDate): Promise<void> {
     return this.prisma.transaction(async () => {
-      await this.stopDepartures(lineId, fromDate);
+      const validTo = toDbDate(addServiceDays(fromDate, -1));
+      const { db } = this.prisma;
+      await db.departure.updateMany({
+        where: { lineId, OR: [{ validTo: null }, { validTo: { gt: validTo } }] },
+        data: { validTo },
+      });
+      // One that never ran has nothing to finish, and must not stay on offer.
+      await db.line.updateMany({
+        where: { id: lineId, status: 'proposed' },
+        data: { status: 'archived' },
+      });
+      await this.events.emit(linesChanged, { lineIds: [lineId] });
       await this.events.emit(lineEnding, { lineId, fromDate });
     });
   }
@@ -110,21 +122,6 @@ export class LinesService implements OnModuleInit {
     }
     const lineIds = distinct(departures.map(({ lineId }) => lineId));
     await this.events.emit(linesChanged, { lineIds, mustGoThrough: true });
-  }
-
-  private async stopDepartures(lineId: string, fromDate: ServiceDate): Promise<void> {
-    const validTo = toDbDate(addServiceDays(fromDate, -1));
-    const { db } = this.prisma;
-    await db.departure.updateMany({
-      where: { lineId, OR: [{ validTo: null }, { validTo: { gt: validTo } }] },
-      data: { validTo },
-    });
-    // One that never ran has nothing to finish, and must not stay on offer.
-    await db.line.updateMany({
-      where: { id: lineId, status: 'proposed' },
-      data: { status: 'archived' },
-    });
-    await this.events.emit(linesChanged, { lineIds: [lineId] });
   }
 
   /** A day's grace lets a night shift's last trip home run. */

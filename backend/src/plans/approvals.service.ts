@@ -1,3 +1,4 @@
+import { addServiceDays } from '@fleet/contracts';
 import type { ApprovePlanDto, PlanDetail, PlannedLine, ServiceDate } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '../audit/audit.service';
@@ -11,7 +12,7 @@ import { linesChanged, stopsMoved } from '../lines/line-events';
 import { LineReplanning } from '../lines/line-replanning.service';
 import { LinesService } from '../lines/lines.service';
 import { RosterSeats, type Placement } from '../members/roster-seats.service';
-import { toDbDate } from '../prisma/db-dates';
+import { fromDbDate, toDbDate } from '../prisma/db-dates';
 import { PrismaService } from '../prisma/prisma.service';
 import { toJson } from '../roster/json-column';
 import type { FullSite } from '../roster/own-sites';
@@ -163,8 +164,12 @@ export class Approvals {
     );
     for (const line of await this.facts.runningLines(site.id, fromDate)) {
       const isEmptied = hadRoster.has(line.id) && line.seated.length === 0;
-      if (line.planId && isEmptied && !awaited.has(line.id))
-        await this.lines.endFrom(line.id, fromDate);
+      if (!line.planId || !isEmptied || awaited.has(line.id)) continue;
+      // Someone whose move takes effect later rides it until then.
+      const freeDates = line.members.flatMap(({ staffId, validTo }) =>
+        staffId && validTo ? addServiceDays(fromDbDate(validTo), 1) : [],
+      );
+      await this.lines.endFrom(line.id, [fromDate, ...freeDates].sort().at(-1) ?? fromDate);
     }
   }
 }

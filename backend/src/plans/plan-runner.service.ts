@@ -15,7 +15,7 @@ import { PlanningPool } from './pipeline/planning-pool';
 import { isFixed } from './pipeline/shift-task';
 import { inputsOf, resultColumns, resultOf } from './plan-rows';
 
-const JOB = 'searchPlans';
+const JOB = 'search-plans';
 const BEAT_MS = 300;
 const STALE_S = 15;
 const MOST_AT_ONCE = 3;

@@ -55,7 +55,7 @@ export class RosterImports implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.define({
-      name: 'forgetRosterUploads',
+      name: 'forget-roster-uploads',
       everyS: 3600,
       run: () =>
         this.prisma.db.rosterUpload.deleteMany({
