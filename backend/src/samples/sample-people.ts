@@ -60,6 +60,7 @@ export class SamplePeople {
     sampleRiderId?: string,
   ): Promise<void> {
     const { db } = this.prisma;
+    const today = this.clock.today();
     const stops = stopIds.toSite.slice(0, -1);
     const riders = sampleRiderId
       ? [{ user: await this.users.get(sampleRiderId), stopId: stops[stops.length - 2] }]
@@ -76,8 +77,11 @@ export class SamplePeople {
         userId: user.id,
         name: shownName(user),
         state: 'active',
-        // They also rode the past trips that the simulator adds.
-        validFrom: toDbDate(addServiceDays(this.clock.today(), -sampleHistoryDays)),
+        // The others also rode the past trips. On the sample rider's phone those would show as
+        // running while the simulator adds them.
+        validFrom: toDbDate(
+          user.id === sampleRiderId ? today : addServiceDays(today, -sampleHistoryDays),
+        ),
         joinedAt: this.clock.now(),
       })),
     });

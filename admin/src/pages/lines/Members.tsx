@@ -90,7 +90,12 @@ export function Members({ lineId, editable }: { lineId: string; editable: boolea
           { title: t('stop'), cell: ({ stop }) => format.name(stop) },
           {
             title: t('walk'),
-            cell: ({ walkM }) => (walkM === null ? '—' : format.distance(walkM)),
+            cell: ({ walkM, approximate }) =>
+              walkM === null ? (
+                '—'
+              ) : (
+                <TwoLines main={format.distance(walkM)} detail={approximate && t('approximate')} />
+              ),
           },
           {
             title: kit('status'),
