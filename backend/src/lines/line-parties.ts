@@ -1,9 +1,10 @@
 import { type CrewView, type NoticeKind, type TextValues, shownName } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
-import { byId, distinct, idsOf } from '../common/collections';
+import { byId, distinct } from '../common/collections';
 import type { Line, Vehicle } from '../generated/prisma/client';
 import { InboxService } from '../inbox/inbox.service';
+import { listAdminIds } from '../organisations/overseers';
 import { PrismaService } from '../prisma/prisma.service';
 
 /** A line or a trip. */
@@ -84,11 +85,7 @@ export class LineParties {
   }
 
   /** The admins of the company if there is one, else of the partner. */
-  async listAdminIds({ companyId, partnerId }: Partial<Run>): Promise<string[]> {
-    if (!companyId && !partnerId) return [];
-    const where = companyId
-      ? { managedCompanyId: companyId }
-      : { partnerId, roles: { has: 'partner' as const } };
-    return idsOf(await this.prisma.db.user.findMany({ where, select: { id: true } }));
+  listAdminIds(owner: Partial<Run>): Promise<string[]> {
+    return listAdminIds(this.prisma.db, owner);
   }
 }

@@ -30,7 +30,7 @@ export function SitePage({ title, children }: Props): ReactNode {
     const site = list.find(({ id }) => id === siteId) ?? list.at(0);
     if (!site) {
       const action = (
-        <Button component={Link} to="/sites">
+        <Button component={Link} to="/sites?add=1">
           {t('addSite')}
         </Button>
       );
