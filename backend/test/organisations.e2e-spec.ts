@@ -210,6 +210,26 @@ describe('a partner', () => {
     expect(await rival.call(driversApi.add, { body: invite })).toMatchObject({ id: driver.id });
   });
 
+  it('learns nothing of an account by adding its contact as a driver', async () => {
+    const { dispatcher } = await addOrganisations(app);
+    const [phone, email] = ['+201225550101', 'nadia@example.com'];
+    const { id } = await app.person({ contact: phone, name: 'Nadia Fouad Kamel' });
+    await app.get(UsersService).update(id, { email });
+    const search = async (text: string) =>
+      (await dispatcher.call(driversApi.list, { query: { search: text } })).items;
+
+    for (const shown of [
+      { phone, email: null },
+      { phone: null, email },
+    ]) {
+      const body = { name: 'Spare driver', contact: shown.phone ?? shown.email };
+      const typed = { id, name: 'Spare driver', ...shown };
+      expect(await dispatcher.call(driversApi.add, { body })).toEqual(typed);
+      expect(await search('Spare')).toEqual([{ ...typed, lines: [] }]);
+    }
+    expect(await search('Nadia')).toEqual([]);
+  });
+
   it('cannot shrink, retire or remove a crew that a line counts on', async () => {
     const { dispatcher, vehicle, driver } = await addCommute(app);
     const change = (changes: object) =>

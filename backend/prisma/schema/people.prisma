@@ -35,6 +35,10 @@ model User {
   managedCompanyId String?   @db.Uuid
   /// The partner that they manage or drive for.
   partnerId        String?   @db.Uuid
+  /// The name that their partner typed when it added them as a driver.
+  listedName       String?
+  /// That partner typed their email address, and not their mobile number.
+  listedByEmail    Boolean   @default(false)
   /// Kinds of subject that they want in the inbox but not as a push alert.
   mutedSubjects    String[]  @default([])
   /// A city that is not served yet, where they asked for the service.

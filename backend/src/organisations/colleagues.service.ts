@@ -4,6 +4,7 @@ import {
   type InviteDto,
   type NameSearchQuery,
   type Page,
+  isEmailContact,
   pageWindow,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
@@ -14,7 +15,7 @@ import { PrismaService } from '../prisma/prisma.service';
 import { type Grant, UsersService } from '../users/users.service';
 import { containing, isInUse, listLineNames } from './queries';
 import { SetupLog } from './setup-log.service';
-import { toColleague } from './views';
+import { toColleague, toListedDriver } from './views';
 
 /** A role in one company or partner. */
 type Post = Extract<Grant, { companyId: string } | { partnerId: string }>;
@@ -59,7 +60,9 @@ export class ColleaguesService {
           details: { organisation: organisation.name },
         });
       }
-      return toColleague(user);
+      if (role !== 'driver') return toColleague(user);
+      const listed = { listedName: name, listedByEmail: isEmailContact(contact) };
+      return toListedDriver(await this.users.update(user.id, listed));
     });
   }
 
@@ -77,16 +80,20 @@ export class ColleaguesService {
 
   async listDrivers(partnerId: string, query: NameSearchQuery): Promise<Page<DriverView>> {
     const { db } = this.prisma;
-    const where = { ...holdersOf({ role: 'driver', partnerId }), name: containing(query.search) };
+    const wanted = containing(query.search);
+    const where = {
+      ...holdersOf({ role: 'driver', partnerId }),
+      OR: [{ listedName: wanted }, { listedName: null, name: wanted }],
+    };
     const drivers = await db.user.findMany({
       where,
-      orderBy: [{ name: 'asc' }, { id: 'asc' }],
+      orderBy: [{ listedName: 'asc' }, { name: 'asc' }, { id: 'asc' }],
       ...pageWindow(query),
     });
     const lines = await listLineNames(db, partnerId, 'driverId');
     return {
       items: drivers.map((driver) => ({
-        ...toColleague(driver),
+        ...toListedDriver(driver),
         lines: lines.get(driver.id) ?? [],
       })),
       total: await db.user.count({ where }),

@@ -37,7 +37,8 @@ export class CashFares {
   /** The operator sees every driver, a partner its own, and a driver only themselves. */
   listByDriver(actor: Actor, date: ServiceDate): Promise<DriverCash[]> {
     return this.prisma.db.$queryRaw`
-      SELECT driver.id AS "driverId", driver.name AS "driverName", count(p.id)::int AS fares,
+      SELECT driver.id AS "driverId", coalesce(driver."listedName", driver.name) AS "driverName",
+        count(p.id)::int AS fares,
         coalesce(sum(p."amountPiastres"), 0)::int AS "collectedPiastres",
         coalesce(sum(s."farePiastres") FILTER (WHERE p.id IS NULL), 0)::int AS "uncollectedPiastres"
       FROM "Trip" t
@@ -47,6 +48,6 @@ export class CashFares {
       WHERE t."serviceDate" = ${date}::date AND (p.id IS NOT NULL OR s."boardedAt" IS NOT NULL)
         AND (${isOperator(actor)} OR t."partnerId" = ${actor.partnerId}::uuid
           AND (${actor.roles.includes('partner')} OR driver.id = ${actor.id}::uuid))
-      GROUP BY driver.id ORDER BY driver.name`;
+      GROUP BY driver.id ORDER BY "driverName"`;
   }
 }

@@ -36,6 +36,8 @@ type Changes = Partial<
     | 'city'
     | 'language'
     | 'companyId'
+    | 'listedName'
+    | 'listedByEmail'
     | 'mutedSubjects'
     | 'wantedPlace'
   >
@@ -113,6 +115,7 @@ export class UsersService {
       await this.write(id, {
         name: '',
         displayName: null,
+        listedName: null,
         phone: null,
         email: null,
         roles: [],
