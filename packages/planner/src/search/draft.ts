@@ -11,42 +11,54 @@ export interface LineCopy {
   boarding: Int32Array;
 }
 
-/** A network whose edits can be taken back. A line is saved when it is first edited. */
+/** A network whose edits can be taken back. A line or rider is saved when first changed. */
 export class Draft extends Network {
   readonly edited: IntSet;
   /** Riders with no seat. */
   readonly waiting: IntSet;
+  /** By line: 1 once it has changed, for whoever keeps figures about it to clear. */
+  readonly stale: Uint8Array;
+  private readonly moved: IntSet;
+  /** Scratch space by stop, all zero between uses. */
+  private readonly marked: Uint8Array;
   private readonly savedType: Int32Array;
   private readonly savedSize: Int32Array;
   private readonly savedLoad: Int32Array;
   private readonly savedStops: Int32Array;
   private readonly savedRiders: Int32Array;
-  private readonly savedBoarding: Int32Array;
+  private readonly savedLineOf: Int32Array;
+  private readonly savedStopOf: Int32Array;
 
   constructor(model: Model) {
     super(model);
     this.edited = new IntSet(model.maxLines);
     this.waiting = new IntSet(model.riderCount);
     for (const rider of model.reach.riders) this.waiting.add(rider);
+    this.stale = new Uint8Array(model.maxLines);
+    this.moved = new IntSet(model.riderCount);
+    this.marked = new Uint8Array(model.roads.stopCount);
     this.savedType = new Int32Array(model.maxLines);
     this.savedSize = new Int32Array(model.maxLines);
     this.savedLoad = new Int32Array(model.maxLines);
     this.savedStops = new Int32Array(this.stops.length);
     this.savedRiders = new Int32Array(this.stops.length);
-    this.savedBoarding = new Int32Array(this.stops.length);
+    this.savedLineOf = new Int32Array(model.riderCount);
+    this.savedStopOf = new Int32Array(model.riderCount);
   }
 
   edit(line: number): void {
-    if (!this.edited.add(line)) return;
-    const { stops, riders, stopOf, savedStops, savedRiders, savedBoarding } = this;
+    this.stale[line] = 1;
+    if (this.edited.add(line)) this.save(line);
+  }
+
+  private save(line: number): void {
+    const { stops, riders, savedStops, savedRiders } = this;
     const first = line * this.width;
     this.savedType[line] = this.type[line];
-    const size = (this.savedSize[line] = this.size[line]);
-    const load = (this.savedLoad[line] = this.load[line]);
-    for (let cell = first; cell < first + size; cell++) savedStops[cell] = stops[cell];
-    for (let cell = first; cell < first + load; cell++) {
-      savedBoarding[cell] = stopOf[(savedRiders[cell] = riders[cell])];
-    }
+    const stopEnd = first + (this.savedSize[line] = this.size[line]);
+    const seatEnd = first + (this.savedLoad[line] = this.load[line]);
+    for (let cell = first; cell < stopEnd; cell++) savedStops[cell] = stops[cell];
+    for (let seat = first; seat < seatEnd; seat++) savedRiders[seat] = riders[seat];
   }
 
   setType(line: number, type: number): void {
@@ -69,16 +81,17 @@ export class Draft extends Network {
   /** Takes out a run of stops, whose riders are left waiting. The caller calls `measure`. */
   removeStops(line: number, position: number, count: number): void {
     this.edit(line);
-    const { stops, riders, stopOf } = this;
+    const { stops, riders, stopOf, marked } = this;
     const first = line * this.width;
     const from = first + position;
+    for (let cell = from; cell < from + count; cell++) marked[stops[cell]] = 1;
     for (let seat = first + this.load[line] - 1; seat >= first; seat--) {
-      const stop = stopOf[riders[seat]];
-      let cell = from;
-      while (cell < from + count && stops[cell] !== stop) cell++;
-      if (cell < from + count) this.vacate(line, seat);
+      if (marked[stopOf[riders[seat]]] === 1) this.vacate(line, seat);
     }
-    for (let cell = from; cell < from + count; cell++) this.unlink(line, stops[cell]);
+    for (let cell = from; cell < from + count; cell++) {
+      marked[stops[cell]] = 0;
+      this.unlink(line, stops[cell]);
+    }
     const end = first + (this.size[line] -= count);
     for (let cell = from; cell < end; cell++) stops[cell] = stops[cell + count];
   }
@@ -86,9 +99,18 @@ export class Draft extends Network {
   board(rider: number, line: number, stop: number): void {
     this.edit(line);
     this.riders[line * this.width + this.load[line]++] = rider;
+    this.move(rider, line, stop);
+    this.waiting.delete(rider);
+  }
+
+  /** On its own, this only sends a rider to another stop of their line. */
+  move(rider: number, line: number, stop: number): void {
+    if (this.moved.add(rider)) {
+      this.savedLineOf[rider] = this.lineOf[rider];
+      this.savedStopOf[rider] = this.stopOf[rider];
+    }
     this.lineOf[rider] = line;
     this.stopOf[rider] = stop;
-    this.waiting.delete(rider);
   }
 
   /** Leaves a rider waiting, and drops their stop if nobody else boards there. */
@@ -109,38 +131,52 @@ export class Draft extends Network {
 
   commit(): void {
     this.edited.clear();
+    this.moved.clear();
   }
 
   rollBack(): void {
-    const { edited, stops, riders, lineOf, stopOf, waiting, width } = this;
-    for (let index = 0; index < edited.size; index++) {
-      const line = edited.items[index];
-      const first = line * width;
-      const seatEnd = first + this.load[line];
-      for (let cell = first; cell < first + this.size[line]; cell++) this.unlink(line, stops[cell]);
-      for (let seat = first; seat < seatEnd; seat++) {
-        lineOf[riders[seat]] = NONE;
-        waiting.add(riders[seat]);
-      }
+    const { edited, moved, lineOf, stopOf, savedLineOf, savedStopOf, waiting } = this;
+    for (let index = 0; index < moved.size; index++) {
+      const rider = moved.items[index];
+      stopOf[rider] = savedStopOf[rider];
+      if (savedLineOf[rider] === NONE) waiting.add(rider);
+      else if (lineOf[rider] === NONE) waiting.delete(rider);
+      lineOf[rider] = savedLineOf[rider];
     }
-    for (let index = 0; index < edited.size; index++) {
-      const line = edited.items[index];
-      const first = line * width;
-      const stopEnd = first + (this.size[line] = this.savedSize[line]);
-      const seatEnd = first + (this.load[line] = this.savedLoad[line]);
-      for (let cell = first; cell < stopEnd; cell++) {
-        this.link(line, (stops[cell] = this.savedStops[cell]));
-      }
-      for (let seat = first; seat < seatEnd; seat++) {
-        const rider = (riders[seat] = this.savedRiders[seat]);
-        lineOf[rider] = line;
-        stopOf[rider] = this.savedBoarding[seat];
-        waiting.delete(rider);
-      }
-      this.assignType(line, this.savedType[line]);
-      this.measure(line);
+    // A stop has room for only so many callers, so all leave before any return.
+    for (let index = 0; index < edited.size; index++) this.relink(edited.items[index], false);
+    for (let index = 0; index < edited.size; index++) this.restore(edited.items[index]);
+    this.commit();
+  }
+
+  /** Unlinks the stops that a line has gained, or links those that it has lost. */
+  private relink(line: number, lost: boolean): void {
+    const { marked } = this;
+    const first = line * this.width;
+    const these = lost ? this.savedStops : this.stops;
+    const others = lost ? this.stops : this.savedStops;
+    const end = first + (lost ? this.savedSize : this.size)[line];
+    const otherEnd = first + (lost ? this.size : this.savedSize)[line];
+    for (let cell = first; cell < otherEnd; cell++) marked[others[cell]] = 1;
+    for (let cell = first; cell < end; cell++) {
+      if (marked[these[cell]] === 1) continue;
+      if (lost) this.link(line, these[cell]);
+      else this.unlink(line, these[cell]);
     }
-    edited.clear();
+    for (let cell = first; cell < otherEnd; cell++) marked[others[cell]] = 0;
+  }
+
+  private restore(line: number): void {
+    const { stops, riders, savedStops, savedRiders } = this;
+    const first = line * this.width;
+    this.relink(line, true);
+    const stopEnd = first + (this.size[line] = this.savedSize[line]);
+    const seatEnd = first + (this.load[line] = this.savedLoad[line]);
+    for (let cell = first; cell < stopEnd; cell++) stops[cell] = savedStops[cell];
+    for (let seat = first; seat < seatEnd; seat++) riders[seat] = savedRiders[seat];
+    this.assignType(line, this.savedType[line]);
+    this.measure(line);
+    this.stale[line] = 1;
   }
 
   copyLine(line: number): LineCopy {
@@ -182,7 +218,7 @@ export class Draft extends Network {
   private vacate(line: number, seat: number): void {
     const rider = this.riders[seat];
     this.riders[seat] = this.riders[line * this.width + --this.load[line]];
-    this.lineOf[rider] = NONE;
+    this.move(rider, NONE, this.stopOf[rider]);
     this.waiting.add(rider);
   }
 }

@@ -2,7 +2,7 @@ import { NONE } from './model';
 import type { Search } from './search';
 import { TUNING } from './tuning';
 
-const MOST_LINES_AROUND = 6;
+const MOST_LINES_AROUND = 4;
 const MOST_RETIRED = 3;
 const MOST_HIRED = 2;
 const MOST_DRAWS = 30;

@@ -26,6 +26,8 @@ export class FreeSeatFinder {
   /** `maxLines` is how many full lines may be searched for somebody to step over. */
   seat(rider: number, maxLines: number): boolean {
     const { draft, reached } = this;
+    const { riders, visitsInReach } = draft;
+    if (visitsInReach[rider] === 0) return false;
     reached.clear();
     this.triedGroups.clear();
     let found = this.reachFrom(rider);
@@ -34,7 +36,7 @@ export class FreeSeatFinder {
       const line = reached.items[next];
       const end = line * draft.width + draft.load[line];
       for (let seat = line * draft.width; found === NONE && seat < end; seat++) {
-        found = this.reachFrom(draft.riders[seat]);
+        if (visitsInReach[riders[seat]] > 1) found = this.reachFrom(riders[seat]);
       }
     }
     if (found !== NONE) this.shiftInto(found);

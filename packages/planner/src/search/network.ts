@@ -26,6 +26,8 @@ export class Network {
   readonly callerStart: Int32Array;
   readonly callerCount: Int32Array;
   readonly callers: Int32Array;
+  /** By rider: how many visits are within their walk. */
+  readonly visitsInReach: Int32Array;
   /** Vehicles of each type that no line has. */
   readonly idle: Float64Array;
   /** Scratch space by stop, all zero between uses. */
@@ -50,6 +52,7 @@ export class Network {
     this.callerStart = reach.walkerStart.map((start, stop) => start + stop);
     this.callerCount = new Int32Array(roads.stopCount);
     this.callers = new Int32Array(reach.walkers.length + roads.stopCount);
+    this.visitsInReach = new Int32Array(riderCount);
     this.stopMarks = new Uint8Array(roads.stopCount);
     this.idle = model.onHand.slice();
   }
@@ -121,6 +124,7 @@ export class Network {
 
   protected link(line: number, stop: number): void {
     this.callers[this.callerStart[stop] + this.callerCount[stop]++] = line;
+    this.countVisit(stop, 1);
   }
 
   protected unlink(line: number, stop: number): void {
@@ -128,5 +132,13 @@ export class Network {
     const last = cell + --this.callerCount[stop];
     while (this.callers[cell] !== line) cell++;
     this.callers[cell] = this.callers[last];
+    this.countVisit(stop, -1);
+  }
+
+  private countVisit(stop: number, change: number): void {
+    const { visitsInReach } = this;
+    const { walkers, walkerStart } = this.model.reach;
+    const end = walkerStart[stop + 1];
+    for (let cell = walkerStart[stop]; cell < end; cell++) visitsInReach[walkers[cell]] += change;
   }
 }

@@ -62,6 +62,20 @@ export class Objective {
     return change;
   }
 
+  /** What the edits so far have saved, with every line on the vehicle that it has. */
+  saving(): number {
+    const { draft } = this;
+    const { edited } = draft;
+    let saving = 0;
+    for (let index = 0; index < edited.size; index++) {
+      const line = edited.items[index];
+      saving += this.values[line];
+      if (draft.size[line] > 0)
+        saving -= this.onVehicle(line, draft.type[line]) + this.extras(line);
+    }
+    return saving;
+  }
+
   /** Keeps the edits, as last settled. */
   commit(): void {
     const { edited } = this.draft;
@@ -100,9 +114,7 @@ export class Objective {
     let best = Infinity;
     for (let type = 0; type < model.typeCount; type++) {
       if (type !== draft.type[line] && (draft.idle[type] < 1 || this.fleetPinned)) continue;
-      const standing = draft.load[line] - model.seats[type];
-      const fine = standing > 0 ? standing * this.seatFine : 0;
-      const value = model.vehicleCost(type, draft.lengthM[line]) + fine;
+      const value = this.onVehicle(line, type);
       if (value < best) {
         best = value;
         bestType = type;
@@ -110,6 +122,12 @@ export class Objective {
     }
     if (bestType !== draft.type[line]) draft.setType(line, bestType);
     return best;
+  }
+
+  private onVehicle(line: number, type: number): number {
+    const { model, load, lengthM } = this.draft;
+    const standing = load[line] - model.seats[type];
+    return model.vehicleCost(type, lengthM[line]) + (standing > 0 ? standing * this.seatFine : 0);
   }
 
   private extras(line: number): number {

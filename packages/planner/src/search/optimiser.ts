@@ -72,7 +72,7 @@ export class Optimiser {
     const firstStep = search.steps;
     const spentBefore = spent();
     search.load(this.best.lines);
-    search.focusOn(search.model.reach.riders);
+    search.focus.turnTo(search.model.reach.riders);
     for (let progress = 0; progress < 1;) {
       this.round(heat, progress, progress > GRACE ? record : new BestLines());
       yield;
@@ -102,7 +102,7 @@ export class Optimiser {
     const { search, perVisit } = this;
     const { objective } = search;
     const heat = this.drawTrialHeat();
-    search.focusOn(changeFleet(search, TUNING.fleetSlack * perVisit));
+    search.focus.turnTo(changeFleet(search, TUNING.fleetSlack * perVisit));
     objective.fleetPinned = true;
     this.setFines(heat, 0);
     search.seatWaiting('farFirst');

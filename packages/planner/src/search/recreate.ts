@@ -39,16 +39,14 @@ export class Recreate {
     this.sortKeys = new Float64Array(model.riderCount);
   }
 
-  /** 0 ignores how many riders a new stop serves; 1 divides its cost among them. */
-  setSharing(weight: number): void {
-    const { credit } = this.insertion;
-    for (let riders = 1; riders < credit.length; riders++)
-      credit[riders] = 1 + weight * (riders - 1);
-  }
-
-  /** Empties the queue. Whoever cannot be seated is left waiting. */
-  run(order: RiderOrder): void {
-    const { queue, sortKeys } = this;
+  /**
+   * Empties the queue. Whoever cannot be seated is left waiting. With a finite allowance, it gives up
+   * and returns false at the first rider who cannot be seated for what is left of that.
+   */
+  run(order: RiderOrder, allowance = Infinity): boolean {
+    const { queue, sortKeys, insertion } = this;
+    insertion.allowance = allowance;
+    let affordable = true;
     const count = queue.size;
     // A stop that only one line may serve leaves a chain as the only way in.
     const chainLines = this.draft.model.oneLinePerStop ? this.draft.lineLimit : TUNING.chainLines;
@@ -62,9 +60,13 @@ export class Recreate {
       const key = sortKeys[index];
       const rider = (key - Math.floor(key / RIDER_ID_RANGE) * RIDER_ID_RANGE) | 0;
       if (!queue.has(rider)) continue;
-      if (!this.freeSeats.seat(rider, chainLines)) this.insert(rider);
+      if (affordable && !this.freeSeats.seat(rider, chainLines)) {
+        affordable = this.insert(rider) || allowance === Infinity;
+      }
       this.dequeue(rider);
     }
+    insertion.allowance = Infinity;
+    return affordable;
   }
 
   private rank(rider: number, order: RiderOrder): number {
@@ -77,15 +79,15 @@ export class Recreate {
     return order === 'farFirst' ? -toSiteM : toSiteM;
   }
 
-  private insert(rider: number): void {
+  private insert(rider: number): boolean {
     const { draft, insertion, candidates } = this;
     insertion.begin(rider, this.demand);
     insertion.tryServedStops();
-    for (let index = 0; index < candidates.size; index++)
-      insertion.tryLine(candidates.items[index]);
+    insertion.tryLines(candidates);
     if (!this.objective.fleetPinned) insertion.tryNewLine();
 
-    if (!this.applyInsertion(rider)) return;
+    if (!this.applyInsertion(rider)) return false;
+    insertion.allowance -= insertion.cost;
 
     const { line, stop } = insertion;
     const { walkers, walkerStart } = draft.model.reach;
@@ -97,13 +99,15 @@ export class Recreate {
       this.dequeue(walker);
       others--;
     }
+    return true;
   }
 
   private applyInsertion(rider: number): boolean {
     const { draft } = this;
     const { line, type, stop, position } = this.insertion;
     if (line === NONE) return false;
-    draft.setType(line, type);
+    // Another line may have taken the last such vehicle since this one offered it.
+    if (draft.idle[type] >= 1) draft.setType(line, type);
     if (position !== NONE) {
       draft.addStop(line, position, stop);
       draft.measure(line);

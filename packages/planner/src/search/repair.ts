@@ -74,14 +74,12 @@ export function dissolveSpareLines(search: Search): void {
 
 function dissolve(search: Search, line: number): boolean {
   const { draft, objective } = search;
-  const waitingBefore = draft.waiting.size;
   for (const order of ['leastChoiceFirst', 'farFirst', 'random'] as const) {
-    draft.clearLine(line);
     objective.fleetPinned = true;
-    search.seatWaiting(order);
+    const seated = search.reseat(line, order);
     objective.fleetPinned = false;
-    shortenWalks(draft);
-    if (draft.waiting.size <= waitingBefore && draft.keepsLimits()) {
+    if (seated) shortenWalks(draft);
+    if (seated && draft.keepsLimits()) {
       objective.revalue();
       return true;
     }

@@ -29,6 +29,7 @@ export class Ruin {
   run(centre: number): void {
     const { random, near, objective } = this;
     const strings = 1 + random.below(TUNING.mostStrings);
+    const waitingBefore = this.draft.waiting.size;
     this.findNear(centre, TUNING.nearLines);
     if (near.size === 0) return;
     if (random.chance(TUNING.alongRate)) this.moveAlong();
@@ -40,6 +41,7 @@ export class Ruin {
     }
     for (let index = 0; index < strings && index < near.size; index++) {
       this.removeString(near.items[index], TUNING.longestString);
+      if (this.draft.waiting.size - waitingBefore >= TUNING.enoughRiders) break;
     }
   }
 

@@ -1,4 +1,5 @@
 import { Draft, type LineCopy } from './draft';
+import { Focus } from './focus';
 import { type Model, NONE } from './model';
 import { Objective } from './objective';
 import { Random } from './random';
@@ -17,7 +18,8 @@ const ORDERS: RiderOrder[] = [
 ];
 /** How many of those who were left without a seat get another try in a step. */
 const RETRIED_RIDERS = 4;
-const THOROUGH_RATE = 0.02;
+/** What rounding leaves of a step that rebuilt the same lines. */
+const NO_CHANGE = 1e-6;
 
 /** One ruin-and-recreate step at a time, on one draft. */
 export class Search {
@@ -26,9 +28,8 @@ export class Search {
   readonly random: Random;
   readonly recreate: Recreate;
   readonly ruin: Ruin;
+  readonly focus: Focus;
   steps = 0;
-  private focus: Int32Array;
-  private centre = NONE;
 
   constructor(
     readonly model: Model,
@@ -39,7 +40,7 @@ export class Search {
     this.random = new Random(seed);
     this.recreate = new Recreate(this.draft, this.objective, this.random);
     this.ruin = new Ruin(this.draft, this.objective, this.random);
-    this.focus = model.reach.riders;
+    this.focus = new Focus(this.draft, this.random);
   }
 
   load(lines: LineCopy[]): void {
@@ -48,24 +49,30 @@ export class Search {
     this.objective.revalue();
   }
 
-  /** Later steps work around these riders. */
-  focusOn(riders: Int32Array): void {
-    this.focus = riders;
-    this.centre = NONE;
-  }
-
   /** Seats everybody who is waiting, on any line, under the fines in force. */
   seatWaiting(order: RiderOrder): void {
+    this.offerAllLines(0);
+    this.recreate.run(order);
+  }
+
+  /** Seats a line's riders on the others. Gives up, with false, at the first who does not fit. */
+  reseat(line: number, order: RiderOrder): boolean {
+    const waitingBefore = this.draft.waiting.size;
+    this.draft.clearLine(line);
+    this.offerAllLines(waitingBefore);
+    return this.recreate.run(order, Number.MAX_VALUE);
+  }
+
+  private offerAllLines(firstWaiting: number): void {
     const { draft, recreate } = this;
     recreate.candidates.clear();
     for (let line = 0; line < draft.lineLimit; line++) {
       if (draft.type[line] !== NONE) recreate.candidates.add(line);
     }
-    this.enqueueFrom(0);
+    this.enqueueFrom(firstWaiting);
     recreate.insertion.blinkRate = 0;
     recreate.insertion.thorough = true;
-    recreate.setSharing(1);
-    recreate.run(order);
+    recreate.insertion.sharing = 1;
   }
 
   /** Rebuilds one neighbourhood, and keeps the result if it is less than `tolerance` worse. */
@@ -73,20 +80,26 @@ export class Search {
     const { draft, objective, random, recreate, model } = this;
     const waitingBefore = draft.waiting.size;
     this.steps++;
-    this.chooseCentre();
-    this.ruin.run(this.centre);
+    this.ruin.run(this.chooseCentre());
     this.enqueueFrom(waitingBefore);
     this.chooseCandidates();
 
     recreate.insertion.blinkRate = TUNING.blinkRate;
-    recreate.insertion.thorough = random.chance(THOROUGH_RATE);
-    recreate.setSharing(random.next());
+    recreate.insertion.thorough = random.chance(TUNING.thoroughRate);
+    recreate.insertion.sharing = random.next();
     if (model.moveCost > 0) recreate.returnRiders();
-    recreate.run(ORDERS[random.below(ORDERS.length)]);
+    // Giving up early is quicker, but overlooks what a smaller vehicle would save in the end.
+    const thrifty = waitingBefore === 0 && random.chance(TUNING.thriftRate);
+    const allowance = thrifty ? tolerance + objective.saving() : Infinity;
+    if (!recreate.run(ORDERS[random.below(ORDERS.length)], allowance)) {
+      draft.rollBack();
+      return false;
+    }
 
     const limit = tolerance - (draft.waiting.size - waitingBefore) * objective.waitingFine;
     let change = objective.settle();
     if (change < limit && shortenWalks(draft)) change = objective.settle();
+    if (change < limit && Math.abs(change) > NO_CHANGE) this.focus.noteChange();
     if (change < limit) objective.commit();
     else draft.rollBack();
     return change < limit;
@@ -98,19 +111,17 @@ export class Search {
       this.recreate.queue.add(waiting.items[index]);
   }
 
-  /** Stays put for a few steps, while that part of the matrices is in the cache. */
-  private chooseCentre(): void {
-    const { random, focus } = this;
-    const { reach } = this.model;
+  /** Also queues a few of those who have no seat, and sometimes works around one of them. */
+  private chooseCentre(): number {
+    const { random } = this;
     const { waiting } = this.draft;
-    if (this.centre === NONE || random.chance(1 / TUNING.stepsPerCentre)) {
-      this.centre = reach.nearestStop(focus[random.below(focus.length)]);
-    }
+    let centre = this.focus.next();
     for (let retry = 0; retry < RETRIED_RIDERS && retry < waiting.size; retry++) {
       const rider = waiting.items[random.below(waiting.size)];
       this.recreate.queue.add(rider);
-      if (retry === 0 && random.chance(0.25)) this.centre = reach.nearestStop(rider);
+      if (retry === 0 && random.chance(0.25)) centre = this.model.reach.nearestStop(rider);
     }
+    return centre;
   }
 
   /** The ruined lines, those nearby, and a sample of the rest that have seats, as they may pass by. */

@@ -22,8 +22,9 @@ export function shortenWalks(draft: Draft): boolean {
       let option = reach.optionStart[rider];
       while (stopMarks[reach.optionStop[option]] === 0) option++;
       const stays = moveCost > 0 && formerLine[rider] === line && stopMarks[formerStop[rider]] > 0;
-      draft.stopOf[rider] = stays ? formerStop[rider] : reach.optionStop[option];
-      stopMarks[draft.stopOf[rider]] = BOARDED;
+      const stop = stays ? formerStop[rider] : reach.optionStop[option];
+      if (stop !== draft.stopOf[rider]) draft.move(rider, line, stop);
+      stopMarks[stop] = BOARDED;
     }
     for (let position = draft.size[line] - 1; position >= 0; position--) {
       const stop = draft.stops[first + position];
