@@ -40,7 +40,7 @@ function countFreeSeats(problem: Problem, line: PlanLine): number {
 }
 
 /** The lines with all these riders added, on the vehicles that they have, if a way is found. */
-export function spreadRiders(
+function spreadRiders(
   problem: Problem,
   riders: number[],
   lines: PlanLine[],

@@ -8,19 +8,19 @@ export const TUNING = {
   annealStepsPerVisit: 180,
   hot: 0.4,
   cold: 0.025,
-  seatFine: 0.6,
-  lateFine: 0.2,
+  seatFine: 0.8,
+  lateFine: 0.28,
   /** Added to any lateness, so that a few seconds of it are still worth removing. */
   lateBaseS: 30,
 
   trialSteps: 400,
-  trialHot: 0.35,
-  trialSeatFine: 0.9,
-  trialLateFine: 0.3,
+  trialHot: 0.28,
+  trialSeatFine: 1.2,
+  trialLateFine: 0.42,
   /** The share of a trial for which its new vehicles are kept, whatever they cost. */
   pinnedShare: 0.35,
   /** How much dearer a trial's result may typically be and still be kept. */
-  trialTolerance: 0.3,
+  trialTolerance: 0.25,
   /** A trial that is this far behind, less as it goes on, is given up. */
   giveUp: 2.2,
   /** The search starts again after this many failed trials in a row, for each line. */
@@ -46,12 +46,12 @@ export const TUNING = {
 
   /** How many lines around the ruin, and from elsewhere, may take its riders. */
   nearLines: 6,
-  farLines: 10,
+  farLines: 16,
   /** How many full lines are searched for a rider who can step over to another. */
   chainLines: 3,
   blinkRate: 0.01,
   /** The share of steps that use the exact matrices, and try every stop at every position. */
-  thoroughRate: 0.003,
+  thoroughRate: 0.01,
   /** The share of steps that give up as soon as they have spent what their ruin saved. */
   thriftRate: 0.9,
   /** How much of the spread of a rider's stops is allowed for when one stands in for the rest. */
