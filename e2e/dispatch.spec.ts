@@ -14,8 +14,8 @@ import {
   tripsApi,
   vehiclesApi,
 } from '@fleet/contracts';
-import { goTo, listAccessFaults, press, submit } from './support/console';
-import { describeInBrowser } from './support/stage';
+import { describeInBrowser, listAccessFaults } from './support';
+import { goTo, press, submit } from './support/console';
 
 const stops = [
   { label: 'Roxy', lat: 30.093, lng: 31.315 },

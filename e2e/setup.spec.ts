@@ -1,7 +1,7 @@
 import { companyRequestsApi, meApi, membersApi, tripsApi } from '@fleet/contracts';
 import type { Page } from 'playwright-core';
-import { fill, goTo, listAccessFaults, press, submit } from './support/console';
-import { describeInBrowser } from './support/stage';
+import { describeInBrowser, listAccessFaults } from './support';
+import { fill, goTo, press, submit } from './support/console';
 
 describeInBrowser('setting up in the console', (stage) => {
   async function signIn(contact: string) {

@@ -27,5 +27,3 @@ export async function submit(page: Page, fields: Record<string, string | RegExp>
   await dialog.getByRole('button', { name: button, exact: true }).click();
   await dialog.waitFor({ state: 'detached' });
 }
-
-export { listAccessFaults } from './screen-faults';
