@@ -20,7 +20,13 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   prettier,
-  { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error' } },
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: tests, languageOptions: { globals: globals.jest } },
   {

@@ -14,7 +14,7 @@ describeInBrowser('every screen of the phone app', (stage) => {
   });
 
   it('for a newcomer who joins a line', () => tourNewcomer(stage, world));
-  it('for someone who books a seat', () => tourBooking(stage, world));
+  it('for someone who books a seat', () => tourBooking(stage));
   it('for a driver, a rider and their partner, through one trip', () => tourTrip(stage, world));
   it('for a parent', () => tourParent(stage, world));
   it('for a company admin, and someone on the roster', () => tourCompany(stage, world));

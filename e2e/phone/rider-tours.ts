@@ -64,7 +64,7 @@ export async function tourNewcomer(stage: Stage, world: World) {
   await tour.see('LineDetailScreen', 'You are not on this line');
 }
 
-export async function tourBooking(stage: Stage, world: World) {
+export async function tourBooking(stage: Stage) {
   const tour = await Tour.open(stage, {
     as: await stage.person({ name: names.rider }),
     ...atFirstStop,

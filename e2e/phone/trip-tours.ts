@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { chatApi, drivingApi, membersApi, passCodeOf, tripControlApi } from '@fleet/contracts';
 import type { Stage } from '../support';
 import { Tour } from './tour';
-import { type World, atFirstStop, names, stops } from './world';
+import { type World, atFirstStop, names } from './world';
 
 export async function tourTrip(stage: Stage, world: World) {
   const rider = await world.addMember(names.rider);

@@ -161,7 +161,6 @@ function DriverSheet({ plan, line, people }: PaperProps): ReactNode {
 }
 
 function Slip({ plan, line, people, id }: PaperProps & { id: string }): ReactNode {
-  const t = useText(planMessages);
   const word = useText(words);
   const format = useFormat();
   function way(direction: Direction): ReactNode {
