@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { checkPlan } from './check-plan';
+import { easeJourneys } from './comfort';
 import type { Plan, Problem, SolveOptions } from './problem';
-import { layStartingLines, toPlan } from './search/convert';
+import { listStartingLines, toPlan } from './search/convert';
+import { copyLines, layLines } from './search/line-copy';
 import { Model } from './search/model';
 import { Optimiser } from './search/optimiser';
 import { dissolveSpareLines, repair } from './search/repair';
@@ -27,7 +29,7 @@ export async function solveAlone(problem: Problem, options: SoloOptions): Promis
   const elapsedS = (): number => (Date.now() - options.startedAtMs) / 1000;
   const model = new Model(problem, options.start);
   const search = new Search(model, options.seed);
-  layStartingLines(search.draft);
+  layLines(search.draft, listStartingLines(model));
   const optimiser = new Optimiser(search);
   const { best } = optimiser;
   const spent = (): number =>
@@ -53,9 +55,12 @@ export async function solveAlone(problem: Problem, options: SoloOptions): Promis
   if (best.value < reportedValue) report();
   search.load(best.lines);
   dissolveSpareLines(search);
-  if (search.draft.waiting.size > 0) repair(search);
-  const value = search.objective.total() + search.objective.discomfort();
-  return { plan: verified(problem, toPlan(model, search.draft.copyLines())), value };
+  if (search.draft.seating.waitingCount > 0) repair(search);
+  const plan = toPlan(model, copyLines(search.draft));
+  const searchedCost = plan.cost;
+  easeJourneys(problem, plan, options.start);
+  const value = search.objective.total() + plan.cost - searchedCost;
+  return { plan: verified(problem, plan), value };
 }
 
 function verified(problem: Problem, plan: Plan): Plan {

@@ -32,6 +32,28 @@ describe('solve', () => {
     expect([steered.lines[0].visits[0].stop, steered.cost]).toEqual([1, 120]);
   });
 
+  it('adds a stop on the way if it saves more walking than its halt takes', async () => {
+    const problem = roadProblem([10, 9], [[1], [2, 1]]);
+    expect((await quickly(problem)).lines[0].visits).toEqual([
+      { stop: 1, riders: [0] },
+      { stop: 2, riders: [1] },
+    ]);
+    const slow = await quickly({ ...problem, dwellS: 200 });
+    expect(slow.lines[0].visits).toEqual([{ stop: 1, riders: [0, 1] }]);
+  });
+
+  it('swaps two riders of full lines who each live nearer to the other', async () => {
+    const riders = [[1], [2], [1, 2], [2, 1]];
+    const problem = roadProblem([10, -10], riders, { vehicleTypes: [{ ...van, seats: 2 }] });
+    for (const seed of [1, 2, 3, 4]) {
+      const visits = (await quickly(problem, { seed })).lines.flatMap((line) => line.visits);
+      expect(visits.toSorted((a, b) => a.stop - b.stop)).toEqual([
+        { stop: 1, riders: [0, 2] },
+        { stop: 2, riders: [1, 3] },
+      ]);
+    }
+  });
+
   it('hires no vehicle for riders who fit on another line, even if that is cheaper', async () => {
     const vehicleTypes = [{ ...van, fixedCost: 1 }];
     const plan = await quickly(roadProblem([10, -10], [[1], [2]], { vehicleTypes }));
@@ -118,6 +140,13 @@ describe('solve', () => {
       expect(explainLowFill(city, plan.lines).map(({ reason }) => reason)).not.toContain(
         'couldMerge',
       );
+    });
+
+    it('fills every seat when there are too few', async () => {
+      const vehicleTypes = [{ ...van, seats: 14, count: 5 }];
+      const short = { ...city, vehicleTypes, maxRideS: 3900 };
+      const plan = await quickly(short, { budget: { iterations: 20_000 } });
+      expect(plan.unplaced).toHaveLength(120 - 5 * 14);
     });
 
     it.each([1, 2])('stops on request with a valid plan, on %i threads', async (threads) => {

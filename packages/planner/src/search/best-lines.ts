@@ -1,22 +1,24 @@
-import type { LineCopy } from './draft';
+import { copyLines, type LineCopy } from './line-copy';
 import type { Search } from './search';
 
 /** The best lines seen so far that keep every limit. */
 export class BestLines {
   lines: LineCopy[] = [];
   value = Infinity;
+  unseated = 0;
 
   offer({ draft, objective }: Search): void {
-    const total = objective.total();
-    if (total >= this.value || !draft.keepsLimits()) return;
-    const value = total + objective.discomfort();
+    if (draft.faulty.size > 0) return;
+    const value = objective.total();
     if (value >= this.value) return;
     this.value = value;
-    this.lines = draft.copyLines();
+    this.lines = copyLines(draft);
+    this.unseated = draft.seating.waitingCount;
   }
 
-  adopt({ lines, value }: BestLines): void {
+  adopt({ lines, value, unseated }: BestLines): void {
     this.lines = lines;
+    this.unseated = unseated;
     this.value = value;
   }
 }

@@ -10,22 +10,19 @@ const REMEMBERED_CHANGES = 8;
  * lie where a limit is broken or something has just changed.
  */
 export class Focus {
-  private riders: Int32Array;
-  private readonly changed = new Int32Array(REMEMBERED_CHANGES);
+  private riders: number[] = [];
+  private readonly changed = new Int32Array(REMEMBERED_CHANGES).fill(NONE);
   private changeCount = 0;
-  private readonly faulty: Int32Array;
 
   constructor(
     private readonly draft: Draft,
     private readonly random: Random,
-  ) {
-    this.riders = draft.model.reach.riders;
-    this.faulty = new Int32Array(draft.model.maxLines);
-  }
+  ) {}
 
-  /** Later steps work around these riders, unless a line draws them away. */
-  turnTo(riders: Int32Array): void {
+  /** Later steps work around these riders, unless a line draws them away. None stands for all. */
+  turnTo(riders: number[]): void {
     this.riders = riders;
+    this.changed.fill(NONE);
   }
 
   /** Call before committing a step that changed the plan's value. */
@@ -36,24 +33,18 @@ export class Focus {
 
   /** The stop to work around. */
   next(): number {
-    const { draft, random, riders } = this;
-    let line = random.chance(TUNING.faultRate) ? this.drawFaultyLine() : NONE;
-    if (line === NONE && random.chance(TUNING.followRate)) {
-      line = this.changed[random.below(REMEMBERED_CHANGES)];
+    const { random, riders } = this;
+    const { faulty, lines, model } = this.draft;
+    let id = NONE;
+    if (faulty.size > 0 && random.chance(TUNING.faultRate)) {
+      id = faulty.items[random.below(faulty.size)];
+    } else if (random.chance(TUNING.followRate)) {
+      id = this.changed[random.below(REMEMBERED_CHANGES)];
     }
-    const rider =
-      line === NONE || draft.load[line] === 0
-        ? riders[random.below(riders.length)]
-        : draft.riders[line * draft.width + random.below(draft.load[line])];
-    return draft.model.reach.nearestStop(rider);
-  }
-
-  private drawFaultyLine(): number {
-    const { draft, faulty } = this;
-    let count = 0;
-    for (let line = 0; line < draft.lineLimit; line++) {
-      if (draft.breaksLimits(line)) faulty[count++] = line;
-    }
-    return count === 0 ? NONE : faulty[this.random.below(count)];
+    if (id >= 0 && lines[id].size > 0) return lines[id].stopAt(random.below(lines[id].size));
+    const { reach } = model;
+    return reach.nearestStop(
+      riders.length > 0 ? random.pick(riders) : random.below(reach.riderCount),
+    );
   }
 }

@@ -1,5 +1,6 @@
 import type { Draft } from './draft';
 import { IntSet } from './int-set';
+import type { Line } from './line';
 import { NONE } from './model';
 
 /**
@@ -7,81 +8,88 @@ import { NONE } from './model';
  * riders who each step over to another line within their walk (an augmenting path).
  */
 export class FreeSeatFinder {
-  private readonly reached: IntSet;
-  private readonly triedGroups: IntSet;
-  /** For each line reached: who would board it, and where. */
+  /** After a failure, the first `servedCount` are the full lines within the rider's own walk. */
+  readonly reached: IntSet;
+  servedCount = 0;
+  /** For each line reached: who would board it, where, and from which line. */
+  readonly boardsAt: Int32Array;
   private readonly boarder: Int32Array;
-  private readonly boardsAt: Int32Array;
-  private readonly chain: Int32Array;
+  private readonly leaves: Int32Array;
 
   constructor(private readonly draft: Draft) {
     const { maxLines } = draft.model;
     this.reached = new IntSet(maxLines);
-    this.triedGroups = new IntSet(draft.model.riderCount);
-    this.boarder = new Int32Array(maxLines);
     this.boardsAt = new Int32Array(maxLines);
-    this.chain = new Int32Array(maxLines);
+    this.boarder = new Int32Array(maxLines);
+    this.leaves = new Int32Array(maxLines);
   }
 
-  /** `maxLines` is how many full lines may be searched for somebody to step over. */
-  seat(rider: number, maxLines: number): boolean {
+  /** Others who wait at the stop board too. */
+  seatNearby(rider: number): boolean {
     const { draft, reached } = this;
-    const { riders, visitsInReach } = draft;
-    if (visitsInReach[rider] === 0) return false;
+    const { count, start, lines: callers } = draft.callers;
+    const { optionStart, optionStop } = draft.model.reach;
     reached.clear();
-    this.triedGroups.clear();
-    let found = this.reachFrom(rider);
-    if (found === NONE && !this.anyFreeSeat()) return false;
-    for (let next = 0; found === NONE && next < reached.size && next < maxLines; next++) {
-      const line = reached.items[next];
-      const end = line * draft.width + draft.load[line];
-      for (let seat = line * draft.width; found === NONE && seat < end; seat++) {
-        if (visitsInReach[riders[seat]] > 1) found = this.reachFrom(riders[seat]);
+    const end = optionStart[rider + 1];
+    for (let option = optionStart[rider]; option < end; option++) {
+      const stop = optionStop[option];
+      for (let index = count[stop] - 1; index >= 0; index--) {
+        const line = draft.lines[callers[start[stop] + index]];
+        if (line.load < line.seats) {
+          draft.edit(line);
+          draft.seating.board(rider, line);
+          draft.seating.boardAt(stop, line, line.seats);
+          return true;
+        }
+        this.reach(line.id, rider, stop, NONE);
       }
     }
-    if (found !== NONE) this.shiftInto(found);
-    return found !== NONE;
+    this.servedCount = reached.size;
+    return false;
   }
 
-  private anyFreeSeat(): boolean {
-    const { draft } = this;
-    for (let line = draft.lineLimit - 1; line >= 0; line--) {
-      if (draft.size[line] > 0 && draft.freeSeats(line) > 0) return true;
+  /** Call once `seatNearby` has failed. `mostLines` full lines are searched for somebody to step over. */
+  seatByChain(candidates: IntSet, mostLines: number, turn: number): boolean {
+    const { reached } = this;
+    const { lines } = this.draft;
+    for (let next = 0; next < reached.size && next < mostLines; next++) {
+      const full = lines[reached.items[next]];
+      for (let index = 0; index < candidates.size; index++) {
+        const line = lines[candidates.items[index]];
+        const hasRoom = line.load < line.seats;
+        if (!hasRoom && (reached.size >= mostLines || reached.has(line.id))) continue;
+        if (!this.stepOver(full, line, turn) || !hasRoom) continue;
+        this.shiftInto(line.id);
+        return true;
+      }
     }
     return false;
   }
 
-  /** Notes the lines that a rider can walk to, and returns the first with a free seat. */
-  private reachFrom(rider: number): number {
-    const { draft, reached } = this;
-    const { callers, callerStart, callerCount } = draft;
-    const { optionStart, optionStop, groupOf } = draft.model.reach;
-    if (!this.triedGroups.add(groupOf[rider])) return NONE;
-    const end = optionStart[rider + 1];
-    for (let option = optionStart[rider]; option < end; option++) {
-      const stop = optionStop[option];
-      for (let index = callerCount[stop] - 1; index >= 0; index--) {
-        const line = callers[callerStart[stop] + index];
-        if (!reached.add(line)) continue;
-        this.boarder[line] = rider;
-        this.boardsAt[line] = stop;
-        if (draft.freeSeats(line) > 0) return line;
-      }
+  private stepOver(from: Line, to: Line, turn: number): boolean {
+    for (let position = 0; position < to.size; position++) {
+      const stop = to.stopAt(position);
+      const rider = this.draft.seating.findWalker(from.riders, stop, turn);
+      if (rider < 0) continue;
+      this.reach(to.id, rider, stop, from.id);
+      return true;
     }
-    return NONE;
+    return false;
   }
 
-  private shiftInto(lastLine: number): void {
-    const { draft, chain, boarder } = this;
-    let length = 0;
-    for (let line = lastLine; line !== NONE; line = draft.lineOf[boarder[line]]) {
-      chain[length++] = line;
-    }
-    // Each line is boarded before it is left, so that the stop is still there.
-    while (length > 0) {
-      const line = chain[--length];
-      if (draft.lineOf[boarder[line]] !== NONE) draft.alight(boarder[line]);
-      draft.board(boarder[line], line, this.boardsAt[line]);
+  private reach(line: number, rider: number, stop: number, leaving: number): void {
+    if (!this.reached.add(line)) return;
+    this.boarder[line] = rider;
+    this.boardsAt[line] = stop;
+    this.leaves[line] = leaving;
+  }
+
+  private shiftInto(last: number): void {
+    const { draft, boarder, leaves } = this;
+    for (let id = last; id !== NONE; id = leaves[id]) draft.edit(draft.lines[id]);
+    for (let id = last; id !== NONE; id = leaves[id]) {
+      if (leaves[id] !== NONE) draft.seating.alight(boarder[id], draft.lines[leaves[id]]);
+      draft.seating.board(boarder[id], draft.lines[id]);
     }
   }
 }

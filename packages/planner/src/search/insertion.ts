@@ -1,67 +1,64 @@
+import { distanceSteps, findLeastDetour, lesser, timeSteps } from './detour';
 import type { Draft } from './draft';
 import type { IntSet } from './int-set';
+import type { Line } from './line';
 import { NONE } from './model';
 import type { Objective } from './objective';
+import type { Offer } from './offer';
 import type { Random } from './random';
-import { SeatOffers } from './seat-offers';
-import { type Seeker, ShortList } from './short-list';
+import { TUNING } from './tuning';
+
+const ROUNDING_S = 1e-6;
 
 /** Finds the cheapest way to seat one rider, judged by its cost for each waiting rider it serves. */
-export class Insertion implements Seeker {
-  rider = NONE;
+export class Insertion {
   line = NONE;
   type = NONE;
   stop = NONE;
   /** NONE when the line calls at the stop already. */
   position = NONE;
-  /** The chance of overlooking a place, which varies the result of a greedy rebuild. */
-  blinkRate = 0;
-  /** Tries every stop at every position on the exact matrices, where the search trusts sketches. */
+  /** What the way found costs, before it is shared. */
+  cost = Infinity;
+  /** Whether a better way is overlooked now and then, which varies the result of a greedy rebuild. */
+  blinks = false;
+  /** Tries every stop at every position on the exact roads, where the search trusts the sketch. */
   thorough = true;
   /** 0 ignores how many riders a new stop serves; 1 divides its cost among them. */
   sharing = 0.5;
   /** No way that costs this much is considered. */
   allowance = Infinity;
-  /** What the way found costs, before it is shared. */
-  cost = Infinity;
-  score = Infinity;
 
-  private readonly offers: SeatOffers;
-  private readonly shortList: ShortList;
+  private rider = NONE;
+  private score = Infinity;
   private optionCount = 0;
-  private readonly optionStop: Int32Array;
-  private readonly optionDemand: Int32Array;
+  /** Pairs of a stop and the number who wait within reach of it. */
+  private readonly options: Int32Array;
   private mostDemand = 0;
+  private untilBlink = 0;
 
   constructor(
     private readonly draft: Draft,
     private readonly objective: Objective,
     private readonly random: Random,
   ) {
-    const { model } = draft;
-    const room = model.problem.riders.reduce(
-      (most, { options }) => Math.max(most, options.length),
-      1,
-    );
-    this.offers = new SeatOffers(draft, objective);
-    this.optionStop = new Int32Array(room);
-    this.optionDemand = new Int32Array(room);
-    this.shortList = new ShortList(draft, objective, this.offers, random);
+    this.options = new Int32Array(2 * draft.model.roads.stopCount);
   }
 
-  /** `demand` counts, by stop, the waiting riders who can walk there. */
-  begin(rider: number, demand: Int32Array, onlyStop = NONE): void {
-    const { optionStop, optionDemand } = this;
-    const { reach, oneLinePerStop } = this.draft.model;
-    const end = reach.optionStart[rider + 1];
+  begin(rider: number, onlyStop: number): void {
+    const { options, draft } = this;
+    const { optionStart, optionStop } = draft.model.reach;
+    const { oneLinePerStop } = draft.model;
+    const end = optionStart[rider + 1];
     let count = 0;
     let mostDemand = 1;
-    for (let option = reach.optionStart[rider]; option < end; option++) {
-      const stop = reach.optionStop[option];
-      if (oneLinePerStop && this.draft.callerCount[stop] > 0) continue;
-      if (onlyStop !== NONE && stop !== onlyStop) continue;
-      optionStop[count] = stop;
-      mostDemand = Math.max(mostDemand, (optionDemand[count++] = Math.max(1, demand[stop])));
+    for (let option = optionStart[rider]; option < end; option++) {
+      const stop = optionStop[option];
+      if (oneLinePerStop && draft.callers.count[stop] > 0) continue;
+      if (onlyStop >= 0 && stop !== onlyStop) continue;
+      const demand = draft.seating.countWaitingAt(stop);
+      options[2 * count] = stop;
+      options[2 * count++ + 1] = demand;
+      mostDemand -= lesser(0, mostDemand - demand);
     }
     this.rider = rider;
     this.line = NONE;
@@ -70,117 +67,143 @@ export class Insertion implements Seeker {
     this.mostDemand = mostDemand;
   }
 
-  /** Tries the full lines that call within the rider's walk, with a larger vehicle or a fine. */
-  tryServedStops(): void {
-    const { draft, offers } = this;
-    if (draft.visitsInReach[this.rider] === 0) return;
-    const { reach } = draft.model;
-    const end = reach.optionStart[this.rider + 1];
-    for (let option = reach.optionStart[this.rider]; option < end; option++) {
-      const stop = reach.optionStop[option];
-      for (let index = 0; index < draft.callerCount[stop]; index++) {
-        const line = draft.callers[draft.callerStart[stop] + index];
-        offers.update(line);
-        const score = offers.cost[line];
-        if (score < this.score && score < this.allowance)
-          this.keep(score, 1, line, offers.type[line], stop, NONE);
-      }
+  /** Tries a full line that calls within the rider's walk, with a larger vehicle or a fine. */
+  tryStanding(line: Line, stop: number): void {
+    const { offer } = line;
+    if (offer.stale) offer.refresh(line, this.objective);
+    if (offer.cost < this.score && offer.cost < this.allowance) {
+      this.keep(offer.cost, 1, line.id, offer.type, stop, NONE);
     }
   }
 
-  tryLines(lines: IntSet): void {
+  /**
+   * The line most likely to win goes first, as its score rules out the others sooner. A rider's stops
+   * lie close together, so any one stands in for all to choose a position, with some leeway.
+   */
+  tryLines(candidates: IntSet, first: number): void {
     if (this.optionCount === 0) return;
-    if (this.thorough) {
-      for (let index = 0; index < lines.size; index++) this.tryLine(lines.items[index]);
-      return;
-    }
-    const { shortList } = this;
-    shortList.fill(this, this.optionStop[this.random.below(this.optionCount)], lines);
-    while (shortList.takeBest(this)) this.tryPosition(shortList.line, shortList.cell);
-  }
-
-  tryLine(line: number): void {
-    const { draft, offers } = this;
-    offers.update(line);
-    if (offers.cost[line] >= this.score * this.mostCredit(offers.room[line])) return;
-    const first = line * draft.width;
-    for (let cell = first; cell <= first + draft.size[line]; cell++) this.tryPosition(line, cell);
-  }
-
-  private tryPosition(line: number, cell: number): void {
-    const { draft, offers, optionStop, optionDemand, optionCount, thorough } = this;
-    const { model, stops } = draft;
-    const { roads, stopCost } = model;
-    const { distanceM, durationS, stopCount, sketches, sketchAt, sketchSize, stepM, stepS } = roads;
-    const { lateFine } = this.objective;
-    const position = cell - line * draft.width;
-    const previous = position > 0 ? stops[cell - 1] : 0;
-    const next = stops[cell];
-    const ridesIn = position > 0 ? 1 : 0;
-    const paysIn = model.closedRoutes ? 1 : ridesIn;
-    const room = offers.room[line];
-    const costPerM = offers.costPerM[line];
-    const baseCost = offers.cost[line] - draft.legM[cell] * costPerM;
-    const spareS = offers.slackS[line] + draft.legS[cell];
-    for (let option = 0; option < optionCount; option++) {
-      const stop = optionStop[option];
-      let addedM: number;
-      let addedS: number;
-      if (thorough) {
-        const legIn = previous * stopCount + stop;
-        const legOut = stop * stopCount + next;
-        addedM = distanceM[legOut] + (paysIn ? distanceM[legIn] : 0);
-        addedS = durationS[legOut] + (ridesIn ? durationS[legIn] : 0);
-      } else {
-        const legIn = previous * sketchSize + sketchAt[stop];
-        const legOut = next * sketchSize + sketchAt[stop] + 2;
-        addedM = (sketches[legIn] * paysIn + sketches[legOut]) * stepM;
-        addedS = (sketches[legIn + 1] * ridesIn + sketches[legOut + 1]) * stepS;
-      }
-      let cost = baseCost + addedM * costPerM + stopCost[stop];
-      if (addedS > spareS) cost += (addedS - spareS) * lateFine;
-      const stranded = model.oneLinePerStop ? model.reach.captives[stop] - room : 0;
-      if (stranded > 0) cost += stranded * this.objective.seatFine;
-      const credit = this.credit(room, optionDemand[option]);
-      if (!(cost < this.score * credit && cost < this.allowance) || draft.callsAt(line, stop))
+    const { lines, model } = this.draft;
+    const { legs, rowSize, stepM, stepS } = model.sketch;
+    const row = Math.imul(this.options[2 * this.random.below(this.optionCount)], rowSize);
+    const leewayM = model.reach.spreadM[this.rider] * TUNING.leeway;
+    const leewaySteps = ((model.reach.spreadS[this.rider] * TUNING.leeway) / stepS) & 0x7fff;
+    const { items, size } = candidates;
+    for (let index = first < 0 ? 0 : -1; index < size; index++) {
+      const id = index < 0 ? first : items[index];
+      if (id === first && index >= 0) continue;
+      const line = lines[id];
+      const { offer } = line;
+      if (offer.stale) offer.refresh(line, this.objective);
+      const most = this.mostCost(offer);
+      if (offer.leastWithStop >= most) continue;
+      if (this.thorough) {
+        this.tryLine(line);
         continue;
-      if (this.random.chance(this.blinkRate)) continue;
-      this.keep(cost, credit, line, offers.type[line], stop, position);
+      }
+      const least = findLeastDetour(legs, row, line, leewaySteps);
+      const leastCost = offer.cost + ((least >> 8) * stepM - leewayM) * offer.costPerM;
+      if (leastCost < most) this.tryPosition(line, least & 0xff);
     }
+  }
+
+  /** No stop of the rider's can beat the nearest by more than the round trip between the two. */
+  tryLine(line: Line): void {
+    const { roads, reach } = this.draft.model;
+    const { offer } = line;
+    const { rider, options } = this;
+    const home = reach.nearestStop(rider);
+    if (offer.stale) offer.refresh(line, this.objective);
+    for (let position = 0; position <= line.size; position++) {
+      const from = line.stopAt(position - 1);
+      const to = line.stopAt(position);
+      const leastLateS = roads.detourS(from, home, to) - reach.spreadS[rider] - offer.slackS;
+      const leastFine = leastLateS > ROUNDING_S ? leastLateS * offer.lateFine : 0;
+      const most = this.mostCost(offer) - offer.cost - leastFine;
+      if (!(most > (roads.detourM(from, home, to) - reach.spreadM[rider]) * offer.costPerM))
+        continue;
+      for (let option = 0; option < this.optionCount; option++) {
+        const stop = options[2 * option];
+        const addedM = roads.detourM(from, stop, to);
+        this.consider(line, position, option, addedM, roads.detourS(from, stop, to));
+      }
+    }
+  }
+
+  private tryPosition(line: Line, position: number): void {
+    const { options, optionCount } = this;
+    const { legs, rowSize, stepM, stepS } = this.draft.model.sketch;
+    const { route } = line;
+    const rowIn = Math.imul(route[2 * position], rowSize);
+    const rowOut = (Math.imul(route[2 * position + 2], rowSize) + 1) | 0;
+    const direct = route[2 * position + 1];
+    for (let option = 0; option < optionCount; option++) {
+      const at = options[option << 1] << 1;
+      const detour = (legs[(rowIn + at) | 0] + legs[(rowOut + at) | 0] - direct) | 0;
+      this.consider(
+        line,
+        position,
+        option,
+        distanceSteps(detour) * stepM,
+        timeSteps(detour) * stepS,
+      );
+    }
+  }
+
+  private consider(
+    line: Line,
+    position: number,
+    option: number,
+    addedM: number,
+    addedS: number,
+  ): void {
+    const { model } = this.draft;
+    const { offer } = line;
+    const stop = this.options[2 * option];
+    let cost = offer.cost + addedM * offer.costPerM + model.stopCost[stop];
+    if (addedS > offer.slackS) cost += (addedS - offer.slackS) * offer.lateFine;
+    const stranded = model.oneLinePerStop ? model.reach.captives[stop] - offer.room : 0;
+    if (stranded > 0) cost += stranded * this.objective.seatFine;
+    const credit = this.credit(offer.room, this.options[2 * option + 1]);
+    if (!(cost < this.score * credit && cost < this.allowance) || this.blink()) return;
+    if (this.draft.callers.count[stop] > 0 && line.positionOf(stop) >= 0) return;
+    this.keep(cost, credit, line.id, offer.type, stop, position);
   }
 
   tryNewLine(): void {
     const { draft } = this;
     const { model } = draft;
-    const { distanceM, stopCount } = model.roads;
     let found = false;
     for (let type = 0; type < model.typeCount; type++) {
       const seats = model.seats[type];
-      if (draft.idle[type] < 1 || model.fixedCost[type] >= this.allowance) continue;
-      if (model.fixedCost[type] >= this.score * this.mostCredit(seats)) continue;
+      if (model.fixedCost[type] >= this.allowance || draft.idle[type] < 1) continue;
+      if (model.fixedCost[type] >= this.score * this.credit(seats, this.mostDemand)) continue;
       for (let option = 0; option < this.optionCount; option++) {
-        const stop = this.optionStop[option];
-        const lengthM = distanceM[stop * stopCount] + (model.closedRoutes ? distanceM[stop] : 0);
-        const cost = model.vehicleCost(type, lengthM) + model.stopCost[stop];
-        const credit = this.credit(seats, this.optionDemand[option]);
+        const stop = this.options[2 * option];
+        const cost = model.vehicleCost(type, model.roads.soloM[stop]) + model.stopCost[stop];
+        const credit = this.credit(seats, this.options[2 * option + 1]);
         if (cost >= this.score * credit || cost >= this.allowance) continue;
-        if (this.line !== NONE && this.random.chance(this.blinkRate)) continue;
+        if (this.line !== NONE && this.blink()) continue;
         this.keep(cost, credit, 0, type, stop, 0);
         found = true;
       }
     }
-    if (found) this.line = draft.spareLine();
+    if (found) this.line = draft.spareLine().id;
   }
 
-  mostCredit(room: number): number {
-    return this.credit(room, this.mostDemand);
+  private blink(): boolean {
+    if (!this.blinks || this.untilBlink-- > 0) return false;
+    this.untilBlink = this.random.below(2 / TUNING.blinkRate);
+    return true;
+  }
+
+  /** A new stop on this line has to cost less than this to be chosen. */
+  private mostCost({ room }: Offer): number {
+    return Math.min(this.score * this.credit(room, this.mostDemand), this.allowance);
   }
 
   /** What the cost of a new stop is divided by. */
   private credit(room: number, waiting: number): number {
-    // The smaller of the two, without a branch.
-    const served = waiting + ((room - waiting) & ((room - waiting) >> 31));
-    return 1 + this.sharing * (served - 1);
+    return 1 + this.sharing * (lesser(room, waiting) - 1);
   }
 
   private keep(

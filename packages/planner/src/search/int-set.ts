@@ -29,6 +29,11 @@ export class IntSet {
     this.place[last] = this.place[value];
   }
 
+  toggle(value: number, isMember: boolean): void {
+    if (isMember) this.add(value);
+    else this.delete(value);
+  }
+
   clear(): void {
     this.size = 0;
   }

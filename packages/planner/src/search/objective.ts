@@ -1,10 +1,11 @@
+import { hasBit } from './bits';
 import type { Draft } from './draft';
+import type { Line } from './line';
 import { NONE } from './model';
 import { TUNING } from './tuning';
-import { sumWalksM } from './walks';
 
-/** Small enough that walks and rides only ever decide between plans of equal cost. */
-const TIE_BREAK = 1e-10;
+/** Small enough that the length of a ride only ever decides between plans of equal cost. */
+const TIE_BREAK = 1e-13;
 
 /** What the search minimises: the plan's cost, plus preferences, plus fines for broken limits. */
 export class Objective {
@@ -16,136 +17,122 @@ export class Objective {
   fleetPinned = false;
   /** More than any one rider can cost to carry. */
   readonly waitingFine: number;
-  private readonly tieBreak: number;
-  /** Each line's value when it was last committed. */
-  private readonly values: Float64Array;
-  private readonly pending: Float64Array;
+  private readonly costPerRideS: number;
+  private readonly hasCharges: boolean;
 
-  constructor(private readonly draft: Draft) {
+  constructor(readonly draft: Draft) {
     const { model } = draft;
-    const { distanceM, stopCount } = model.roads;
-    const farthestM = model.reach.optionStop.reduce(
-      (most, stop) => Math.max(most, distanceM[stop * stopCount]),
-      0,
-    );
+    const farthestM = model.roads.soloM.reduce((most, lengthM) => Math.max(most, lengthM));
     const dearest = Math.max(
       0,
-      ...model.seats.map((_, type) => model.vehicleCost(type, farthestM)),
+      ...Array.from(model.seats, (_, type) => model.vehicleCost(type, farthestM)),
     );
-    const dearestStop = model.stopCost.reduce((most, cost) => Math.max(most, cost), 0);
+    const dearestStop = model.stopCost.reduce((most, cost) => Math.max(most, cost));
     this.waitingFine = 100 * (1 + dearest + dearestStop + model.moveCost);
-    this.tieBreak = TIE_BREAK * (1 + dearest);
-    this.values = new Float64Array(model.maxLines);
-    this.pending = new Float64Array(model.maxLines);
+    this.costPerRideS = TIE_BREAK * (1 + dearest);
+    this.hasCharges = model.moveCost > 0 || model.stopCost.some((cost) => cost !== 0);
   }
 
   total(): number {
-    let sum = this.draft.waiting.size * this.waitingFine;
-    for (let line = 0; line < this.draft.lineLimit; line++) sum += this.values[line];
+    let sum = this.draft.seating.waitingCount * this.waitingFine;
+    for (const line of this.draft.lines) sum += line.value;
     return sum;
   }
 
-  /** Gives each edited line its cheapest vehicle, and returns the change in the lines' value. */
+  /** Tidies each edited line, gives it its cheapest vehicle, and returns the change in their value. */
   settle(): number {
     const { draft } = this;
-    const { edited } = draft;
+    const { edited, lines } = draft;
+    for (let index = 0; index < edited.size; index++) {
+      const line = lines[edited.items[index]];
+      draft.tidy(line);
+      if (line.size === 0) draft.setType(line, NONE);
+    }
     let change = 0;
     for (let index = 0; index < edited.size; index++) {
-      const line = edited.items[index];
-      if (draft.size[line] === 0) draft.setType(line, NONE);
-    }
-    for (let index = 0; index < edited.size; index++) {
-      const line = edited.items[index];
-      this.pending[line] = draft.size[line] === 0 ? 0 : this.fitVehicle(line) + this.extras(line);
-      change += this.pending[line] - this.values[line];
+      const line = lines[edited.items[index]];
+      if (line.size > 0) this.fitVehicle(line);
+      line.pendingValue = this.price(line);
+      change += line.pendingValue - line.value;
     }
     return change;
   }
 
   /** What the edits so far have saved, with every line on the vehicle that it has. */
   saving(): number {
-    const { draft } = this;
-    const { edited } = draft;
+    const { edited, lines } = this.draft;
     let saving = 0;
     for (let index = 0; index < edited.size; index++) {
-      const line = edited.items[index];
-      saving += this.values[line];
-      if (draft.size[line] > 0)
-        saving -= this.onVehicle(line, draft.type[line]) + this.extras(line);
+      const line = lines[edited.items[index]];
+      saving += line.value - this.price(line);
     }
     return saving;
   }
 
-  /** Keeps the edits, as last settled. */
-  commit(): void {
-    const { edited } = this.draft;
-    for (let index = 0; index < edited.size; index++) {
-      this.values[edited.items[index]] = this.pending[edited.items[index]];
-    }
-    this.draft.commit();
+  setFines(seatFine: number, lateFine: number): void {
+    this.seatFine = seatFine;
+    this.lateFine = lateFine;
+    for (const line of this.draft.lines) line.offer.stale = true;
   }
 
-  /** Values every line afresh, after the fines have changed. */
+  /** Keeps the edits, and values the lines that break a limit at the fines now in force. */
   revalue(): void {
-    for (let line = 0; line < this.draft.lineLimit; line++) this.draft.edit(line);
+    const { draft } = this;
+    for (const line of draft.lines) {
+      const isEmptyHire = line.size === 0 && line.type !== NONE;
+      if (line.breaksLimits() || isEmptyHire) draft.edit(line);
+    }
     this.settle();
-    this.commit();
+    draft.commit();
   }
 
   /** Makes the limits hard, and frees the fleet. */
   harden(): void {
-    this.seatFine = this.lateFine = Infinity;
+    this.setFines(Infinity, Infinity);
     this.fleetPinned = false;
   }
 
-  /** The total walk and ride, weighted so as to break ties only. */
-  discomfort(): number {
+  /** Gives a line the cheapest vehicle that it may have. */
+  fitVehicle(line: Line): void {
+    if (this.fleetPinned) return;
     const { draft } = this;
-    let sum = sumWalksM(draft);
-    for (let line = 0; line < draft.lineLimit; line++) sum += draft.rideS[line];
-    return sum * this.tieBreak;
+    let bestType = line.type;
+    let best = this.priceOnVehicle(line, bestType);
+    for (let type = 0; type < draft.model.typeCount; type++) {
+      const value = this.priceOnVehicle(line, type);
+      if (value >= best || draft.idle[type] < 1) continue;
+      best = value;
+      bestType = type;
+    }
+    if (bestType !== line.type) draft.setType(line, bestType);
   }
 
-  /** Gives a line the cheapest vehicle that it may have, and returns that cost with any seat fine. */
-  fitVehicle(line: number): number {
-    const { draft } = this;
-    const { model } = draft;
-    let bestType = draft.type[line];
-    let best = Infinity;
-    for (let type = 0; type < model.typeCount; type++) {
-      if (type !== draft.type[line] && (draft.idle[type] < 1 || this.fleetPinned)) continue;
-      const value = this.onVehicle(line, type);
-      if (value < best) {
-        best = value;
-        bestType = type;
-      }
-    }
-    if (bestType !== draft.type[line]) draft.setType(line, bestType);
-    return best;
+  /** The vehicle's cost, with any fine for those who would stand. */
+  priceOnVehicle(line: Line, type: number): number {
+    const { model } = this.draft;
+    const standing = line.load - model.seats[type];
+    const fine = standing > 0 ? standing * this.seatFine * line.seatWeight : 0;
+    return model.vehicleCost(type, line.lengthM) + fine;
   }
 
-  private onVehicle(line: number, type: number): number {
-    const { model, load, lengthM } = this.draft;
-    const standing = load[line] - model.seats[type];
-    return model.vehicleCost(type, lengthM[line]) + (standing > 0 ? standing * this.seatFine : 0);
+  private price(line: Line): number {
+    const charges = this.hasCharges ? this.sumCharges(line) : 0;
+    if (line.size === 0) return charges;
+    const lateS = line.rideS - this.draft.model.maxRideS;
+    const fine = lateS > 0 ? (lateS + TUNING.lateBaseS) * this.lateFine * line.lateWeight : 0;
+    return this.priceOnVehicle(line, line.type) + fine + charges + line.rideS * this.costPerRideS;
   }
 
-  private extras(line: number): number {
-    const { draft } = this;
-    const { model } = draft;
-    const first = line * draft.width;
-    const lateS = draft.rideS[line] - model.maxRideS;
-    let value = lateS > 0 ? (lateS + TUNING.lateBaseS) * this.lateFine : 0;
-    for (let cell = first; cell < first + draft.size[line]; cell++) {
-      value += model.stopCost[draft.stops[cell]];
+  /** For its stops, and for each rider of the starting plan's line who has lost their place. */
+  private sumCharges(line: Line): number {
+    const { stopCost, moveCost, formerRiders, formerStop } = this.draft.model;
+    let sum = 0;
+    for (let position = 0; position < line.size; position++) sum += stopCost[line.stopAt(position)];
+    if (line.id >= formerRiders.length) return sum;
+    for (const rider of formerRiders[line.id]) {
+      const stays = hasBit(line.riders, rider) && line.positionOf(formerStop[rider]) !== NONE;
+      if (!stays) sum += moveCost;
     }
-    if (model.moveCost === 0) return value;
-    for (let seat = first; seat < first + draft.load[line]; seat++) {
-      const rider = draft.riders[seat];
-      const former = model.formerLine[rider];
-      const stays = former === line && model.formerStop[rider] === draft.stopOf[rider];
-      if (former !== NONE && !stays) value += model.moveCost;
-    }
-    return value;
+    return sum;
   }
 }

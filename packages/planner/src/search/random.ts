@@ -18,6 +18,14 @@ export class Random {
     return (this.next() * limit) | 0;
   }
 
+  exponential(mean: number): number {
+    return -mean * Math.log(1 - this.next());
+  }
+
+  pick<Item>(items: readonly Item[]): Item {
+    return items[this.below(items.length)];
+  }
+
   chance(probability: number): boolean {
     return this.next() < probability;
   }

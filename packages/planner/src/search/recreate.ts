@@ -1,186 +1,150 @@
+import { listBits } from './bits';
 import type { Draft } from './draft';
 import { FreeSeatFinder } from './free-seat';
 import { Insertion } from './insertion';
 import { IntSet } from './int-set';
+import type { Line } from './line';
 import { NONE } from './model';
 import type { Objective } from './objective';
 import type { Random } from './random';
+import { StopQueue, type StopOrder } from './stop-queue';
 import { TUNING } from './tuning';
 
-export type RiderOrder = 'random' | 'farFirst' | 'nearFirst' | 'leastChoiceFirst';
-
-const RIDER_ID_RANGE = 2 ** 20;
-
-/** Seats waiting riders one after another, each in the cheapest way. */
+/** Seats those who wait at the draft's freed stops, one stop after another, each in the cheapest way. */
 export class Recreate {
   /** The lines that may gain stops. */
   readonly candidates: IntSet;
   readonly insertion: Insertion;
-  /** The riders to seat. */
-  readonly queue: IntSet;
   /** Beyond this many candidates, a new line takes the place of the fullest. */
   maxCandidates = Infinity;
+  /** How many full lines are searched for a rider who can step over to another. */
+  chainLines = 0;
 
   private readonly freeSeats: FreeSeatFinder;
-  private readonly demand: Int32Array;
-  private readonly sortKeys: Float64Array;
+  private readonly queue: StopQueue;
+  private readonly passedOver: number[] = [];
 
   constructor(
     private readonly draft: Draft,
     private readonly objective: Objective,
     private readonly random: Random,
   ) {
-    const { model } = draft;
-    this.candidates = new IntSet(model.maxLines);
+    this.candidates = new IntSet(draft.model.maxLines);
     this.insertion = new Insertion(draft, objective, random);
-    this.queue = new IntSet(model.riderCount);
     this.freeSeats = new FreeSeatFinder(draft);
-    this.demand = new Int32Array(model.roads.stopCount);
-    this.sortKeys = new Float64Array(model.riderCount);
+    this.queue = new StopQueue(draft, random);
   }
 
   /**
-   * Empties the queue. Whoever cannot be seated is left waiting. With a finite allowance, it gives up
-   * and returns false at the first rider who cannot be seated for what is left of that.
+   * Whoever cannot be seated is left waiting. With a finite allowance, it gives up and returns false
+   * at the first rider who cannot be seated for what is left of that.
    */
-  run(order: RiderOrder, allowance = Infinity): boolean {
-    const { queue, sortKeys, insertion } = this;
-    insertion.allowance = allowance;
+  run(order: StopOrder, allowance: number): boolean {
+    const { insertion, queue, passedOver, random } = this;
+    const { seating, freedBy } = this.draft;
+    const turn = random.chance(TUNING.anyRiderRate) ? random.below(32) : 0;
+    const count = queue.fill(order);
     let affordable = true;
-    const count = queue.size;
-    // A stop that only one line may serve leaves a chain as the only way in.
-    const chainLines = this.draft.model.oneLinePerStop ? this.draft.lineLimit : TUNING.chainLines;
-    for (let index = 0; index < count; index++) {
-      const rider = queue.items[index];
-      sortKeys[index] = Math.floor(this.rank(rider, order)) * RIDER_ID_RANGE + rider;
-      this.addDemand(rider, 1);
+    insertion.allowance = allowance;
+    for (let index = 0; index < count && affordable;) {
+      const stop = queue.stopAt(index);
+      const rider = seating.findWalker(seating.waiting, stop, turn);
+      if (rider < 0) index++;
+      else if (this.seat(rider, freedBy[stop], turn)) continue;
+      else if (allowance === Infinity) this.passOver(rider);
+      else affordable = false;
     }
-    sortPrefix(sortKeys, count);
-    for (let index = 0; index < count; index++) {
-      const key = sortKeys[index];
-      const rider = (key - Math.floor(key / RIDER_ID_RANGE) * RIDER_ID_RANGE) | 0;
-      if (!queue.has(rider)) continue;
-      if (affordable && !this.freeSeats.seat(rider, chainLines)) {
-        affordable = this.insert(rider) || allowance === Infinity;
-      }
-      this.dequeue(rider);
-    }
+    while (passedOver.length > 0) seating.toggleHidden(passedOver.pop() ?? NONE);
     insertion.allowance = Infinity;
     return affordable;
   }
 
-  private rank(rider: number, order: RiderOrder): number {
-    const { reach, roads } = this.draft.model;
-    if (order === 'random') return this.random.next() * 1e6;
-    if (order === 'leastChoiceFirst') {
-      return (reach.optionStart[rider + 1] - reach.optionStart[rider] + this.random.next()) * 1e3;
-    }
-    const toSiteM = roads.distanceM[reach.nearestStop(rider) * roads.stopCount];
-    return order === 'farFirst' ? -toSiteM : toSiteM;
+  /** The next run tries to seat this waiting rider too. */
+  enqueue(rider: number): void {
+    const { freed, freedBy, model } = this.draft;
+    const stop = model.reach.nearestStop(rider);
+    if (freed.add(stop)) freedBy[stop] = NONE;
   }
 
-  private insert(rider: number): boolean {
-    const { draft, insertion, candidates } = this;
-    insertion.begin(rider, this.demand);
-    insertion.tryServedStops();
-    insertion.tryLines(candidates);
-    if (!this.objective.fleetPinned) insertion.tryNewLine();
-
-    if (!this.applyInsertion(rider)) return false;
-    insertion.allowance -= insertion.cost;
-
-    const { line, stop } = insertion;
-    const { walkers, walkerStart } = draft.model.reach;
-    let others = Math.min(this.demand[stop] - 1, draft.freeSeats(line));
-    for (let cell = walkerStart[stop]; others > 0 && cell < walkerStart[stop + 1]; cell++) {
-      const walker = walkers[cell];
-      if (walker === rider || !this.queue.has(walker)) continue;
-      draft.board(walker, line, stop);
-      this.dequeue(walker);
-      others--;
-    }
-    return true;
-  }
-
-  private applyInsertion(rider: number): boolean {
-    const { draft } = this;
-    const { line, type, stop, position } = this.insertion;
-    if (line === NONE) return false;
-    // Another line may have taken the last such vehicle since this one offered it.
-    if (draft.idle[type] >= 1) draft.setType(line, type);
-    if (position !== NONE) {
-      draft.addStop(line, position, stop);
-      draft.measure(line);
-    }
-    draft.board(rider, line, stop);
-    if (!this.candidates.has(line)) this.addCandidate(line);
-    return true;
+  /** The next run, or the present one, leaves this waiting rider alone. */
+  passOver(rider: number): void {
+    this.draft.seating.toggleHidden(rider);
+    this.passedOver.push(rider);
   }
 
   /** In a re-plan, puts riders back on their former line and stop, bar those of a random few stops. */
   returnRiders(): void {
-    const { draft, insertion, queue } = this;
+    const { draft, insertion } = this;
     const { formerLine, formerStop } = draft.model;
     const phase = this.random.next();
     const movingShare = this.random.next() / 2;
-    for (let index = queue.size - 1; index >= 0; index--) {
-      const rider = queue.items[index];
-      const line = formerLine[rider];
+    for (const rider of listBits(draft.seating.waiting)) {
+      if (formerLine[rider] === NONE) continue;
+      const line = draft.lines[formerLine[rider]];
       const stop = formerStop[rider];
-      if (line === NONE || draft.type[line] === NONE || draft.freeSeats(line) <= 0) continue;
       // A hash of the stop, so that those who share one are all returned or all set free.
-      if ((phase * stop * stop) % 1 < movingShare) continue;
-      if (draft.callsAt(line, stop)) draft.board(rider, line, stop);
-      else {
-        insertion.begin(rider, this.demand, stop);
+      if (line.load >= line.seats || (phase * stop * stop) % 1 < movingShare) continue;
+      if (line.positionOf(stop) === NONE) {
+        insertion.begin(rider, stop);
         insertion.tryLine(line);
-        if (!this.applyInsertion(rider)) continue;
+        if (insertion.line === NONE) continue;
+        this.addStop(line);
       }
-      queue.delete(rider);
+      draft.edit(line);
+      draft.seating.board(rider, line);
     }
   }
 
-  private addCandidate(line: number): void {
-    const { candidates, draft } = this;
-    if (candidates.size >= this.maxCandidates) {
-      let fullest = candidates.items[0];
-      for (let index = 1; index < candidates.size; index++) {
-        const other = candidates.items[index];
-        if (this.usedShare(other) > this.usedShare(fullest)) fullest = other;
+  private seat(rider: number, formerLine: number, turn: number): boolean {
+    const { draft, insertion, candidates, freeSeats } = this;
+    if (freeSeats.seatNearby(rider)) return true;
+    const { servedCount, reached, boardsAt } = freeSeats;
+    if (servedCount > 0 && freeSeats.seatByChain(candidates, this.chainLines, turn)) return true;
+
+    insertion.begin(rider, NONE);
+    for (let index = 0; index < servedCount; index++) {
+      insertion.tryStanding(draft.lines[reached.items[index]], boardsAt[reached.items[index]]);
+    }
+    insertion.tryLines(candidates, formerLine);
+    if (!this.objective.fleetPinned) insertion.tryNewLine();
+    if (insertion.line < 0) return false;
+
+    const line = draft.lines[insertion.line];
+    draft.edit(line);
+    if (insertion.type !== line.type) {
+      // Another line has taken the last such vehicle, so the rider asks again.
+      if (draft.idle[insertion.type] < 1) return true;
+      draft.setType(line, insertion.type);
+      this.addCandidate(line);
+    }
+    if (insertion.position >= 0) this.addStop(line);
+    insertion.allowance -= insertion.cost;
+    draft.seating.board(rider, line);
+    draft.seating.boardAt(insertion.stop, line, line.seats);
+    return true;
+  }
+
+  private addStop(line: Line): void {
+    const { position, stop, thorough } = this.insertion;
+    this.draft.addStop(line, position, stop);
+    if (thorough) line.measure();
+  }
+
+  private addCandidate({ id }: Line): void {
+    const { candidates } = this;
+    if (!candidates.add(id) || candidates.size <= this.maxCandidates) return;
+    let fullest = id;
+    for (let index = 0; index < candidates.size; index++) {
+      const other = candidates.items[index];
+      if (fullest === id || (other !== id && this.usedShare(other) > this.usedShare(fullest))) {
+        fullest = other;
       }
-      candidates.delete(fullest);
     }
-    if (draft.type[line] !== NONE) candidates.add(line);
+    candidates.delete(fullest);
   }
 
-  private usedShare(line: number): number {
-    const { load, rideS, model } = this.draft;
-    return Math.max(load[line] / model.maxLoad, rideS[line] / model.maxRideS);
-  }
-
-  private dequeue(rider: number): void {
-    this.queue.delete(rider);
-    this.addDemand(rider, -1);
-  }
-
-  private addDemand(rider: number, change: number): void {
-    const { optionStart, optionStop } = this.draft.model.reach;
-    const end = optionStart[rider + 1];
-    for (let option = optionStart[rider]; option < end; option++) {
-      this.demand[optionStop[option]] += change;
-    }
-  }
-}
-
-function sortPrefix(keys: Float64Array, count: number): void {
-  if (count > 40) {
-    keys.subarray(0, count).sort();
-    return;
-  }
-  for (let next = 1; next < count; next++) {
-    const key = keys[next];
-    let at = next;
-    for (; at > 0 && keys[at - 1] > key; at--) keys[at] = keys[at - 1];
-    keys[at] = key;
+  private usedShare(id: number): number {
+    const { lines, model } = this.draft;
+    return Math.max(lines[id].load / model.maxLoad, lines[id].rideS / model.maxRideS);
   }
 }

@@ -1,6 +1,8 @@
+import { listBits } from './bits';
+import type { Line } from './line';
 import { NONE } from './model';
 import type { Search } from './search';
-import { shortenWalks } from './walks';
+import { StopOrder } from './stop-queue';
 
 /** With only so many lines open to new stops at once, the first plan takes linear time. */
 const OPEN_LINES = 24;
@@ -10,47 +12,46 @@ const MOST_ROUNDS = 8;
 export function repair(search: Search): void {
   const { draft, objective, recreate } = search;
   objective.harden();
-  recreate.maxCandidates = OPEN_LINES;
   trimAll(search);
   // Another round is needed if a vehicle was freed, or if dropping a stop made a ride longer.
-  for (let round = 0; round < MOST_ROUNDS; round++) {
-    if (round > 0 && search.model.oneLinePerStop) giveStopsTheirOwnLines(search);
-    search.seatWaiting('farFirst');
-    shortenWalks(draft);
+  for (let round = 1; round <= MOST_ROUNDS && draft.seating.waitingCount > 0; round++) {
+    recreate.maxCandidates = round < MOST_ROUNDS ? OPEN_LINES : 0;
+    if (round > 1 && search.model.oneLinePerStop) giveStopsTheirOwnLines(search);
+    search.seatWaiting(StopOrder.FarFirst);
     trimAll(search);
-    objective.revalue();
-    if (draft.waiting.size === 0) break;
   }
   recreate.maxCandidates = Infinity;
 }
 
 /** A rider whose stops all belong to full lines gets on only if one of them leaves its line. */
 function giveStopsTheirOwnLines({ draft, model }: Search): void {
-  for (const rider of draft.waiting.items.slice(0, draft.waiting.size)) {
+  const { callers, seating } = draft;
+  const lineAt = (stop: number): Line => draft.lines[callers.lines[callers.start[stop]]];
+  for (const rider of listBits(seating.waiting)) {
     const types = [...model.seats.keys()].filter((type) => draft.idle[type] >= 1);
     const [largest] = types.sort((a, b) => model.seats[b] - model.seats[a]);
-    const { optionStart, optionStop } = model.reach;
-    const lineAt = (stop: number): number => draft.callers[draft.callerStart[stop]];
-    const stops = optionStop.subarray(optionStart[rider], optionStart[rider + 1]);
-    const stuck = stops.every(
-      (stop) => draft.callerCount[stop] > 0 && draft.freeSeats(lineAt(stop)) <= 0,
-    );
-    const stop = stops.find((candidate) => draft.size[lineAt(candidate)] > 1);
-    if (!stuck || stop === undefined || largest === undefined) continue;
+    const stops = model.reach.listOptions(rider);
+    const isTaken = (stop: number): boolean =>
+      callers.count[stop] > 0 && lineAt(stop).load >= lineAt(stop).seats;
+    if (largest === undefined || !stops.every(isTaken)) continue;
+    const stop = stops.find((candidate) => lineAt(candidate).size > 1);
+    if (stop === undefined) continue;
 
     const former = lineAt(stop);
-    draft.removeStops(former, draft.positionOf(former, stop), 1);
-    draft.measure(former);
+    draft.removeStops(former, former.positionOf(stop), 1);
     const line = draft.spareLine();
     draft.setType(line, largest);
     draft.addStop(line, 0, stop);
-    draft.board(rider, line, stop);
-    draft.measure(line);
+    seating.board(rider, line);
   }
 }
 
-function trimAll({ draft, ruin }: Search): void {
-  for (let line = 0; line < draft.lineLimit; line++) ruin.trim(line);
+function trimAll({ draft, ruin, objective }: Search): void {
+  for (const line of draft.lines) {
+    draft.edit(line);
+    for (draft.tidy(line); line.breaksLimits(); draft.tidy(line)) ruin.trim(line);
+  }
+  objective.revalue();
 }
 
 /**
@@ -59,28 +60,25 @@ function trimAll({ draft, ruin }: Search): void {
  */
 export function dissolveSpareLines(search: Search): void {
   const { draft, model } = search;
+  const countFreeSeats = (): number =>
+    draft.lines.reduce((sum, { seats, load }) => sum + seats - load, 0);
   for (let again = true; again;) {
     again = false;
-    const lines = draft.copyLines().sort((a, b) => a.riders.length - b.riders.length);
-    const countFreeSeats = (): number =>
-      lines.reduce((sum, { line }) => sum + (draft.size[line] > 0 ? draft.freeSeats(line) : 0), 0);
-    for (const { line } of lines) {
-      const type = draft.type[line];
-      if (type === NONE || model.fixedCost[type] === 0) continue;
-      if (model.seats[type] <= countFreeSeats() && dissolve(search, line)) again = true;
+    for (const line of draft.lines.toSorted((a, b) => a.load - b.load)) {
+      if (line.type === NONE || model.fixedCost[line.type] === 0) continue;
+      if (line.seats <= countFreeSeats() && dissolve(search, line)) again = true;
     }
   }
 }
 
-function dissolve(search: Search, line: number): boolean {
+function dissolve(search: Search, line: Line): boolean {
   const { draft, objective } = search;
-  for (const order of ['leastChoiceFirst', 'farFirst', 'random'] as const) {
+  for (const order of [StopOrder.BusiestFirst, StopOrder.FarFirst, StopOrder.Random]) {
     objective.fleetPinned = true;
     const seated = search.reseat(line, order);
-    objective.fleetPinned = false;
-    if (seated) shortenWalks(draft);
-    if (seated && draft.keepsLimits()) {
-      objective.revalue();
+    objective.harden();
+    if (seated && Number.isFinite(objective.settle())) {
+      draft.commit();
       return true;
     }
     draft.rollBack();

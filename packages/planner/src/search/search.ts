@@ -1,21 +1,16 @@
-import { Draft, type LineCopy } from './draft';
+import { listBits } from './bits';
+import { Draft } from './draft';
 import { Focus } from './focus';
+import type { Line } from './line';
+import { layLines, type LineCopy } from './line-copy';
 import { type Model, NONE } from './model';
 import { Objective } from './objective';
 import { Random } from './random';
-import { Recreate, type RiderOrder } from './recreate';
+import { Recreate } from './recreate';
 import { Ruin } from './ruin';
+import { StopOrder } from './stop-queue';
 import { TUNING } from './tuning';
-import { shortenWalks } from './walks';
 
-const ORDERS: RiderOrder[] = [
-  'random',
-  'random',
-  'farFirst',
-  'farFirst',
-  'nearFirst',
-  'leastChoiceFirst',
-];
 /** How many of those who were left without a seat get another try in a step. */
 const RETRIED_RIDERS = 4;
 /** What rounding leaves of a step that rebuilt the same lines. */
@@ -43,100 +38,107 @@ export class Search {
     this.focus = new Focus(this.draft, this.random);
   }
 
+  /** Leaves the limits hard. */
   load(lines: LineCopy[]): void {
     this.objective.harden();
-    this.draft.replaceLines(lines);
+    layLines(this.draft, lines);
+    for (const line of this.draft.lines) line.seatWeight = line.lateWeight = 1;
     this.objective.revalue();
   }
 
   /** Seats everybody who is waiting, on any line, under the fines in force. */
-  seatWaiting(order: RiderOrder): void {
-    this.offerAllLines(0);
-    this.recreate.run(order);
+  seatWaiting(order: StopOrder): void {
+    for (const rider of listBits(this.draft.seating.waiting)) this.recreate.enqueue(rider);
+    this.offerAllLines();
+    this.recreate.run(order, Infinity);
   }
 
   /** Seats a line's riders on the others. Gives up, with false, at the first who does not fit. */
-  reseat(line: number, order: RiderOrder): boolean {
-    const waitingBefore = this.draft.waiting.size;
+  reseat(line: Line, order: StopOrder): boolean {
+    for (const rider of listBits(this.draft.seating.waiting)) this.recreate.passOver(rider);
     this.draft.clearLine(line);
-    this.offerAllLines(waitingBefore);
+    this.offerAllLines();
     return this.recreate.run(order, Number.MAX_VALUE);
   }
 
-  private offerAllLines(firstWaiting: number): void {
-    const { draft, recreate } = this;
-    recreate.candidates.clear();
-    for (let line = 0; line < draft.lineLimit; line++) {
-      if (draft.type[line] !== NONE) recreate.candidates.add(line);
-    }
-    this.enqueueFrom(firstWaiting);
-    recreate.insertion.blinkRate = 0;
-    recreate.insertion.thorough = true;
-    recreate.insertion.sharing = 1;
-  }
-
-  /** Rebuilds one neighbourhood, and keeps the result if it is less than `tolerance` worse. */
+  /** Rebuilds one neighbourhood, and keeps it if it is less than `tolerance` worse. True if better. */
   step(tolerance: number): boolean {
     const { draft, objective, random, recreate, model } = this;
-    const waitingBefore = draft.waiting.size;
+    const { insertion } = recreate;
+    const waitingBefore = draft.seating.waitingCount;
     this.steps++;
-    this.ruin.run(this.chooseCentre());
-    this.enqueueFrom(waitingBefore);
+    this.ruin.run(waitingBefore > 0 ? this.retryUnseated() : this.focus.next());
     this.chooseCandidates();
 
-    recreate.insertion.blinkRate = TUNING.blinkRate;
-    recreate.insertion.thorough = random.chance(TUNING.thoroughRate);
-    recreate.insertion.sharing = random.next();
+    insertion.blinks = true;
+    insertion.thorough = random.chance(TUNING.thoroughRate);
+    insertion.sharing = random.next();
+    if (insertion.thorough) this.measureEdited();
     if (model.moveCost > 0) recreate.returnRiders();
     // Giving up early is quicker, but overlooks what a smaller vehicle would save in the end.
     const thrifty = waitingBefore === 0 && random.chance(TUNING.thriftRate);
-    const allowance = thrifty ? tolerance + objective.saving() : Infinity;
-    if (!recreate.run(ORDERS[random.below(ORDERS.length)], allowance)) {
+    const refundable = model.moveCost * draft.seating.waitingCount;
+    const allowance = thrifty ? tolerance + objective.saving() + refundable : Infinity;
+    if (!recreate.run(random.pick(TUNING.orders), allowance)) {
       draft.rollBack();
       return false;
     }
 
-    const limit = tolerance - (draft.waiting.size - waitingBefore) * objective.waitingFine;
-    let change = objective.settle();
-    if (change < limit && shortenWalks(draft)) change = objective.settle();
-    if (change < limit && Math.abs(change) > NO_CHANGE) this.focus.noteChange();
-    if (change < limit) objective.commit();
-    else draft.rollBack();
-    return change < limit;
-  }
-
-  private enqueueFrom(first: number): void {
-    const { waiting } = this.draft;
-    for (let index = first; index < waiting.size; index++)
-      this.recreate.queue.add(waiting.items[index]);
-  }
-
-  /** Also queues a few of those who have no seat, and sometimes works around one of them. */
-  private chooseCentre(): number {
-    const { random } = this;
-    const { waiting } = this.draft;
-    let centre = this.focus.next();
-    for (let retry = 0; retry < RETRIED_RIDERS && retry < waiting.size; retry++) {
-      const rider = waiting.items[random.below(waiting.size)];
-      this.recreate.queue.add(rider);
-      if (retry === 0 && random.chance(0.25)) centre = this.model.reach.nearestStop(rider);
+    const unseated = draft.seating.waitingCount - waitingBefore;
+    const change = objective.settle() + unseated * objective.waitingFine;
+    if (!(change < tolerance)) {
+      draft.rollBack();
+      return false;
     }
-    return centre;
+    if (Math.abs(change) > NO_CHANGE) this.focus.noteChange();
+    const wasFaulty = draft.faulty.size > 0;
+    draft.commit();
+    return change < 0 || wasFaulty;
   }
 
-  /** The ruined lines, those nearby, and a sample of the rest that have seats, as they may pass by. */
+  private offerAllLines(): void {
+    const { draft, recreate } = this;
+    recreate.candidates.clear();
+    for (const line of draft.lines) {
+      if (line.type !== NONE && recreate.maxCandidates > 0) recreate.candidates.add(line.id);
+    }
+    recreate.chainLines = this.model.oneLinePerStop ? this.model.maxLines : TUNING.chainLines;
+    recreate.insertion.blinks = false;
+    recreate.insertion.sharing = 1;
+    recreate.insertion.thorough = this.objective.seatFine === Infinity;
+    if (recreate.insertion.thorough) this.measureEdited();
+  }
+
+  private measureEdited(): void {
+    const { edited, lines } = this.draft;
+    for (let index = 0; index < edited.size; index++) lines[edited.items[index]].measure();
+  }
+
+  /** Queues a few of those who have no seat, and returns a stop to work around: sometimes theirs. */
+  private retryUnseated(): number {
+    const { random } = this;
+    const waiting = listBits(this.draft.seating.waiting);
+    let rider = NONE;
+    for (let retry = 0; retry < RETRIED_RIDERS; retry++) {
+      this.recreate.enqueue((rider = random.pick(waiting)));
+    }
+    return random.chance(0.25) ? this.model.reach.nearestStop(rider) : this.focus.next();
+  }
+
+  /** The ruined lines, those nearby, and some of the rest that have seats, as they may pass by. */
   private chooseCandidates(): void {
-    const { draft } = this;
-    const { edited, lineLimit } = draft;
+    const { edited, roomy, lines } = this.draft;
     const { near } = this.ruin;
     const { candidates } = this.recreate;
     candidates.clear();
     for (let index = 0; index < edited.size; index++) candidates.add(edited.items[index]);
     for (let index = 0; index < near.size; index++) candidates.add(near.items[index]);
-    let line = this.random.below(lineLimit);
-    for (let left = Math.min(lineLimit, TUNING.farLines); left > 0; left--) {
-      if (draft.type[line] !== NONE && draft.freeSeats(line) > 0) candidates.add(line);
-      line = line + 1 === lineLimit ? 0 : line + 1;
+    let index = this.random.below(roomy.size);
+    for (let left = Math.min(roomy.size, TUNING.farLines); left > 0; left--) {
+      candidates.add(roomy.items[index]);
+      if (++index === roomy.size) index = 0;
     }
+    // A stop that only one line may serve leaves a chain, over any line, as the only way in.
+    if (this.model.oneLinePerStop) for (const { id } of lines) candidates.add(id);
   }
 }
