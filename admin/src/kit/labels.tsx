@@ -65,14 +65,13 @@ export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode
   );
 }
 
-/** A name on one line. In either script it loses its end, and not its start. */
+/** A name on one line, or on `lineClamp` lines. In either script it loses its end, and not its start. */
 export function Shortened({ children, ...props }: TextProps & { children: string }): ReactNode {
   const { isRtl } = useFormat();
   return (
     <Text
       component="span"
-      display="block"
-      truncate
+      {...(props.lineClamp ? {} : { display: 'block', truncate: true })}
       dir="auto"
       ta={isRtl ? 'right' : 'left'}
       title={children}

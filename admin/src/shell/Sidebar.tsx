@@ -69,9 +69,9 @@ export function Sidebar({
       </AppShell.Section>
       <Box p="sm" className="sidebar-foot">
         <Box px="sm" mb={6}>
-          <Text size="sm" fw={600} lineClamp={2} title={places}>
+          <Shortened size="sm" fw={600} lineClamp={2}>
             {places}
-          </Text>
+          </Shortened>
           <Shortened size="xs" c="dimmed">
             {detail}
           </Shortened>

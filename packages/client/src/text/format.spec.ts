@@ -17,6 +17,10 @@ it("keeps people's text as it is", () => {
   expect(messages.en('hello', { name: '$& <b>' })).toBe('Hi $& <b>');
 });
 
+it('keeps a phone number whole and in order', () => {
+  expect(formats.ar.contact('+201001234567')).toBe('\u2066010\u00a00123\u00a04567\u2069');
+});
+
 it('formats money, lengths, times and weeks', () => {
   const { money, distance, duration, time, weekdays } = formats.en;
   expect([money(123450), money(500)]).toEqual(['EGP 1,234.50', 'EGP 5']);

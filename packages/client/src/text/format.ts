@@ -138,7 +138,8 @@ function createFormat(language: Language): Format {
     month: (within) => format(parseISO(within), 'LLLL yyyy', { locale }),
     weekday,
     weekdays,
-    contact: (contact) => ltr(formatContact(contact)),
+    // A number that wraps in right-to-left text reads in the wrong order.
+    contact: (contact) => ltr(formatContact(contact).replaceAll(' ', '\u00a0')),
     ltr,
   };
 }
