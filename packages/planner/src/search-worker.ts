@@ -9,5 +9,6 @@ const send = (report: WorkerReport): void => parentPort?.postMessage(report);
 void solveAlone(problem, {
   ...job,
   onBetter: (found) => send({ ...found, final: false }),
+  share: () => new Promise((resolve) => parentPort?.once('message', resolve)),
   shouldStop: () => Atomics.load(stopFlag, 0) !== 0,
 }).then((found) => send({ ...found, final: true }));

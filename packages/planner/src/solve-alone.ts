@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { checkPlan } from './check-plan';
 import { easeJourneys } from './comfort';
 import type { Plan, Problem, SolveOptions } from './problem';
+import type { FoundLines } from './search/best-lines';
 import { listStartingLines, toPlan } from './search/convert';
 import { copyLines, layLines } from './search/line-copy';
 import { Model } from './search/model';
@@ -10,6 +11,8 @@ import { dissolveSpareLines, repair } from './search/repair';
 import { Search } from './search/search';
 
 const REPORT_EVERY_S = 0.25;
+/** Late enough for each search to have plans of its own, and early enough to breed them. */
+const SHARING_POINT = 0.7;
 
 export interface RankedPlan {
   plan: Plan;
@@ -21,6 +24,8 @@ export interface SoloOptions extends Omit<SolveOptions, 'onProgress' | 'threads'
   /** When the budget began, as `Date.now()`, which all threads share. */
   startedAtMs: number;
   onBetter?: (found: RankedPlan) => void;
+  /** Called at most once, with this search's best lines. Another's that it returns are bred with them. */
+  share: (own: FoundLines) => Promise<FoundLines | undefined>;
 }
 
 /** One search, on the calling thread. It lets the event loop run a few times a second. */
@@ -40,10 +45,16 @@ export async function solveAlone(problem: Problem, options: SoloOptions): Promis
   const report = (): void =>
     onBetter?.({ plan: verified(problem, toPlan(model, best.lines)), value: best.value });
   report();
+  let hasShared = false;
   for (
     const rounds = optimiser.run(spent);
     spent() < 1 && !shouldStop?.() && !rounds.next().done;
   ) {
+    if (!hasShared && spent() >= SHARING_POINT) {
+      hasShared = true;
+      const guest = await options.share(best);
+      if (guest) optimiser.welcome(guest);
+    }
     if (elapsedS() - reportedS < REPORT_EVERY_S) continue;
     if (best.value < reportedValue) report();
     reportedValue = best.value;

@@ -6,7 +6,7 @@ export const MAX_THREADS = 64;
 
 /**
  * Plans lines for a problem. With more threads, each runs a search of its own and the best plan wins.
- * The calling thread's is the search that one thread would have run.
+ * The calling thread's is the search that one thread would have run. The others breed with its plan.
  */
 export async function solve(problem: Problem, options: SolveOptions): Promise<Plan> {
   const { seed, budget, start, threads = 1, onProgress, shouldStop } = options;
@@ -26,7 +26,7 @@ export async function solve(problem: Problem, options: SolveOptions): Promise<Pl
   };
   const others = startSearchThreads(threads - 1, problem, job, onBetter);
   try {
-    const own = await solveAlone(problem, { ...job, onBetter, shouldStop });
+    const own = await solveAlone(problem, { ...job, onBetter, shouldStop, share: others.share });
     const results = [own, ...(await others.collect(shouldStop))];
     return results.reduce((best, result) => (result.value < best.value ? result : best)).plan;
   } finally {

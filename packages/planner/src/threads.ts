@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { Problem } from './problem';
+import type { FoundLines } from './search/best-lines';
 import type { RankedPlan, SoloOptions } from './solve-alone';
 
 /** By way of dist, so that it is found from the source too. */
@@ -9,7 +10,7 @@ const STOP_POLL_MS = 50;
 /** Keeps one run's threads off the seeds that neighbouring runs use. */
 const SEED_STRIDE = 1_000_003;
 
-type Job = Omit<SoloOptions, 'onBetter' | 'shouldStop'>;
+type Job = Omit<SoloOptions, 'onBetter' | 'shouldStop' | 'share'>;
 
 export interface WorkerInput {
   problem: Problem;
@@ -22,6 +23,7 @@ export interface WorkerReport extends RankedPlan {
 }
 
 interface SearchThreads {
+  share: SoloOptions['share'];
   collect(shouldStop?: () => boolean): Promise<RankedPlan[]>;
   close(): Promise<void>;
 }
@@ -42,8 +44,15 @@ export function startSearchThreads(
   // A worker may fail while the caller is still searching; `collect` is where that is thrown.
   const settled = Promise.allSettled([results]);
 
+  const share = async (found?: FoundLines): Promise<undefined> => {
+    for (const worker of workers) worker.postMessage(found);
+  };
+
   return {
+    share,
     async collect(shouldStop) {
+      // The workers wait for the caller's lines, and it may have stopped before it shared them.
+      await share();
       const poll = setInterval(() => shouldStop?.() && Atomics.store(stopFlag, 0, 1), STOP_POLL_MS);
       await settled;
       clearInterval(poll);

@@ -1,8 +1,14 @@
 import { copyLines, type LineCopy } from './line-copy';
 import type { Search } from './search';
 
+export interface FoundLines {
+  lines: LineCopy[];
+  value: number;
+  unseated: number;
+}
+
 /** The best lines seen so far that keep every limit. */
-export class BestLines {
+export class BestLines implements FoundLines {
   lines: LineCopy[] = [];
   value = Infinity;
   unseated = 0;
@@ -16,7 +22,7 @@ export class BestLines {
     this.unseated = draft.seating.waitingCount;
   }
 
-  adopt({ lines, value, unseated }: BestLines): void {
+  adopt({ lines, value, unseated }: FoundLines): void {
     this.lines = lines;
     this.unseated = unseated;
     this.value = value;

@@ -38,7 +38,7 @@ export function layLines(draft: Draft, copies: LineCopy[]): void {
   for (const copy of copies) {
     const type = idle[copy.type] >= 1 ? copy.type : idle.findLastIndex((count) => count >= 1);
     if (type === NONE) return;
-    const line = lines[copy.id].type === NONE ? lines[copy.id] : draft.spareLine();
+    const line = lines.at(copy.id)?.type === NONE ? lines[copy.id] : draft.spareLine();
     draft.setType(line, type);
     for (const stop of copy.stops) {
       if (!model.oneLinePerStop || callers.count[stop] === 0) draft.addStop(line, line.size, stop);

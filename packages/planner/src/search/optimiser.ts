@@ -1,5 +1,5 @@
 import { Annealer } from './annealer';
-import { BestLines } from './best-lines';
+import { BestLines, type FoundLines } from './best-lines';
 import { Breeder, type Run } from './breeder';
 import { Crossover } from './crossover';
 import { repair } from './repair';
@@ -20,6 +20,8 @@ export class Optimiser {
   private readonly scale: Scale;
   private readonly annealer: Annealer;
   private readonly breeder: Breeder;
+  /** Plans that join the breeding at the next chance. */
+  private readonly guests: BestLines[] = [];
 
   constructor(private readonly search: Search) {
     repair(search);
@@ -35,7 +37,7 @@ export class Optimiser {
     if (reach.riderCount === 0) return;
     sketch.draw();
     const start = this.best.lines;
-    for (let winners: BestLines[] = []; ;) {
+    for (;;) {
       const plans: BestLines[] = [];
       const spentOfRest = shareOfRest(spent);
       do plans.push(yield* this.breeder.found(start, spentOfRest));
@@ -43,8 +45,15 @@ export class Optimiser {
         plans.length < TUNING.mostPlans &&
         spentOfRest() * (1 + 1 / plans.length) < TUNING.foundingShare
       );
-      winners = [yield* this.breed([...plans, ...winners], shareOfRest(spent))];
+      this.guests.push(yield* this.breed(plans, shareOfRest(spent)));
     }
+  }
+
+  /** Takes in the best plan of another search on the same problem. */
+  welcome(plan: FoundLines): void {
+    const guest = new BestLines();
+    guest.adopt(plan);
+    this.guests.push(guest);
   }
 
   /** Records the draft, as the search may end at any step. */
@@ -57,9 +66,11 @@ export class Optimiser {
     const { random, model } = this.search;
     const { perVisit, lines } = this.scale;
     const crossover = new Crossover(model.reach.riderCount, random);
-    const founders = plans.length;
+    let founders = plans.length;
     const patience = (): number => TUNING.patiencePerLine * (lines + 1) * Math.sqrt(plans.length);
     for (let failures = 0; failures < patience(); failures++) {
+      founders += this.guests.length;
+      plans.push(...this.guests.splice(0));
       const left = Math.max(0, 1 - spent());
       plans.sort((a, b) => a.value - b.value).splice(Math.max(1, Math.ceil(founders * left)));
       const parent = random.pick(plans);
