@@ -1,5 +1,6 @@
 import {
   childrenApi,
+  examplePlanSettings,
   linesApi,
   listSittings,
   meApi,
@@ -162,6 +163,18 @@ describe('a plan', () => {
     await app.settle();
     const trip = await app.db.trip.findFirst({ where: { lineId: line.lineId } });
     expect(await app.db.seat.count({ where: { tripId: trip.id } })).toBe(line.riderCount);
+  });
+
+  it('names ten lines so that they are listed in their order', async () => {
+    const { admin, params, plan, approve } = await addRoster(app);
+    const vehicleTypes = [{ name: 'Car', seats: 1, dayPiastres: 10_000, kmPiastres: 100 }];
+    await admin.call(plansApi.saveSettings, {
+      params,
+      body: { ...examplePlanSettings, vehicleTypes },
+    });
+    await approve(await plan());
+    const { items } = await admin.call(linesApi.list, { query: {} });
+    expect(items.map(({ name }) => parseInt(name))).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
   });
 
   it('is not approved with a broken limit or a changed roster, and keeps locked lines', async () => {

@@ -110,13 +110,14 @@ export class Approvals {
     const { db } = this.prisma;
     const { actor, plan, site, partnerId, startsOn: fromDate } = approval;
     const inputs = inputsOf(plan);
+    const lineCount = resultOf(plan).lines.length;
     const people = await db.staffMember.findMany({ where: { siteId: site.id } });
     const holdings = new Map(people.map((row) => [row.id, holdingOf(row, site, fromDate)]));
     const placements: Placement[] = [];
     const movedStops = new Map<string, string[]>();
     for (const line of chosen) {
       const draft = {
-        ...draftOf(line, inputs, site, { language: actor.language, fromDate }),
+        ...draftOf(line, inputs, site, { language: actor.language, fromDate, lineCount }),
         planId: plan.id,
         partnerId,
       };

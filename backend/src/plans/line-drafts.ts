@@ -44,13 +44,19 @@ export function draftOf(
   line: PlannedLine,
   inputs: PlanInputs,
   site: FullSite,
-  { language, fromDate }: { language: Language; fromDate: ServiceDate },
+  {
+    language,
+    fromDate,
+    lineCount,
+  }: { language: Language; fromDate: ServiceDate; lineCount: number },
 ): LineDraft {
   const shift = shiftOf(line, inputs);
   const times = departureTimes(line, shift, inputs.settings);
   const sitePoint = { lat: site.lat, lng: site.lng, name: { ar: site.name, en: site.name } };
+  // Lists are in the order of names, where 10 would come before 2.
+  const number = String(line.number).padStart(String(lineCount).length, '0');
   return {
-    name: `${line.number} · ${line.toSite.stops[0].name[language]}`.slice(0, 80),
+    name: `${number} · ${line.toSite.stops[0].name[language]}`.slice(0, 80),
     kind: LINE_KINDS[site.company.kind],
     city: site.company.city,
     seats: line.seats,

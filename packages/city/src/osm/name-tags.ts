@@ -1,7 +1,7 @@
 import type { MapName, NamedPlace } from '../map-data';
 import type { Tags } from './elements';
 
-const ARABIC = /\p{Script=Arabic}/u;
+export const ARABIC_LETTER = /\p{Script=Arabic}/u;
 const ALIAS_KEYS = ['alt_name', 'old_name', 'short_name', 'loc_name', 'official_name'].flatMap(
   (key) => [key, `${key}:ar`, `${key}:en`],
 );
@@ -33,7 +33,7 @@ const kindByPlace = new Map<string | undefined, NamedPlace['kind']>([
 /** `name` is in whichever language the mapper chose, so its script decides where it goes. */
 export function readName(tags: Tags): MapName | null {
   const { name } = tags;
-  const isArabic = name !== undefined && ARABIC.test(name);
+  const isArabic = name !== undefined && ARABIC_LETTER.test(name);
   const ar = tags['name:ar'] ?? (isArabic ? name : undefined);
   const en = tags['name:en'] ?? (isArabic ? undefined : name);
   if (!ar && !en) return null;

@@ -52,6 +52,14 @@ it('names a stop after a landmark, or else a crossing', async () => {
   expect(city.kerbsNear(at(520, 0), 50)[0].name.en).toBe('Misr Bank, Nile');
 });
 
+it('joins two Arabic names in Arabic, also for those who read English', async () => {
+  const city = await open({ cd: { ...street, name: 'النيل' }, ca: { ...street, name: 'النخيل' } });
+  expect(city.kerbsNear(at(80, 0), 50)[0].name).toEqual({
+    ar: 'النيل مع النخيل',
+    en: 'النيل مع النخيل',
+  });
+});
+
 it.each([
   ['streets', () => openMap(gridTown(at(2000, 0), 24))],
   ['the outline', async () => openCity('cairo')],
