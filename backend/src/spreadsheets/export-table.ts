@@ -1,16 +1,16 @@
+import path from 'node:path';
 import type { FileReply } from '@fleet/contracts';
 import { unparse } from 'papaparse';
-import writeExcelFile from 'write-excel-file/node';
+import Piscina from 'piscina';
+import { installRoot } from '../common/install-root';
+import type { Table } from './workbook.worker';
 
-export type TableCell = string | number | null;
+export type { TableCell } from './workbook.worker';
 
-export interface TableExport {
+export interface TableExport extends Table {
   /** The file's name, without its ending. */
   name: string;
   format: 'csv' | 'xlsx';
-  header: string[];
-  rows: TableCell[][];
-  rightToLeft?: boolean;
 }
 
 /** Without it, Excel reads UTF-8 as Windows-1256. */
@@ -23,17 +23,18 @@ function toCsv({ header, rows }: TableExport): Uint8Array {
   return Buffer.from(byteOrderMark + unparse([header, ...rows], { escapeFormulae: startsFormula }));
 }
 
-/** A cell of an .xlsx file carries its type, so text is never read as a formula. */
-function toXlsx({ header, rows, rightToLeft }: TableExport): Promise<Uint8Array> {
-  const columns = header.map((title, column) => {
-    const longest = rows.reduce(
-      (most, row) => Math.max(most, String(row[column] ?? '').length),
-      title.length,
-    );
-    return { width: Math.min(50, longest + 2) };
+let workbookWriter: Piscina<Table, Uint8Array> | undefined;
+
+/** On a thread, since a large workbook would hold up every bus's position for a second. */
+function toXlsx(table: Table): Promise<Uint8Array> {
+  workbookWriter ??= new Piscina({
+    filename: path.join(installRoot, 'backend/dist/spreadsheets/workbook.worker.js'),
+    name: 'writeWorkbook',
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 10_000,
   });
-  const titles = header.map((value) => ({ value, fontWeight: 'bold' as const }));
-  return writeExcelFile([titles, ...rows], { columns, rightToLeft, stickyRowsCount: 1 }).toBuffer();
+  return workbookWriter.run(table);
 }
 
 /** A table as a download that opens correctly in Arabic Excel, where users' text stays text. */
