@@ -3,10 +3,12 @@ import { Prisma } from '../generated/prisma/client';
 import { type Overseen, onTheList } from '../trips/trip-access';
 
 /** A board trip, less what the service adds, and with what it needs for that. */
-export type TripRow = Omit<
+type TripRow = Omit<
   BoardTrip,
-  'driverName' | 'stopNames' | 'expected' | 'boarded' | 'position' | 'offRoute' | 'issues'
-> & { more: [routeId: string, isOneOff: boolean, driverName: string, displayName: string | null] };
+  'driverName' | 'nextStops' | 'expected' | 'boarded' | 'position' | 'offRoute' | 'issues'
+> & { routeId: string; isOneOff: boolean; fullName: string; displayName: string | null };
+
+export type TripColumns = { [Field in keyof TripRow]: TripRow[Field][] };
 
 export interface BoardScope {
   /** Null for a whole city. */
@@ -18,8 +20,7 @@ export interface BoardScope {
 
 const openIssuesKeptDays = 7;
 
-const iso = (column: string): Prisma.Sql =>
-  Prisma.raw(`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+const iso = (column: string): string => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** An array, so that PostgreSQL looks each id up, however many it guesses that there are. */
 function shownIds({ owners, city, date, isToday }: BoardScope): Prisma.Sql {
@@ -42,22 +43,51 @@ function shownIds({ owners, city, date, isToday }: BoardScope): Prisma.Sql {
 const asJson = (rows: Prisma.Sql): Prisma.Sql =>
   Prisma.sql`SELECT array_to_json(ARRAY(SELECT row FROM (${rows}) row))::text AS json`;
 
-export const selectTrips = (scope: BoardScope): Prisma.Sql =>
-  asJson(Prisma.sql`
-    SELECT trip.id, "lineId", "requestId", trip.name, trip.city, direction, state, simulated, school,
-      "delayS", note, "serviceDate", capacity, "vehicleId", "driverId",
-      ${iso('"plannedStartAt"')} AS "plannedStartAt", ${iso('"plannedEndAt"')} AS "plannedEndAt",
-      ${iso('"startedAt"')} AS "startedAt", ${iso('"endedAt"')} AS "endedAt",
-      company.name AS "companyName", partner.name AS "partnerName", plate, category AS "vehicleCategory",
-      controllable, CASE WHEN controllable THEN driver.phone END AS "driverPhone",
-      json_build_array("routeId", "riderId" IS NOT NULL, coalesce(driver.name, ''), driver."displayName") AS more
-    FROM "Trip" trip
-    LEFT JOIN "Company" company ON company.id = trip."companyId"
-    LEFT JOIN "Partner" partner ON partner.id = trip."partnerId"
-    LEFT JOIN "Vehicle" vehicle ON vehicle.id = trip."vehicleId"
-    LEFT JOIN "User" driver ON driver.id = trip."driverId",
-    LATERAL (SELECT (trip."partnerId" = ${scope.owners?.partnerId ?? null}::uuid) IS TRUE AS controllable) rights
-    WHERE trip.id = ANY(${shownIds(scope)}) ORDER BY trip."plannedStartAt", trip.id`);
+const tripColumns: Record<keyof TripRow, string> = {
+  id: 'trip.id',
+  lineId: '"lineId"',
+  name: 'trip.name',
+  city: 'trip.city',
+  direction: 'direction',
+  state: 'state',
+  simulated: 'simulated',
+  delayS: '"delayS"',
+  note: 'note',
+  serviceDate: '"serviceDate"',
+  capacity: 'capacity',
+  vehicleId: '"vehicleId"',
+  driverId: '"driverId"',
+  plannedStartAt: iso('"plannedStartAt"'),
+  plannedEndAt: iso('"plannedEndAt"'),
+  startedAt: iso('"startedAt"'),
+  companyName: 'company.name',
+  partnerName: 'partner.name',
+  plate: 'plate',
+  controllable: 'controllable',
+  driverPhone: 'CASE WHEN controllable THEN driver.phone END',
+  routeId: '"routeId"',
+  isOneOff: '"riderId" IS NOT NULL',
+  fullName: `coalesce(driver.name, '')`,
+  displayName: 'driver."displayName"',
+};
+
+const fields = Object.entries(tripColumns);
+const nameEach = fields.map(([field, value]) => `${value} AS "${field}"`).join();
+const listEach = fields
+  .map(([field]) => `coalesce(array_agg("${field}"), '{}') AS "${field}"`)
+  .join();
+
+/** A list for each column, which PostgreSQL writes in half the time of an object for each trip. */
+export const selectTrips = (scope: BoardScope): Prisma.Sql => Prisma.sql`
+  SELECT row_to_json(columns)::text AS json FROM (
+    SELECT ${Prisma.raw(listEach)} FROM (
+      SELECT ${Prisma.raw(nameEach)} FROM "Trip" trip
+      LEFT JOIN "Company" company ON company.id = trip."companyId"
+      LEFT JOIN "Partner" partner ON partner.id = trip."partnerId"
+      LEFT JOIN "Vehicle" vehicle ON vehicle.id = trip."vehicleId"
+      LEFT JOIN "User" driver ON driver.id = trip."driverId",
+      LATERAL (SELECT (trip."partnerId" = ${scope.owners?.partnerId ?? null}::uuid) IS TRUE AS controllable) rights
+      WHERE trip.id = ANY(${shownIds(scope)}) ORDER BY trip."plannedStartAt", trip.id) trips) columns`;
 
 export const selectExpected = (scope: BoardScope): Prisma.Sql =>
   asJson(Prisma.sql`
@@ -73,10 +103,10 @@ export const selectBoarded = (scope: BoardScope): Prisma.Sql =>
 
 export const selectPositions = (scope: BoardScope): Prisma.Sql =>
   asJson(Prisma.sql`
-    SELECT "tripId", ${iso('at')} AS at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "offRoute", "lateS", "etaS"
+    SELECT "tripId", ${Prisma.raw(iso('at'))} AS at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "offRoute", "lateS", "etaS"
     FROM "TripProgress" WHERE "tripId" = ANY(${shownIds(scope)}) AND at IS NOT NULL`);
 
 export const selectIssues = (scope: BoardScope): Prisma.Sql =>
   asJson(Prisma.sql`
-    SELECT "tripId", id, kind, detail, note, ${iso('at')} AS at FROM "TripIssue"
+    SELECT "tripId", id, kind, detail, note, ${Prisma.raw(iso('at'))} AS at FROM "TripIssue"
     WHERE "tripId" = ANY(${shownIds(scope)}) AND "resolvedAt" IS NULL ORDER BY at DESC`);

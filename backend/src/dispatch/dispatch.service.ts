@@ -5,14 +5,13 @@ import {
   type CityName,
   type IssueView,
   type LocationUpdate,
-  type Names,
   shownName,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../common/actor';
 import { Clock } from '../common/clock';
-import { groupBy, idsOf } from '../common/collections';
+import { groupBy } from '../common/collections';
 import type { Prisma } from '../generated/prisma/client';
 import { namesOf } from '../lines/line-rows';
 import { PrismaService } from '../prisma/prisma.service';
@@ -20,7 +19,7 @@ import { overseenBy } from '../trips/trip-access';
 import { withStops } from '../trips/trip-rows';
 import {
   type BoardScope,
-  type TripRow,
+  type TripColumns,
   selectBoarded,
   selectExpected,
   selectIssues,
@@ -28,11 +27,14 @@ import {
   selectTrips,
 } from './board-query';
 
+/** Enough for the 20 s until the board is fetched again. */
+const namedStops = 2;
+
 /** The read side of the dispatch board. It takes the same number of queries for any fleet. */
 @Injectable()
 export class DispatchService {
   /** By route, which never changes once it is stored. */
-  private readonly stopNames = new LRUCache<string, Names[]>({ max: 40_000 });
+  private readonly stops = new LRUCache<string, BoardTrip['nextStops']>({ max: 40_000 });
 
   constructor(
     private readonly prisma: PrismaService,
@@ -48,42 +50,66 @@ export class DispatchService {
   }
 
   private async listTrips(scope: BoardScope): Promise<BoardTrip[]> {
-    const [rows, expected, boarded, positions, issues] = await Promise.all([
-      this.read<TripRow>(selectTrips(scope)),
+    const [trips, expected, boarded, positions, issues] = await Promise.all([
+      this.read<TripColumns>(selectTrips(scope)),
       this.readByTrip<{ count: number }>(selectExpected(scope)),
       this.readByTrip<{ count: number }>(selectBoarded(scope)),
       this.readByTrip<LocationUpdate>(selectPositions(scope)),
       this.readByTrip<IssueView>(selectIssues(scope)),
     ]);
-    await this.loadStopNames(rows.filter(({ state }) => state === 'started'));
-    return rows.map(({ more: [routeId, isOneOff, name, displayName], ...trip }) => {
-      const isRunning = trip.state === 'started';
-      const position = (isRunning && positions.get(trip.id)?.[0]) || null;
-      return Object.assign(trip, {
-        driverName: shownName({ name, displayName }) || null,
-        expected: isOneOff ? 1 : (expected.get(trip.id)?.[0].count ?? 0),
-        boarded: boarded.get(trip.id)?.[0].count ?? 0,
+    await this.loadStops(trips);
+    return trips.id.map((id, row) => {
+      const isRunning = trips.state[row] === 'started';
+      const position = (isRunning && positions.get(id)?.[0]) || null;
+      const stops = (isRunning && this.stops.get(trips.routeId[row])) || [];
+      const nextOrder = position?.nextOrder ?? 0;
+      return {
+        id,
+        lineId: trips.lineId[row],
+        name: trips.name[row],
+        city: trips.city[row],
+        direction: trips.direction[row],
+        state: trips.state[row],
+        simulated: trips.simulated[row],
+        delayS: trips.delayS[row],
+        note: trips.note[row],
+        serviceDate: trips.serviceDate[row],
+        capacity: trips.capacity[row],
+        vehicleId: trips.vehicleId[row],
+        driverId: trips.driverId[row],
+        plannedStartAt: trips.plannedStartAt[row],
+        plannedEndAt: trips.plannedEndAt[row],
+        startedAt: trips.startedAt[row],
+        companyName: trips.companyName[row],
+        partnerName: trips.partnerName[row],
+        plate: trips.plate[row],
+        controllable: trips.controllable[row],
+        driverPhone: trips.driverPhone[row],
+        driverName:
+          shownName({ name: trips.fullName[row], displayName: trips.displayName[row] }) || null,
+        expected: trips.isOneOff[row] ? 1 : (expected.get(id)?.[0].count ?? 0),
+        boarded: boarded.get(id)?.[0].count ?? 0,
         position,
         offRoute: position?.offRoute ?? false,
-        stopNames: (isRunning && this.stopNames.get(routeId)) || [],
-        issues: (issues.get(trip.id) ?? []).map(({ id, kind, detail, note, at }) => ({
+        nextStops: stops.slice(nextOrder, nextOrder + namedStops),
+        issues: (issues.get(id) ?? []).map(({ id, kind, detail, note, at }) => ({
           id,
           kind,
           detail,
           note,
           at,
         })),
-      });
+      };
     });
   }
 
-  private async read<Row>(query: Prisma.Sql): Promise<Row[]> {
+  private async read<Answer>(query: Prisma.Sql): Promise<Answer> {
     const [{ json }] = await this.prisma.db.$queryRaw<{ json: string }[]>(query);
     return JSON.parse(json);
   }
 
   private async readByTrip<Row>(query: Prisma.Sql): Promise<Map<string, Row[]>> {
-    return groupBy(await this.read<Row & { tripId: string }>(query), ({ tripId }) => tripId);
+    return groupBy(await this.read<(Row & { tripId: string })[]>(query), ({ tripId }) => tripId);
   }
 
   private async getOwnCity({ managedCompanyId, partnerId }: Actor): Promise<CityName> {
@@ -94,13 +120,18 @@ export class DispatchService {
     return own.city;
   }
 
-  private async loadStopNames(running: TripRow[]): Promise<void> {
-    const missing = running.filter(({ more: [routeId] }) => !this.stopNames.has(routeId));
+  private async loadStops({ id, state, routeId }: TripColumns): Promise<void> {
+    const missing = id.filter(
+      (_, row) => state[row] === 'started' && !this.stops.has(routeId[row]),
+    );
     if (missing.length === 0) return;
     const trips = await this.prisma.db.trip.findMany({
-      where: { id: { in: idsOf(missing) } },
+      where: { id: { in: missing } },
       select: { routeId: true, ...withStops },
     });
-    for (const { routeId, stops } of trips) this.stopNames.set(routeId, stops.map(namesOf));
+    for (const trip of trips) {
+      const stops = trip.stops.map((stop) => ({ order: stop.order, name: namesOf(stop) }));
+      this.stops.set(trip.routeId, stops);
+    }
   }
 }

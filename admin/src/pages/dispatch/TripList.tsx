@@ -24,13 +24,13 @@ function TripRow({
   const word = useText(words);
   const format = useFormat();
   const { position, direction } = trip;
-  const stop = position && trip.stopNames[position.nextOrder];
+  const stop = trip.nextStops.find(({ order }) => order === position?.nextOrder);
   const details = [
     trip.serviceDate !== date && format.day(trip.serviceDate),
     direction && word(direction),
     trip.driverName,
     trip.note,
-    stop && t(position.atStop ? 'atStop' : 'next', { stop: format.name(stop) }),
+    stop && t(position?.atStop ? 'atStop' : 'next', { stop: format.name(stop.name) }),
   ];
   return (
     <UnstyledButton flex={1} miw={0} py={10} ta="start" onClick={onOpen}>

@@ -33,7 +33,7 @@ export interface IssueView {
   at: string;
 }
 
-export interface BoardTrip extends TripSummary {
+export interface BoardTrip extends Omit<TripSummary, 'requestId' | 'school' | 'vehicleCategory'> {
   /** The caller's partner runs it. Everyone else only watches. */
   controllable: boolean;
   companyName: string | null;
@@ -43,7 +43,6 @@ export interface BoardTrip extends TripSummary {
   /** For the partner only. */
   driverPhone: string | null;
   startedAt: string | null;
-  endedAt: string | null;
   capacity: number;
   /** Seats on the driver's list, and how many people have boarded so far. */
   expected: number;
@@ -51,7 +50,7 @@ export interface BoardTrip extends TripSummary {
   /** These three are null, false and empty unless the trip is running. */
   position: LocationUpdate | null;
   offRoute: boolean;
-  stopNames: Names[];
+  nextStops: { order: number; name: Names }[];
   /** Those that nobody has dealt with yet. */
   issues: IssueView[];
 }
