@@ -45,26 +45,18 @@ const asJson = (rows: Prisma.Sql): Prisma.Sql =>
 
 const tripColumns: Record<keyof TripRow, string> = {
   id: 'trip.id',
-  lineId: '"lineId"',
   name: 'trip.name',
-  city: 'trip.city',
   direction: 'direction',
   state: 'state',
   simulated: 'simulated',
   delayS: '"delayS"',
   note: 'note',
   serviceDate: '"serviceDate"',
-  capacity: 'capacity',
-  vehicleId: '"vehicleId"',
-  driverId: '"driverId"',
   plannedStartAt: iso('"plannedStartAt"'),
-  plannedEndAt: iso('"plannedEndAt"'),
   startedAt: iso('"startedAt"'),
   companyName: 'company.name',
-  partnerName: 'partner.name',
   plate: 'plate',
   controllable: 'controllable',
-  driverPhone: 'CASE WHEN controllable THEN driver.phone END',
   routeId: '"routeId"',
   isOneOff: '"riderId" IS NOT NULL',
   fullName: `coalesce(driver.name, '')`,
@@ -83,7 +75,6 @@ export const selectTrips = (scope: BoardScope): Prisma.Sql => Prisma.sql`
     SELECT ${Prisma.raw(listEach)} FROM (
       SELECT ${Prisma.raw(nameEach)} FROM "Trip" trip
       LEFT JOIN "Company" company ON company.id = trip."companyId"
-      LEFT JOIN "Partner" partner ON partner.id = trip."partnerId"
       LEFT JOIN "Vehicle" vehicle ON vehicle.id = trip."vehicleId"
       LEFT JOIN "User" driver ON driver.id = trip."driverId",
       LATERAL (SELECT (trip."partnerId" = ${scope.owners?.partnerId ?? null}::uuid) IS TRUE AS controllable) rights
@@ -103,7 +94,7 @@ export const selectBoarded = (scope: BoardScope): Prisma.Sql =>
 
 export const selectPositions = (scope: BoardScope): Prisma.Sql =>
   asJson(Prisma.sql`
-    SELECT "tripId", ${Prisma.raw(iso('at'))} AS at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "offRoute", "lateS", "etaS"
+    SELECT "tripId", ${Prisma.raw(iso('at'))} AS at, lat, lng, "speedKmh", heading, "nextOrder", "atStop", "offRoute", "lateS"
     FROM "TripProgress" WHERE "tripId" = ANY(${shownIds(scope)}) AND at IS NOT NULL`);
 
 export const selectIssues = (scope: BoardScope): Prisma.Sql =>

@@ -1,10 +1,10 @@
 import {
   type Board,
+  type BoardPosition,
   type BoardQuery,
   type BoardTrip,
   type CityName,
   type IssueView,
-  type LocationUpdate,
   shownName,
 } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
@@ -54,7 +54,7 @@ export class DispatchService {
       this.read<TripColumns>(selectTrips(scope)),
       this.readByTrip<{ count: number }>(selectExpected(scope)),
       this.readByTrip<{ count: number }>(selectBoarded(scope)),
-      this.readByTrip<LocationUpdate>(selectPositions(scope)),
+      this.readByTrip<BoardPosition>(selectPositions(scope)),
       this.readByTrip<IssueView>(selectIssues(scope)),
     ]);
     await this.loadStops(trips);
@@ -65,26 +65,18 @@ export class DispatchService {
       const nextOrder = position?.nextOrder ?? 0;
       return {
         id,
-        lineId: trips.lineId[row],
         name: trips.name[row],
-        city: trips.city[row],
         direction: trips.direction[row],
         state: trips.state[row],
         simulated: trips.simulated[row],
         delayS: trips.delayS[row],
         note: trips.note[row],
         serviceDate: trips.serviceDate[row],
-        capacity: trips.capacity[row],
-        vehicleId: trips.vehicleId[row],
-        driverId: trips.driverId[row],
         plannedStartAt: trips.plannedStartAt[row],
-        plannedEndAt: trips.plannedEndAt[row],
         startedAt: trips.startedAt[row],
         companyName: trips.companyName[row],
-        partnerName: trips.partnerName[row],
         plate: trips.plate[row],
         controllable: trips.controllable[row],
-        driverPhone: trips.driverPhone[row],
         driverName:
           shownName({ name: trips.fullName[row], displayName: trips.displayName[row] }) || null,
         expected: trips.isOneOff[row] ? 1 : (expected.get(id)?.[0].count ?? 0),

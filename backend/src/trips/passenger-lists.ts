@@ -1,4 +1,4 @@
-import { type DriverTrip, type Passenger, shownName } from '@fleet/contracts';
+import { type DriverTrip, type InspectedTrip, type Passenger, shownName } from '@fleet/contracts';
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor';
 import { orNotFound } from '../common/api-error';
@@ -6,7 +6,7 @@ import { Clock } from '../common/clock';
 import { byId, distinct, groupBy, idsOf } from '../common/collections';
 import { LineParties } from '../lines/line-parties';
 import { PrismaService } from '../prisma/prisma.service';
-import { onTheList, overseesTrip } from './trip-access';
+import { onTheList, overseenBy, overseesTrip } from './trip-access';
 import { type FullTrip, currentTrips, inFull, statusOf, toTripView } from './trip-views';
 
 /** Trips with everyone on them, as drivers and dispatchers see them. */
@@ -27,9 +27,20 @@ export class PassengerLists {
     return this.withPassengers(trips);
   }
 
-  async inspect(actor: Actor, id: string): Promise<DriverTrip> {
-    const trip = await this.prisma.db.trip.findUnique({ where: { id } });
-    return this.getWithPassengers(orNotFound(trip && overseesTrip(actor, trip) ? id : null));
+  async inspect(actor: Actor, id: string): Promise<InspectedTrip> {
+    const { db } = this.prisma;
+    const trip = await db.trip.findUnique({ where: { id } });
+    const { vehicleId, driverId, partnerId } = orNotFound(
+      trip && overseesTrip(actor, trip) ? trip : null,
+    );
+    const isOwn = partnerId === overseenBy(actor)?.partnerId;
+    const [view, partner, driver] = await Promise.all([
+      this.getWithPassengers(id),
+      db.partner.findUnique({ where: { id: partnerId } }),
+      isOwn ? db.user.findUnique({ where: { id: driverId } }) : null,
+    ]);
+    const partnerName = partner?.name ?? null;
+    return { ...view, vehicleId, driverId, partnerName, driverPhone: driver?.phone ?? null };
   }
 
   async getWithPassengers(id: string): Promise<DriverTrip> {

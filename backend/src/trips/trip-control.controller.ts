@@ -1,4 +1,4 @@
-import { type DriverTrip, type ResultOf, tripControlApi } from '@fleet/contracts';
+import { type InspectedTrip, type ResultOf, tripControlApi } from '@fleet/contracts';
 import { Controller } from '@nestjs/common';
 import { type Call, Handles } from '../http/handles.decorator';
 import { TripControl } from './trip-control';
@@ -12,7 +12,7 @@ export class TripControlController {
   ) {}
 
   @Handles(tripControlApi.inspect)
-  inspect({ actor, params }: Call<typeof tripControlApi.inspect>): Promise<DriverTrip> {
+  inspect({ actor, params }: Call<typeof tripControlApi.inspect>): Promise<InspectedTrip> {
     return this.lists.inspect(actor, params.id);
   }
 

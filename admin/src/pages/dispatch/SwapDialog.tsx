@@ -1,12 +1,18 @@
 import { useAction, useDtoForm, useEndpoint, useText } from '@fleet/client';
-import { seatReportsApi, SwapCrewDto, tripControlApi, type BoardTrip } from '@fleet/contracts';
+import { seatReportsApi, SwapCrewDto, tripControlApi, type InspectedTrip } from '@fleet/contracts';
 import { Alert } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FormDialog, joinDetails } from '../../kit';
 import { CrewFields } from '../lines/CrewFields';
 import { messages } from './messages';
 
-export function SwapDialog({ trip, onClose }: { trip: BoardTrip; onClose: () => void }): ReactNode {
+export function SwapDialog({
+  trip,
+  onClose,
+}: {
+  trip: InspectedTrip;
+  onClose: () => void;
+}): ReactNode {
   const t = useText(messages);
   const params = { id: trip.id };
   const swap = useAction(tripControlApi.swap);

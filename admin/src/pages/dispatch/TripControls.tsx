@@ -1,5 +1,5 @@
 import { useAction, useDtoForm, useText } from '@fleet/client';
-import { canStartAt, drivingApi, NotedActionDto, type BoardTrip } from '@fleet/contracts';
+import { canStartAt, drivingApi, NotedActionDto, type InspectedTrip } from '@fleet/contracts';
 import { Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { FormDialog, RowMenu, TextField, useConfirm } from '../../kit';
@@ -9,7 +9,7 @@ import { SwapDialog } from './SwapDialog';
 import { newTripAction } from './trip-action';
 
 interface Props {
-  trip: BoardTrip;
+  trip: InspectedTrip;
   nowMs: number;
 }
 

@@ -1,5 +1,5 @@
 import { useFormat, useText, words } from '@fleet/client';
-import type { DriverTrip } from '@fleet/contracts';
+import type { InspectedTrip } from '@fleet/contracts';
 import { Anchor, CloseButton, Divider, Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Facts, joinDetails, Loaded, Plate, type Loadable } from '../../kit';
@@ -12,7 +12,7 @@ import type { LiveTrip } from './useLiveBoard';
 
 interface Props {
   trip: LiveTrip;
-  detail: Loadable<DriverTrip>;
+  detail: Loadable<InspectedTrip>;
   nowMs: number;
   onClose: () => void;
 }
@@ -21,10 +21,13 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
   const t = useText(messages);
   const word = useText(words);
   const format = useFormat();
-  const { position, driverPhone, controllable } = trip;
+  const { position, controllable } = trip;
+  const { driverPhone, partnerName, capacity, plannedEndAt } = detail.data ?? {};
   // Issues get a box of their own below.
   const unlisted = trip.alerts.filter((alert) => !trip.issues.some(({ kind }) => kind === alert));
-  const times = format.ltr(`${format.time(trip.plannedStartAt)}–${format.time(trip.plannedEndAt)}`);
+  const times = format.ltr(
+    [trip.plannedStartAt, plannedEndAt].flatMap((at) => (at ? format.time(at) : [])).join('–'),
+  );
   const facts = [
     {
       label: t('driver'),
@@ -43,14 +46,14 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
       label: t('vehicle'),
       value: (
         <Group gap="xs" component="span">
-          {word('seats', { count: trip.capacity })}
+          {capacity !== undefined && word('seats', { count: capacity })}
           {trip.plate && <Plate>{trip.plate}</Plate>}
         </Group>
       ),
     },
     controllable
       ? { label: t('company'), value: trip.companyName }
-      : { label: t('partner'), value: trip.partnerName },
+      : { label: t('partner'), value: partnerName },
     ...(position
       ? [
           {
@@ -99,7 +102,7 @@ export function TripPanel({ trip, detail, nowMs, onClose }: Props): ReactNode {
         />
       ))}
       <Facts facts={facts.filter(({ value }) => value)} />
-      {controllable && <TripControls trip={trip} nowMs={nowMs} />}
+      {controllable && detail.data && <TripControls trip={detail.data} nowMs={nowMs} />}
       <Divider />
       <Loaded query={detail}>
         {(full) => (

@@ -6,9 +6,9 @@ import {
   rankTrips,
   type AlertKind,
   type Board,
+  type BoardPosition,
   type BoardQuery,
   type BoardTrip,
-  type LocationUpdate,
 } from '@fleet/contracts';
 import { useMemo, useState } from 'react';
 import type { Loadable } from '../../kit';
@@ -24,7 +24,7 @@ export interface LiveBoard extends Omit<Board, 'trips'> {
 
 const REDRAW_EVERY_S = 2;
 
-const newer = (a: LocationUpdate | null | undefined, b: LocationUpdate): LocationUpdate =>
+const newer = (a: BoardPosition | null | undefined, b: BoardPosition): BoardPosition =>
   a && a.at > b.at ? a : b;
 
 /** The board with the socket's positions laid over it. They are drawn in batches, however many arrive. */
@@ -38,7 +38,7 @@ export function useLiveBoard(query: BoardQuery): Loadable<LiveBoard> {
     error,
     refetch,
   } = useEndpoint(dispatchApi.board, { query }, { refetchInterval });
-  const [heard] = useState(() => new Map<string, LocationUpdate>());
+  const [heard] = useState(() => new Map<string, BoardPosition>());
   const deskMs = useNow(REDRAW_EVERY_S);
   useRoom(managedCompanyId ? fleetRoom(managedCompanyId) : null);
   useRoom(partnerId && roles.includes('partner') ? fleetRoom(partnerId) : null);

@@ -33,22 +33,22 @@ export interface IssueView {
   at: string;
 }
 
-export interface BoardTrip extends Omit<TripSummary, 'requestId' | 'school' | 'vehicleCategory'> {
+export type BoardPosition = Omit<LocationUpdate, 'etaS'>;
+
+/** What the list and the map need, since a large fleet has over a thousand. */
+export interface BoardTrip extends Omit<
+  TripSummary,
+  'lineId' | 'requestId' | 'city' | 'school' | 'vehicleCategory' | 'plannedEndAt'
+> {
   /** The caller's partner runs it. Everyone else only watches. */
   controllable: boolean;
   companyName: string | null;
-  partnerName: string | null;
-  vehicleId: string;
-  driverId: string;
-  /** For the partner only. */
-  driverPhone: string | null;
   startedAt: string | null;
-  capacity: number;
   /** Seats on the driver's list, and how many people have boarded so far. */
   expected: number;
   boarded: number;
   /** These three are null, false and empty unless the trip is running. */
-  position: LocationUpdate | null;
+  position: BoardPosition | null;
   offRoute: boolean;
   nextStops: { order: number; name: Names }[];
   /** Those that nobody has dealt with yet. */

@@ -13,6 +13,7 @@ import {
 } from '../common';
 import {
   type DriverTrip,
+  type InspectedTrip,
   type LiveTrip,
   type PickupStatus,
   type RiderTrip,
@@ -191,7 +192,7 @@ export const tripControlApi = {
     path: '/trips/:id/passengers',
     summary: 'A trip with its passengers and their marks',
     access: ['partner', 'companyAdmin', 'operator'],
-  }).returns<DriverTrip>(),
+  }).returns<InspectedTrip>(),
   swap: endpoint({
     ...dispatcher,
     path: '/trips/:id/crew',

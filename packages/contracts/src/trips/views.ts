@@ -107,6 +107,15 @@ export interface DriverTrip extends TripView {
   dispatchPhone: string | null;
 }
 
+/** A trip as those who oversee it see it. */
+export interface InspectedTrip extends DriverTrip {
+  vehicleId: string;
+  driverId: string;
+  partnerName: string | null;
+  /** For the trip's own partner only. */
+  driverPhone: string | null;
+}
+
 /** Goes only to that person or their guardian, the driver and the line's owners. */
 export interface PickupUpdate {
   tripId: string;
