@@ -14,7 +14,7 @@ interface Seat {
 }
 
 /**
- * Moves riders to free seats, and swaps pairs of them, where the other line is the easier journey.
+ * Moves riders to free seats, and swaps pairs of them, where another stop is the easier journey.
  * No stop loses its last rider, so the routes stay as they are. Changes the lines in place.
  */
 export function tradeSeats(problem: Problem, journeys: Journeys, lines: PlanLine[]): void {
@@ -28,9 +28,14 @@ export function tradeSeats(problem: Problem, journeys: Journeys, lines: PlanLine
     for (const { stop } of line.visits) callers.set(stop, [...(callers.get(stop) ?? []), coach]);
     return coach;
   });
-  const gainS = (rider: number, from: Coach, to: Coach): number =>
-    (journeys.find(rider, from.timetable)?.burdenS ?? 0) -
-    (journeys.find(rider, to.timetable)?.burdenS ?? Infinity);
+  const gainS = (rider: number, from: Coach, to: Coach): number => {
+    const [now, next] = [from, to].map(({ timetable }) => journeys.find(rider, timetable));
+    // Those who have one stop between them, as siblings do, are not parted for a quicker bus.
+    if (!now || !next || from.visits[now.position].stop === to.visits[next.position].stop) {
+      return -Infinity;
+    }
+    return now.burdenS - next.burdenS;
+  };
   const move = ({ rider, visit }: Seat, from: Coach, to: Coach): void => {
     const journey = journeys.find(rider, to.timetable);
     if (!journey) return;
