@@ -3,7 +3,8 @@ import { defineMessages } from './messages';
 import { words } from './words';
 
 it("uses Arabic's plural forms", () => {
-  expect([1, 2, 3, 14, 100].map((count) => words.ar('seats', { count }))).toEqual([
+  expect([0, 1, 2, 3, 14, 100].map((count) => words.ar('seats', { count }))).toEqual([
+    '0 مقعد',
     'مقعد واحد',
     'مقعدان',
     '3 مقاعد',

@@ -1,5 +1,5 @@
 import type { Language } from '@fleet/contracts';
-import { I18n, useMakePlural as withPluralRule } from 'i18n-js';
+import { I18n } from 'i18n-js';
 import { ar } from 'make-plural';
 
 type EnglishPlural = { zero?: string; one: string; other: string };
@@ -20,7 +20,8 @@ export function defineMessages<Texts extends English>(texts: {
   ar: { [Key in keyof NoInfer<Texts>]: Texts[Key] extends string ? string : ArabicPlural | string };
 }): Messages<keyof Texts & string> {
   const i18n = new I18n(texts, { defaultSeparator: '\u0000' });
-  i18n.pluralization.register('ar', withPluralRule({ pluralizer: ar }));
+  // Arabic has a form for zero, which a text may leave to `other`.
+  i18n.pluralization.register('ar', (_, count) => [ar(count), 'other']);
   const translator =
     (locale: Language): Translate<string> =>
     (key, values) =>
