@@ -1,3 +1,5 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { addServiceDays, plansApi, rosterApi, sitesApi, staleEvent } from '@fleet/contracts';
 import { Queue } from 'bullmq';
 import { Redis } from 'ioredis';
@@ -5,6 +7,7 @@ import {
   TestApp,
   addOrganisations,
   cairoStops,
+  fleetCommand,
   needing,
   startFleet,
   startPostgres,
@@ -119,5 +122,21 @@ it('refuses a second start on one embedded folder, and allows one after a kill',
     expect((await fetch(`${first.url}/api/health/ready`)).status).toBe(200);
   } finally {
     await first.close();
+  }
+});
+
+it('adds an operator to a stopped demo, and leaves its folder free', async () => {
+  const demo = await startFleet(['demo', '--empty']);
+  try {
+    await demo.process.stop();
+    const [program, ...args] = fleetCommand;
+    const { status, stderr } = spawnSync(program, [...args, 'operator', 'add', '01001234567'], {
+      env: { ...process.env, FLEET_DATA_DIR: demo.dataDir },
+      encoding: 'utf8',
+    });
+    expect([status, stderr]).toEqual([0, '010 0123 4567 can now sign in as an operator.\n']);
+    expect(readdirSync(demo.dataDir)).not.toContain('database.lock');
+  } finally {
+    await demo.close();
   }
 });
