@@ -131,6 +131,15 @@ describeInBrowser('the rider', (stage) => {
     expect(writes).toEqual([]);
   });
 
+  it('words a fault again when the language is switched', async () => {
+    const page = await stage.open('/app/');
+    await button(page, 'Send code').click();
+    await page.getByText('This is required.').waitFor();
+    await button(page, 'العربية').click();
+    await page.getByText('This is required.').waitFor({ state: 'detached' });
+    expect(await page.getByRole('alert').innerText()).toMatch(/\p{Script=Arabic}/u);
+  });
+
   it('mirrors in Arabic, and switches language without a restart', async () => {
     const page = await stage.open('/app/', { as: await stage.person(), language: 'ar' });
     expect((await button(page, 'القائمة').boundingBox()).x).toBeGreaterThan(300);

@@ -1,4 +1,5 @@
 import { type DtoClass, type FieldFault, Refusal, checkDto, describeError } from '@fleet/contracts';
+import { useEffect } from 'react';
 import {
   type FieldValues,
   type Path,
@@ -41,6 +42,14 @@ export function useDtoForm<Values extends FieldValues>(
       return { values: {}, errors };
     },
   });
+
+  // Faults that are showing are worded again when the language is switched.
+  const { getValues, getFieldState, trigger } = form;
+  useEffect(() => {
+    const fields = Object.keys(getValues()) as Path<Values>[];
+    const faulty = fields.filter((field) => getFieldState(field).error);
+    if (faulty.length > 0) void trigger(faulty);
+  }, [language, getValues, getFieldState, trigger]);
 
   function showRefusal(error: unknown): void {
     const faults = (error instanceof Refusal && error.fields) || [];
