@@ -1,5 +1,5 @@
 import { listPlacements } from './placements';
-import { getVehicleType, listRiders, priceLine } from './price-line';
+import { countFreeSeats, listRiders, priceLine } from './price-line';
 import type { PlanLine, Problem } from './problem';
 
 export const WANTED_FILL = 0.7;
@@ -33,10 +33,6 @@ function reasonFor(problem: Problem, line: PlanLine, others: PlanLine[]): LowFil
   const freeSeats = others.reduce((sum, other) => sum + countFreeSeats(problem, other), 0);
   if (freeSeats < listRiders(line).length) return 'noSeatsElsewhere';
   return spreadRiders(problem, listRiders(line), others) ? 'couldMerge' : 'rideTooLong';
-}
-
-function countFreeSeats(problem: Problem, line: PlanLine): number {
-  return Math.max(0, getVehicleType(problem, line.vehicleType).seats - listRiders(line).length);
 }
 
 /** The lines with all these riders added, on the vehicles that they have, if a way is found. */

@@ -48,6 +48,10 @@ export function listRiders(line: PlanLine): number[] {
   return line.visits.flatMap(({ riders }) => riders);
 }
 
+export function countFreeSeats(problem: Problem, line: PlanLine): number {
+  return Math.max(0, getVehicleType(problem, line.vehicleType).seats - listRiders(line).length);
+}
+
 /** Prices a line as it stands, and lists the limits that it breaks. A line with no stops is free. */
 export function priceLine(problem: Problem, line: PlanLine): LinePrice {
   const type = getVehicleType(problem, line.vehicleType);

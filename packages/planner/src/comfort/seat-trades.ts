@@ -1,4 +1,4 @@
-import { getVehicleType, listRiders, listStops } from '../price-line';
+import { countFreeSeats, listStops } from '../price-line';
 import type { PlanLine, Problem, Visit } from '../problem';
 import type { Journeys, Timetable } from './journeys';
 
@@ -23,7 +23,7 @@ export function tradeSeats(problem: Problem, journeys: Journeys, lines: PlanLine
     const coach = {
       visits: line.visits,
       timetable: journeys.time(listStops(line)),
-      freeSeats: getVehicleType(problem, line.vehicleType).seats - listRiders(line).length,
+      freeSeats: countFreeSeats(problem, line),
     };
     for (const { stop } of line.visits) callers.set(stop, [...(callers.get(stop) ?? []), coach]);
     return coach;

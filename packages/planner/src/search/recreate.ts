@@ -17,9 +17,9 @@ export class Recreate {
   readonly insertion: Insertion;
   /** Beyond this many candidates, a new line takes the place of the fullest. */
   maxCandidates = Infinity;
-  /** How many full lines are searched for a rider who can step over to another. */
-  chainLines = 0;
 
+  /** How many full lines are searched for a rider who can step over to another. */
+  private readonly chainLines: number;
   private readonly freeSeats: FreeSeatFinder;
   private readonly queue: StopQueue;
   private readonly passedOver: number[] = [];
@@ -29,7 +29,9 @@ export class Recreate {
     private readonly objective: Objective,
     private readonly random: Random,
   ) {
-    this.candidates = new IntSet(draft.model.maxLines);
+    const { maxLines, oneLinePerStop } = draft.model;
+    this.chainLines = oneLinePerStop ? maxLines : TUNING.chainLines;
+    this.candidates = new IntSet(maxLines);
     this.insertion = new Insertion(draft, objective, random);
     this.freeSeats = new FreeSeatFinder(draft);
     this.queue = new StopQueue(draft, random);

@@ -102,7 +102,6 @@ export class Search {
     for (const line of draft.lines) {
       if (line.type !== NONE && recreate.maxCandidates > 0) recreate.candidates.add(line.id);
     }
-    recreate.chainLines = this.model.oneLinePerStop ? this.model.maxLines : TUNING.chainLines;
     recreate.insertion.blinks = false;
     recreate.insertion.sharing = 1;
     recreate.insertion.thorough = this.objective.seatFine === Infinity;
